@@ -1,0 +1,45 @@
+import { PLANS } from '@foiquanto/domain/plans';
+import { z } from 'zod';
+import { amountCentsSchema, daySchema, idSchema, instantSchema } from './common.ts';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('pt-BR', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const preferencesSchema = z.object({
+  timezone: z.string().refine(isTimeZone, 'Fuso horário desconhecido.'),
+  summaryHour: z.int().min(0).max(23),
+  summaryEnabled: z.boolean(),
+  alertsEnabled: z.boolean(),
+  monthlyIncomeCents: amountCentsSchema.nullable(),
+});
+
+export const userChangesSchema = preferencesSchema.partial();
+export type UserChanges = z.infer<typeof userChangesSchema>;
+
+export const userSchema = preferencesSchema.extend({
+  id: idSchema,
+  email: z.string(),
+  emailConfirmed: z.boolean(),
+  createdAt: instantSchema,
+  plan: z.enum(PLANS),
+  /** Stays set after the trial, which is given once. */
+  trialEndsAt: instantSchema.nullable(),
+  xp: z.int(),
+  level: z.int(),
+  streakDays: z.int(),
+  lastActiveDate: daySchema.nullable(),
+  /** Which optional services this server has been set up with. */
+  available: z.object({
+    whatsapp: z.boolean(),
+    speech: z.boolean(),
+    bank: z.boolean(),
+    stores: z.boolean(),
+  }),
+});
+export type User = z.infer<typeof userSchema>;
