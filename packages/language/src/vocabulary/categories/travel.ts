@@ -1,0 +1,44 @@
+import type { Topic } from '../topic.ts';
+
+export const travel: Topic = {
+  things: `
+    passagem aérea, passagem de avião, bilhete aéreo, ponte aérea, voo, taxa de embarque, bagagem,
+    despacho de mala, mala despachada, marcação de assento, remarcação de passagem, sala VIP,
+    passagem rodoviária, passagem interestadual, passagem da viagem, passagem das férias,
+    ônibus de viagem, ônibus leito, semileito,
+
+    hospedagem, estadia, pernoite, diária de hotel, diária de pousada, aluguel de temporada,
+    aluguel por temporada, casa de temporada, aluguel da casa de praia, aluguel da casa na praia,
+    all inclusive, taxa de turismo, taxa de preservação,
+
+    pacote de viagem, pacote turístico, pacote de férias, excursão, caravana, romaria, mochilão,
+    lua de mel, cruzeiro marítimo, viagem de navio, viagem de férias, city tour,
+    passeio turístico, passeio de buggy, passeio de bugue, passeio de jangada, passeio de balão,
+    traslado, translado, seguro viagem, seguro de viagem, chip internacional, visto americano,
+    visto de turista, visto canadense, compra de milhas, souvenir, suvenir,
+  `,
+  places: `
+    hotel, hotel fazenda, apart-hotel, pousada, pousadinha, hostel, albergue, resort, chalé,
+    hospedaria, camping, agência de viagem, agência de turismo, agente de viagem, guia turístico,
+    guia de turismo, bugueiro, companhia aérea, cia aérea, linhas aéreas, airlines,
+    casa de câmbio, free shop, duty free,
+  `,
+  merchants: `
+    LATAM, Gol Linhas Aéreas, VoeGol, passagem da Gol, passagem na Gol, passagem pela Gol,
+    Azul Linhas Aéreas, VoeAzul, Azul Viagens, passagem da Azul, passagem na Azul,
+    passagem pela Azul, passagem da LATAM, passagem na LATAM, passagem pela LATAM, Voepass,
+    Avianca, Copa Airlines, American Airlines, United Airlines, Air France, Air Europa,
+    TAP Air Portugal, KLM, Lufthansa, Iberia, Emirates, Qatar Airways, Aerolíneas Argentinas,
+    JetSmart, Flybondi, Smiles, TudoAzul, MaxMilhas, 123milhas, 123 Milhas,
+
+    Airbnb, Air bnb, Booking, Booking.com, Decolar, CVC, Hurb, Hotel Urbano, Hoteis.com, Expedia,
+    Trivago, Agoda, Hostelworld, Skyscanner, ViajaNet, Zarpo, Civitatis, GetYourGuide, Ibis,
+    Accor, Mercure, Novotel, Marriott, Sheraton, Intercity, Club Med, Iberostar, Vila Galé, MSC,
+    Costa Cruzeiros, Dufry, Buser, ClickBus, FlixBus, Quero Passagem, Wemobi, Viação Cometa,
+    Viação Garcia, Itapemirim, Gontijo, Águia Branca, Expresso Guanabara,
+  `,
+  hints: `
+    viagem, viajem, viajei, viajar, viajamos, viajando, férias, turismo, avião, aéreo, cruzeiro,
+    navio, milhas, transfer, tour, bate e volta, Azul, Gol, TAM, TAP,
+  `,
+};
