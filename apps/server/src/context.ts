@@ -1,0 +1,22 @@
+import type { Logger } from 'pino';
+import type { Commits } from './database/commits.ts';
+import type { Database } from './database/open.ts';
+import type { Realtime } from './realtime.ts';
+import type { Services } from './services.ts';
+
+export interface Config {
+  dataKey: string;
+  dataDir: string;
+  host: string;
+  port: number;
+  /** The address that users reach, for links in mail and for callbacks. */
+  publicUrl: string;
+}
+
+/** What every operation is handed. */
+export interface Context extends Services, Commits {
+  config: Config;
+  db: Database;
+  log: Logger;
+  realtime: Realtime;
+}

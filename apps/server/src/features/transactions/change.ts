@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  transactionChangesSchema,
+  type Transaction,
+  type TransactionChanges,
+} from '@foiquanto/contracts/transactions';
+import { purchaseOf, type Purchase } from '@foiquanto/domain/installments';
+import type { Context } from '../../context.ts';
+import { found } from '../../refusal.ts';
+import { validate } from '../../validate.ts';
+import { learnCategory } from '../assistant/learning.ts';
+import { raiseBudgetAlerts } from '../budgets/thresholds.ts';
+import type { UserRow } from '../users/tables.ts';
+import {
+  checkDraft,
+  requireDestination,
+  requireUsableAccounts,
+  scheduleOf,
+  type Draft,
+} from './draft.ts';
+import type { Recorded } from './record.ts';
+import { getTransaction, insertRow, NOT_FOUND, rowsOfPurchase, updateRow } from './rows.ts';
+
+function applyChanges(before: Transaction, changes: TransactionChanges): Draft {
+  const { type, description, accountId, toAccountId, receiptKey } = before;
+  // A category belongs to one type, so it does not survive a change of type.
+  const categoryId = (changes.type ?? type) === type ? before.categoryId : null;
+  const current = { type, description, accountId, toAccountId, receiptKey, categoryId };
+  return { ...current, ...purchaseOf(before), ...changes };
+}
+
+/** Rows keep their ids where they can, since cards and open screens point to them. */
+function reschedule(ctx: Context, transaction: Transaction, purchase: Purchase): void {
+  const rows = rowsOfPurchase(ctx, transaction);
+  const { seq, externalId, ...model } = found(rows[0], NOT_FOUND);
+  scheduleOf(transaction.purchaseId, purchase).forEach((scheduled, index) => {
+    const row = rows[index];
+    if (row) updateRow(ctx, row.id, scheduled);
+    else insertRow(ctx.db, { ...model, ...scheduled, id: randomUUID() });
+  });
+  for (const row of rows.slice(purchase.installments)) {
+    updateRow(ctx, row.id, { deletedAt: ctx.clock.now() });
+  }
+}
+
+/** Changes a transaction or, for an instalment, its whole purchase. */
+export function changeTransaction(
+  ctx: Context,
+  user: UserRow,
+  id: string,
+  changes: TransactionChanges,
+): Recorded {
+  return ctx.commit(() => {
+    const before = getTransaction(ctx, user, id);
+    requireUsableAccounts(ctx, user, before);
+    const draft = checkDraft(
+      ctx,
+      user,
+      applyChanges(before, validate(transactionChangesSchema, changes)),
+    );
+    const lostItsDestination = before.type === 'transfer' && before.toAccountId === null;
+    if (!lostItsDestination) requireDestination(draft);
+
+    const { amountCents, date, installments, ...shared } = draft;
+    for (const row of rowsOfPurchase(ctx, before)) updateRow(ctx, row.id, shared);
+    const purchase = { amountCents, date, installments };
+    if (!isDeepStrictEqual(purchase, purchaseOf(before))) reschedule(ctx, before, purchase);
+
+    const survives = (before.installment?.number ?? 1) <= installments;
+    const transaction = getTransaction(ctx, user, survives ? id : before.purchaseId);
+    if (changes.categoryId && changes.categoryId !== before.categoryId) {
+      learnCategory(ctx, user, transaction);
+    }
+    return { transaction, alerts: raiseBudgetAlerts(ctx, user, transaction) };
+  });
+}

@@ -1,0 +1,88 @@
+import type { Day } from '@foiquanto/domain/calendar';
+import { FALLBACK_CATEGORY } from '@foiquanto/domain/categories';
+import { splitPurchase, type Purchase } from '@foiquanto/domain/installments';
+import { findFault, type TransactionType } from '@foiquanto/domain/transactions';
+import type { Context } from '../../context.ts';
+import { Refusal } from '../../refusal.ts';
+import { requireUsableAccount } from '../accounts/accounts.ts';
+import { getCategory } from '../categories/categories.ts';
+import { requireReceipt } from '../receipts/receipts.ts';
+import type { UserRow } from '../users/tables.ts';
+import { todayOf } from '../users/users.ts';
+import type { TransactionRow } from './tables.ts';
+
+/** A whole purchase, income or transfer that is about to be stored. */
+export interface Draft {
+  type: TransactionType;
+  amountCents: number;
+  date: Day;
+  installments: number;
+  description: string;
+  accountId: string | null;
+  toAccountId: string | null;
+  categoryId: string | null;
+  receiptKey: string | null;
+}
+
+export function requireUsableAccounts(
+  ctx: Context,
+  user: UserRow,
+  ends: Pick<Draft, 'accountId' | 'toAccountId'>,
+): void {
+  if (ends.accountId !== null) requireUsableAccount(ctx, user, ends.accountId);
+  if (ends.toAccountId !== null) requireUsableAccount(ctx, user, ends.toAccountId);
+}
+
+function fitToType(ctx: Context, user: UserRow, draft: Draft): Draft {
+  if (draft.type === 'transfer') {
+    return { ...draft, categoryId: null, description: draft.description || 'Transferência' };
+  }
+  if (draft.accountId === null) throw new Refusal('invalid', 'Escolha uma conta.', 'accountId');
+  const category = getCategory(ctx, user, draft.categoryId ?? FALLBACK_CATEGORY[draft.type]);
+  if (category.type !== draft.type) {
+    const kind = draft.type === 'expense' ? 'despesa' : 'receita';
+    throw new Refusal('invalid', `${category.name} não é uma categoria de ${kind}.`, 'categoryId');
+  }
+  return {
+    ...draft,
+    toAccountId: null,
+    categoryId: category.id,
+    description: draft.description || category.name,
+  };
+}
+
+/** Refuses what may not be stored, and fills in what was left out. */
+export function checkDraft(ctx: Context, user: UserRow, given: Draft): Draft {
+  const draft = fitToType(ctx, user, given);
+  requireUsableAccounts(ctx, user, draft);
+  if (draft.receiptKey !== null) requireReceipt(ctx, user, draft.receiptKey);
+  const fault = findFault(draft, todayOf(ctx, user));
+  if (fault) throw new Refusal('invalid', fault.message, fault.field);
+  return draft;
+}
+
+export function requireDestination({ type, toAccountId }: Draft): void {
+  if (type === 'transfer' && toAccountId === null) {
+    throw new Refusal('invalid', 'Escolha a conta de destino.', 'toAccountId');
+  }
+}
+
+type Scheduled = Pick<
+  TransactionRow,
+  'amountCents' | 'date' | 'installment' | 'firstInstallmentId'
+>;
+
+/** The columns in which the rows of one purchase differ. */
+export function scheduleOf(purchaseId: string, purchase: Purchase): Scheduled[] {
+  const whole = {
+    count: purchase.installments,
+    totalCents: purchase.amountCents,
+    purchaseDate: purchase.date,
+  };
+  return splitPurchase(purchase).map(({ number, amountCents, date }) => ({
+    amountCents,
+    date,
+    installment: whole.count > 1 ? { number, ...whole } : null,
+    firstInstallmentId: number > 1 ? purchaseId : null,
+  }));
+}

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { mkdirSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { getRequestListener } from '@hono/node-server';
+import type { Hono } from 'hono';
+import type { Logger } from 'pino';
+import { createApi } from './api.ts';
+import type { Config, Context } from './context.ts';
+import { createCommits } from './database/commits.ts';
+import { DATABASE_FILE, openDatabase } from './database/open.ts';
+import { listenForChat } from './features/assistant/socket.ts';
+import { guardSockets } from './features/auth/guard.ts';
+import { startWhatsAppWorkers } from './features/whatsapp/workers.ts';
+import { createRealtime } from './realtime.ts';
+import { startScheduler } from './scheduler/scheduler.ts';
+import type { Services } from './services.ts';
+
+export interface RunningServer {
+  port: number;
+  stop: () => Promise<void>;
+}
+
+export function createContext(config: Config, services: Services, log: Logger): Context {
+  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+  const db = openDatabase(join(config.dataDir, DATABASE_FILE), config.dataKey);
+  return { ...services, ...createCommits(db), config, db, log, realtime: createRealtime() };
+}
+
+export async function startServer(
+  ctx: Context,
+  api: Hono = createApi(ctx),
+): Promise<RunningServer> {
+  const handle = getRequestListener(api.fetch);
+  const http = createServer((request, response) => void handle(request, response));
+  ctx.realtime.attach(http);
+  guardSockets(ctx);
+  listenForChat(ctx);
+  await once(http.listen(ctx.config.port, ctx.config.host), 'listening');
+
+  const workers = [startWhatsAppWorkers(ctx), startScheduler(ctx)];
+  return {
+    port: (http.address() as AddressInfo).port,
+    stop: async () => {
+      await ctx.realtime.close();
+      await Promise.all(workers.map((worker) => worker.stop()));
+      ctx.db.$client.close();
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { ownReader } from '@foiquanto/server/adapters/own-reader';
+import type { Config } from '@foiquanto/server/context';
+import { createLog } from '@foiquanto/server/log';
+import { runDueJobs } from '@foiquanto/server/scheduler/scheduler';
+import { createContext, startServer } from '@foiquanto/server/server';
+import type { Services } from '@foiquanto/server/services';
+import { createFakeBank } from '../fakes/bank.ts';
+import { createFakeClock } from '../fakes/clock.ts';
+import { createFakeMailer } from '../fakes/mailer.ts';
+import { createFakeOcr } from '../fakes/ocr.ts';
+import { createFakeSpeech } from '../fakes/speech.ts';
+import { createFakeStores } from '../fakes/stores.ts';
+import { createFakeWhatsApp } from '../fakes/whatsapp.ts';
+import { createClient } from './client.ts';
+import { addUser, type UserOptions } from './user.ts';
+
+export interface SandboxOptions {
+  now?: string;
+  services?: Partial<Services>;
+  config?: Partial<Config>;
+}
+
+export type Sandbox = Awaited<ReturnType<typeof startSandbox>>;
+
+/** The real server on a loopback port, with a throwaway database and fakes for all that is outside. */
+export async function startSandbox(options: SandboxOptions = {}) {
+  const clock = createFakeClock(options.now);
+  const fakes = {
+    ocr: createFakeOcr(),
+    mailer: createFakeMailer(),
+    whatsapp: createFakeWhatsApp(),
+    speech: createFakeSpeech(),
+    bank: createFakeBank(clock),
+    stores: createFakeStores(),
+  };
+  const services = { clock, reader: ownReader, ...fakes, ...options.services };
+  const config = {
+    dataKey: randomBytes(32).toString('hex'),
+    dataDir: mkdtempSync(join(tmpdir(), 'foiquanto-')),
+    host: '127.0.0.1',
+    port: 0,
+    publicUrl: 'https://foiquanto.example',
+    ...options.config,
+  };
+  const logLines: string[] = [];
+  const log = createLog('info', { write: (line) => logLines.push(line) });
+
+  let ctx = createContext(config, services, log);
+  let server = await startServer(ctx);
+  const url = `http://127.0.0.1:${server.port}`;
+
+  return {
+    url,
+    clock,
+    fakes,
+    logLines,
+    anonymous: createClient(url),
+    get ctx() {
+      return ctx;
+    },
+    addUser: (user?: UserOptions) => addUser(ctx, url, user),
+    runDueJobs: () => runDueJobs(ctx),
+    async restart() {
+      await server.stop();
+      ctx = createContext({ ...config, port: server.port }, services, log);
+      server = await startServer(ctx);
+    },
+    async stop() {
+      await server.stop();
+      rmSync(config.dataDir, { recursive: true });
+    },
+  };
+}
