@@ -44,6 +44,9 @@ export async function startSandbox(options: SandboxOptions = {}) {
     host: '127.0.0.1',
     port: 0,
     publicUrl: 'https://foiquanto.example',
+    appUrl: 'foiquanto://',
+    trustedProxies: 0,
+    controller: { name: 'Foi Quanto', email: 'privacidade@foiquanto.example' },
     ...options.config,
   };
   const logLines: string[] = [];

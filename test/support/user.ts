@@ -8,6 +8,10 @@ import { openSession } from '@foiquanto/server/features/auth/sessions';
 import { createUser, todayOf, updateUser } from '@foiquanto/server/features/users/users';
 import { createClient, type Client } from './client.ts';
 
+export const PASSWORD = 'senha-de-teste';
+const PASSWORD_HASH =
+  '$argon2id$v=19$m=19456,t=2,p=1$6PayRA8keoHDmPcgmmILhA$FyARdDDPiqIpucoPYytuK1c30itGdMsLmcccACf9vas';
+
 export interface UserOptions {
   plan?: 'free' | 'trial';
   timezone?: string;
@@ -25,7 +29,7 @@ export interface TestUser extends Client {
 
 /** A signed-in user, made without the cost of hashing a password. */
 export function addUser(ctx: Context, url: string, { plan, timezone }: UserOptions = {}): TestUser {
-  const { id, email } = createUser(ctx, `${randomUUID()}@example.com`, null);
+  const { id, email } = createUser(ctx, `${randomUUID()}@example.com`, PASSWORD_HASH);
   const trialEnd = new Date(ctx.clock.now().getTime() + TRIAL_DAYS * DAY_MS);
   const user = updateUser(ctx, id, { timezone, trialEndsAt: plan === 'trial' ? trialEnd : null });
   const accountId = createAccount(ctx, user, { name: 'Corrente', type: 'checking' }).id;

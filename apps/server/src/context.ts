@@ -11,6 +11,12 @@ export interface Config {
   port: number;
   /** The address that users reach, for links in mail and for callbacks. */
   publicUrl: string;
+  /** How a link into the app begins. */
+  appUrl: string;
+  /** How many proxies of the operator's own stand in front of the server. */
+  trustedProxies: number;
+  /** Who answers for users' data, as the privacy notice names them. */
+  controller: { name: string; email: string | null };
 }
 
 /** What every operation is handed. */

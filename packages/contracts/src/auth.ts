@@ -23,3 +23,22 @@ export type Credentials = z.infer<typeof signInSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const linkRequestSchema = z.object({ email: emailSchema });
+export type LinkRequest = z.infer<typeof linkRequestSchema>;
+
+export const linkSchema = z.object({
+  token: z.string('Esse link não vale mais.').regex(/^[\w-]{1,64}$/, 'Esse link não vale mais.'),
+});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema.optional(),
+  password: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const passwordStatusSchema = z.object({
+  /** False just after signing in by link, which is the way back from a forgotten password. */
+  asksForCurrent: z.boolean(),
+});
+export type PasswordStatus = z.infer<typeof passwordStatusSchema>;

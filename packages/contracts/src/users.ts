@@ -26,6 +26,8 @@ export const userSchema = preferencesSchema.extend({
   id: idSchema,
   email: z.string(),
   emailConfirmed: z.boolean(),
+  /** False once the address's owner has claimed the account, until they choose a new one. */
+  hasPassword: z.boolean(),
   createdAt: instantSchema,
   plan: z.enum(PLANS),
   /** Stays set after the trial, which is given once. */

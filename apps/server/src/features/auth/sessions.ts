@@ -1,33 +1,53 @@
-import { hash, randomBytes } from 'node:crypto';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { prepared } from '../../database/prepared.ts';
 import { users, type UserRow } from '../users/tables.ts';
-import { sessions } from './tables.ts';
+import { sessions, type SessionRow } from './tables.ts';
+import { hashToken, newToken } from './tokens.ts';
 
 export interface ActiveSession {
   user: UserRow;
-  tokenHash: string;
+  session: SessionRow;
 }
 
-const userByTokenHash = prepared((db) =>
+const sessionByTokenHash = prepared((db) =>
   db
-    .select(getTableColumns(users))
+    .select({ user: getTableColumns(users), session: getTableColumns(sessions) })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
 );
 
-/** Returns the bearer token. Only its hash is stored. */
-export function openSession(ctx: Context, userId: string): string {
-  const token = randomBytes(32).toString('base64url');
-  const session = { tokenHash: hash('sha256', token), userId, createdAt: ctx.clock.now() };
+/** Returns the bearer token. */
+export function openSession(
+  ctx: Context,
+  userId: string,
+  openedBy: SessionRow['openedBy'] = 'password',
+): string {
+  const token = newToken();
+  const session = { tokenHash: hashToken(token), userId, openedBy, createdAt: ctx.clock.now() };
   ctx.db.insert(sessions).values(session).run();
   return token;
 }
 
 export function findSession(ctx: Context, token: string): ActiveSession | undefined {
-  const tokenHash = hash('sha256', token);
-  const user = userByTokenHash(ctx.db).get({ tokenHash });
-  return user && { user, tokenHash };
+  return sessionByTokenHash(ctx.db).get({ tokenHash: hashToken(token) });
+}
+
+function endSessionsWhere(ctx: Context, condition: SQL | undefined): void {
+  for (const { tokenHash } of ctx.db.delete(sessions).where(condition).returning().all()) {
+    ctx.afterCommit(() => ctx.realtime.in(tokenHash).disconnectSockets(true));
+  }
+}
+
+export function endSession(ctx: Context, { tokenHash }: SessionRow): void {
+  endSessionsWhere(ctx, eq(sessions.tokenHash, tokenHash));
+}
+
+export function endOtherSessions(ctx: Context, { userId, tokenHash }: SessionRow): void {
+  endSessionsWhere(ctx, and(eq(sessions.userId, userId), ne(sessions.tokenHash, tokenHash)));
+}
+
+export function endAllSessions(ctx: Context, user: UserRow): void {
+  endSessionsWhere(ctx, eq(sessions.userId, user.id));
 }

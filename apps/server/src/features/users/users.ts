@@ -54,6 +54,7 @@ export function presentUser(ctx: Context, user: UserRow): User {
     id: user.id,
     email: user.email,
     emailConfirmed: user.emailConfirmedAt !== null,
+    hasPassword: user.passwordHash !== null,
     createdAt: user.createdAt.toISOString(),
     timezone: user.timezone,
     plan: planOf(ctx, user),

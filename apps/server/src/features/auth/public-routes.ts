@@ -1,0 +1,6 @@
+// SKELETON
+import { Hono } from 'hono';
+import type { Context } from '../../context.ts';
+export function signInRoutes(ctx: Context): Hono {
+  return new Hono();
+}

@@ -1,0 +1,14 @@
+import { hash, randomBytes } from 'node:crypto';
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** Only this is stored, so a copy of the database lets nobody in. */
+export function hashToken(token: string): string {
+  return hash('sha256', token);
+}
+
+export function bearerToken(credential: unknown): string {
+  return typeof credential === 'string' ? credential.replace(/^Bearer /i, '') : '';
+}

@@ -1,0 +1,7 @@
+// SKELETON
+import { Hono } from 'hono';
+import type { Context } from '../../context.ts';
+import type { SignedIn } from '../auth/guard.ts';
+export function supportRoutes(ctx: Context): Hono<SignedIn> {
+  return new Hono<SignedIn>();
+}
