@@ -28,3 +28,9 @@ export const accountSchema = fieldsSchema.extend({
   locked: z.boolean(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export const accountDetailSchema = accountSchema.extend({
+  /** How many transactions would be deleted with the account. */
+  transactionCount: z.int(),
+});
+export type AccountDetail = z.infer<typeof accountDetailSchema>;

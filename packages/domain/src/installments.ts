@@ -39,7 +39,7 @@ export function describeInstallments(totalCents: number, count: number): string 
     : `1ª de ${formatMoney(first)} + ${count - 1}x de ${formatMoney(others)}`;
 }
 
-interface Row {
+export interface PurchaseRow {
   amountCents: number;
   date: Day;
   description: string;
@@ -47,7 +47,7 @@ interface Row {
 }
 
 /** The whole purchase that a row belongs to, which is what cards show and forms edit. */
-export function purchaseOf({ amountCents, date, installment }: Row): Purchase {
+export function purchaseOf({ amountCents, date, installment }: PurchaseRow): Purchase {
   return {
     amountCents: installment?.totalCents ?? amountCents,
     date: installment?.purchaseDate ?? date,
@@ -56,6 +56,6 @@ export function purchaseOf({ amountCents, date, installment }: Row): Purchase {
 }
 
 /** "Tênis 3/10". */
-export function rowTitle({ description, installment }: Row): string {
+export function rowTitle({ description, installment }: PurchaseRow): string {
   return installment ? `${description} ${installment.number}/${installment.count}` : description;
 }

@@ -1,4 +1,5 @@
 import { addMonths, type Day } from './calendar.ts';
+import type { Purchase } from './installments.ts';
 
 export const TRANSACTION_TYPES = ['expense', 'income', 'transfer'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
@@ -12,14 +13,20 @@ export const TRANSACTION_SOURCES = [
 ] as const;
 export type TransactionSource = (typeof TRANSACTION_SOURCES)[number];
 
-interface Draft {
+/** A whole purchase, income or transfer that is about to be stored. */
+export interface Draft {
   type: TransactionType;
   amountCents: number;
   date: Day;
   installments: number;
+  description: string;
   accountId: string | null;
   toAccountId: string | null;
+  categoryId: string | null;
+  receiptKey: string | null;
 }
+
+type Ends = Pick<Draft, 'type' | 'accountId' | 'toAccountId'>;
 
 export interface Fault {
   field: keyof Draft;
@@ -27,7 +34,7 @@ export interface Fault {
 }
 
 /** The rules that span fields or need today's date, shared by the form and the server. */
-export function findFault(draft: Draft, today: Day): Fault | null {
+export function findFault(draft: Ends & Purchase, today: Day): Fault | null {
   if (draft.date > today && draft.date > addMonths(today, 12)) {
     return { field: 'date', message: 'A data pode ser no máximo daqui a 1 ano.' };
   }
@@ -39,6 +46,20 @@ export function findFault(draft: Draft, today: Day): Fault | null {
   }
   if (draft.type === 'transfer' && draft.accountId === draft.toAccountId) {
     return { field: 'toAccountId', message: 'Escolha duas contas diferentes.' };
+  }
+  return null;
+}
+
+/** Only a transfer whose account was deleted `before` may go on without it. */
+export function findMissingAccount(draft: Ends, before?: Ends): Fault | null {
+  const staysTransfer = draft.type === 'transfer' && before?.type === 'transfer';
+  const lostSource = staysTransfer && before.accountId === null;
+  const lostDestination = staysTransfer && before.toAccountId === null;
+  if (draft.accountId === null && !lostSource) {
+    return { field: 'accountId', message: 'Escolha uma conta.' };
+  }
+  if (draft.type === 'transfer' && draft.toAccountId === null && !lostDestination) {
+    return { field: 'toAccountId', message: 'Escolha a conta de destino.' };
   }
   return null;
 }

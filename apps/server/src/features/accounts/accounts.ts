@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { NewAccount } from '@foiquanto/contracts/accounts';
-import { lockedAccounts, type AccountType } from '@foiquanto/domain/accounts';
+import {
+  describeLock,
+  findAccountLimit,
+  isCard,
+  lockedAccounts,
+  type AccountType,
+} from '@foiquanto/domain/accounts';
 import { ALLOWANCES } from '@foiquanto/domain/plans';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
@@ -23,10 +29,6 @@ const accountsOfUser = prepared((db) =>
     .where(eq(accounts.userId, sql.placeholder('userId')))
     .orderBy(accounts.seq),
 );
-
-function isCard({ type }: { type: AccountType }): boolean {
-  return type === 'card';
-}
 
 function defaultAmong(usable: AccountRow[]): AccountRow | undefined {
   return usable.find((account) => account.chosenAsDefault) ?? usable[0];
@@ -55,21 +57,15 @@ export function getAccount(ctx: Context, user: UserRow, id: string): HeldAccount
   return found(account, 'Conta não encontrada.');
 }
 
-export function requireUsableAccount(ctx: Context, user: UserRow, id: string): void {
-  const { locked, name } = getAccount(ctx, user, id);
-  if (locked) throw new Refusal('planLimit', `No plano grátis, ${name} fica somente para leitura.`);
+export function requireUsableAccount(ctx: Context, user: UserRow, id: string): HeldAccount {
+  const account = getAccount(ctx, user, id);
+  if (account.locked) throw new Refusal('planLimit', describeLock(account));
+  return account;
 }
 
 export function requireRoomFor(ctx: Context, user: UserRow, type: AccountType): void {
-  const allowance = ALLOWANCES[planOf(ctx, user)];
-  const [limit, noun] = isCard({ type })
-    ? [allowance.cards, 'cartões']
-    : [allowance.accounts, 'contas'];
-  const peers = listAccounts(ctx, user).filter(
-    (held) => !held.locked && isCard(held) === isCard({ type }),
-  );
-  if (peers.length >= limit)
-    throw new Refusal('planLimit', `O plano grátis tem até ${limit} ${noun}.`);
+  const limit = findAccountLimit(listAccounts(ctx, user), type, planOf(ctx, user));
+  if (limit) throw new Refusal('planLimit', limit);
 }
 
 export function createAccount(ctx: Context, user: UserRow, input: NewAccount): HeldAccount {
@@ -80,4 +76,8 @@ export function createAccount(ctx: Context, user: UserRow, input: NewAccount): H
     .values({ ...input, id, userId: user.id, openedOn: todayOf(ctx, user) })
     .run();
   return getAccount(ctx, user, id);
+}
+
+export function updateAccountRow(ctx: Context, id: string, changes: Partial<AccountRow>): void {
+  ctx.db.update(accounts).set(changes).where(eq(accounts.id, id)).run();
 }

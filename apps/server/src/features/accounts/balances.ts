@@ -1,4 +1,6 @@
 import type { Account } from '@foiquanto/contracts/accounts';
+import { isOnSide, type Side } from '@foiquanto/domain/accounts';
+import { sumCents } from '@foiquanto/domain/money';
 import type { Context } from '../../context.ts';
 import { netFlowOfAccount } from '../transactions/totals.ts';
 import type { UserRow } from '../users/tables.ts';
@@ -23,4 +25,9 @@ export function withBalance(ctx: Context, user: UserRow, account: HeldAccount): 
 
 export function listBalances(ctx: Context, user: UserRow): Account[] {
   return listAccounts(ctx, user).map((account) => withBalance(ctx, user, account));
+}
+
+export function totalBalance(ctx: Context, user: UserRow, side: Side): number {
+  const held = listAccounts(ctx, user).filter((account) => isOnSide(account, side));
+  return sumCents(held.map((account) => balanceOf(ctx, user, account)));
 }

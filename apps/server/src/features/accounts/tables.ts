@@ -15,10 +15,11 @@ export const accounts = sqliteTable(
     openingBalanceCents: integer('opening_balance_cents').notNull().default(0),
     openedOn: text('opened_on').notNull(),
     chosenAsDefault: integer('chosen_as_default', { mode: 'boolean' }).notNull().default(false),
-    /** The next three are set while a bank connection feeds the account. */
+    /** The next two are set while a bank connection feeds the account. */
     connectionId: text('connection_id'),
-    externalId: text('external_id'),
     bankBalanceCents: integer('bank_balance_cents'),
+    /** The bank's id for it. It outlives a disconnection, so that a reconnection resumes here. */
+    externalId: text('external_id'),
   },
   (table) => [index('accounts_by_user').on(table.userId)],
 );

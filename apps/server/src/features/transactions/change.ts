@@ -5,6 +5,7 @@ import {
   type Transaction,
   type TransactionChanges,
 } from '@foiquanto/contracts/transactions';
+import { applyChanges, draftOf } from '@foiquanto/domain/drafts';
 import { purchaseOf, type Purchase } from '@foiquanto/domain/installments';
 import type { Context } from '../../context.ts';
 import { found } from '../../refusal.ts';
@@ -12,23 +13,9 @@ import { validate } from '../../validate.ts';
 import { learnCategory } from '../assistant/learning.ts';
 import { raiseBudgetAlerts } from '../budgets/thresholds.ts';
 import type { UserRow } from '../users/tables.ts';
-import {
-  checkDraft,
-  requireDestination,
-  requireUsableAccounts,
-  scheduleOf,
-  type Draft,
-} from './draft.ts';
+import { checkDraft, requireUsableAccounts, scheduleOf } from './draft.ts';
 import type { Recorded } from './record.ts';
 import { getTransaction, insertRow, NOT_FOUND, rowsOfPurchase, updateRow } from './rows.ts';
-
-function applyChanges(before: Transaction, changes: TransactionChanges): Draft {
-  const { type, description, accountId, toAccountId, receiptKey } = before;
-  // A category belongs to one type, so it does not survive a change of type.
-  const categoryId = (changes.type ?? type) === type ? before.categoryId : null;
-  const current = { type, description, accountId, toAccountId, receiptKey, categoryId };
-  return { ...current, ...purchaseOf(before), ...changes };
-}
 
 /** Rows keep their ids where they can, since cards and open screens point to them. */
 function reschedule(ctx: Context, transaction: Transaction, purchase: Purchase): void {
@@ -54,13 +41,9 @@ export function changeTransaction(
   return ctx.commit(() => {
     const before = getTransaction(ctx, user, id);
     requireUsableAccounts(ctx, user, before);
-    const draft = checkDraft(
-      ctx,
-      user,
-      applyChanges(before, validate(transactionChangesSchema, changes)),
-    );
-    const lostItsDestination = before.type === 'transfer' && before.toAccountId === null;
-    if (!lostItsDestination) requireDestination(draft);
+    const current = draftOf(before);
+    const changed = applyChanges(current, validate(transactionChangesSchema, changes));
+    const draft = checkDraft(ctx, user, changed, current);
 
     const { amountCents, date, installments, ...shared } = draft;
     for (const row of rowsOfPurchase(ctx, before)) updateRow(ctx, row.id, shared);

@@ -1,7 +1,6 @@
-import type { Day } from '@foiquanto/domain/calendar';
 import { FALLBACK_CATEGORY } from '@foiquanto/domain/categories';
 import { splitPurchase, type Purchase } from '@foiquanto/domain/installments';
-import { findFault, type TransactionType } from '@foiquanto/domain/transactions';
+import { findFault, findMissingAccount, type Draft } from '@foiquanto/domain/transactions';
 import type { Context } from '../../context.ts';
 import { Refusal } from '../../refusal.ts';
 import { requireUsableAccount } from '../accounts/accounts.ts';
@@ -10,19 +9,6 @@ import { requireReceipt } from '../receipts/receipts.ts';
 import type { UserRow } from '../users/tables.ts';
 import { todayOf } from '../users/users.ts';
 import type { TransactionRow } from './tables.ts';
-
-/** A whole purchase, income or transfer that is about to be stored. */
-export interface Draft {
-  type: TransactionType;
-  amountCents: number;
-  date: Day;
-  installments: number;
-  description: string;
-  accountId: string | null;
-  toAccountId: string | null;
-  categoryId: string | null;
-  receiptKey: string | null;
-}
 
 export function requireUsableAccounts(
   ctx: Context,
@@ -37,7 +23,6 @@ function fitToType(ctx: Context, user: UserRow, draft: Draft): Draft {
   if (draft.type === 'transfer') {
     return { ...draft, categoryId: null, description: draft.description || 'Transferência' };
   }
-  if (draft.accountId === null) throw new Refusal('invalid', 'Escolha uma conta.', 'accountId');
   const category = getCategory(ctx, user, draft.categoryId ?? FALLBACK_CATEGORY[draft.type]);
   if (category.type !== draft.type) {
     const kind = draft.type === 'expense' ? 'despesa' : 'receita';
@@ -52,19 +37,13 @@ function fitToType(ctx: Context, user: UserRow, draft: Draft): Draft {
 }
 
 /** Refuses what may not be stored, and fills in what was left out. */
-export function checkDraft(ctx: Context, user: UserRow, given: Draft): Draft {
+export function checkDraft(ctx: Context, user: UserRow, given: Draft, before?: Draft): Draft {
   const draft = fitToType(ctx, user, given);
   requireUsableAccounts(ctx, user, draft);
   if (draft.receiptKey !== null) requireReceipt(ctx, user, draft.receiptKey);
-  const fault = findFault(draft, todayOf(ctx, user));
+  const fault = findMissingAccount(draft, before) ?? findFault(draft, todayOf(ctx, user));
   if (fault) throw new Refusal('invalid', fault.message, fault.field);
   return draft;
-}
-
-export function requireDestination({ type, toAccountId }: Draft): void {
-  if (type === 'transfer' && toAccountId === null) {
-    throw new Refusal('invalid', 'Escolha a conta de destino.', 'toAccountId');
-  }
 }
 
 type Scheduled = Pick<

@@ -1,4 +1,5 @@
 import type { TransactionFilter } from '@foiquanto/contracts/transactions';
+import { isOnSide, type Side } from '@foiquanto/domain/accounts';
 import { and, eq, gte, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getAccount, listAccounts } from '../accounts/accounts.ts';
@@ -14,15 +15,9 @@ function touches(accountIds: string[]): SQL | undefined {
   );
 }
 
-function onSide(
-  ctx: Context,
-  user: UserRow,
-  side: TransactionFilter['side'] = 'all',
-): SQL | undefined {
+function onSide(ctx: Context, user: UserRow, side: Side = 'all'): SQL | undefined {
   if (side === 'all') return undefined;
-  const held = listAccounts(ctx, user).filter(
-    ({ kind }) => (kind === 'business') === (side === 'business'),
-  );
+  const held = listAccounts(ctx, user).filter((account) => isOnSide(account, side));
   return touches(held.map((account) => account.id));
 }
 

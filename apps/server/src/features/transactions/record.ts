@@ -5,6 +5,7 @@ import {
   type NewTransaction,
   type Transaction,
 } from '@foiquanto/contracts/transactions';
+import { applyChanges, blankDraft } from '@foiquanto/domain/drafts';
 import type { TransactionSource } from '@foiquanto/domain/transactions';
 import type { Context } from '../../context.ts';
 import { emit } from '../../realtime.ts';
@@ -13,7 +14,7 @@ import { validate } from '../../validate.ts';
 import { raiseBudgetAlerts } from '../budgets/thresholds.ts';
 import { rewardTransaction } from '../rewards/earn.ts';
 import type { UserRow } from '../users/tables.ts';
-import { checkDraft, requireDestination, scheduleOf } from './draft.ts';
+import { checkDraft, scheduleOf } from './draft.ts';
 import { findTransaction, getTransaction, insertRow, isIdTaken, NOT_FOUND } from './rows.ts';
 
 export interface Origin {
@@ -43,16 +44,7 @@ export function recordTransaction(
       return { transaction: found(findTransaction(ctx, user, id), NOT_FOUND), alerts: [] };
     }
 
-    const draft = checkDraft(ctx, user, {
-      ...given,
-      description: given.description ?? '',
-      installments: given.installments ?? 1,
-      toAccountId: given.toAccountId ?? null,
-      categoryId: given.categoryId ?? null,
-      receiptKey: given.receiptKey ?? null,
-    });
-    requireDestination(draft);
-
+    const draft = checkDraft(ctx, user, applyChanges(blankDraft(given.date), given));
     const shared = { ...draft, ...origin, userId: user.id, createdAt: ctx.clock.now() };
     scheduleOf(id, draft).forEach((scheduled, index) => {
       insertRow(ctx.db, { ...shared, ...scheduled, id: index === 0 ? id : randomUUID() });

@@ -1,7 +1,7 @@
 import type { Transaction } from '@foiquanto/contracts/transactions';
 import { TRANSACTION_SOURCES, TRANSACTION_TYPES } from '@foiquanto/domain/transactions';
 import { sql } from 'drizzle-orm';
-import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { accounts } from '../accounts/tables.ts';
 import { ownedByUser } from '../users/tables.ts';
 
@@ -41,6 +41,7 @@ export const transactions = sqliteTable(
       t.categoryId,
       t.accountId,
       t.amountCents,
+      t.source,
     ),
     index('transactions_by_account').on(t.accountId, t.date, t.type, t.amountCents, t.deletedAt),
     index('transactions_by_destination')
@@ -52,9 +53,6 @@ export const transactions = sqliteTable(
     index('transactions_by_receipt')
       .on(t.receiptKey)
       .where(sql`receipt_key is not null`),
-    uniqueIndex('transactions_by_external_id')
-      .on(t.accountId, t.externalId)
-      .where(sql`external_id is not null`),
   ],
 );
 

@@ -1,0 +1,18 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { Refusal } from '../../refusal.ts';
+import { removeTransactionsOf } from '../transactions/of-account.ts';
+import type { UserRow } from '../users/tables.ts';
+import { getAccount } from './accounts.ts';
+import { accounts } from './tables.ts';
+
+/** A locked account may go too: nobody should have to pay in order to delete their data. */
+export function removeAccount(ctx: Context, user: UserRow, id: string): void {
+  ctx.commit(() => {
+    if (getAccount(ctx, user, id).connectionId !== null) {
+      throw new Refusal('conflict', 'Desconecte o banco antes de excluir essa conta.');
+    }
+    removeTransactionsOf(ctx, id);
+    ctx.db.delete(accounts).where(eq(accounts.id, id)).run();
+  });
+}
