@@ -1,0 +1,124 @@
+import type { Cue } from '../lexicon/cues.ts';
+import { isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+
+const VERBS: Cue[] = [
+  'paid',
+  'bought',
+  'did',
+  'cost',
+  'received',
+  'sold',
+  'arrived',
+  'theySent',
+  'theyPaid',
+  'theirMoney',
+  'managed',
+  'saved',
+  'redeemed',
+  'withdrew',
+  'intending',
+  'owing',
+  'quoting',
+  'billed',
+];
+
+export function isVerb(piece: Piece | undefined): boolean {
+  return isCue(piece, ...VERBS);
+}
+
+/** Cuts a list wherever `startsAnew` says that an item opens a new run. */
+function cut(pieces: Piece[], startsAnew: (piece: Piece, previous: Piece) => boolean): Piece[][] {
+  const runs: Piece[][] = [];
+  for (const piece of pieces) {
+    const run = runs.at(-1);
+    if (run && piece.previous && !startsAnew(piece, piece.previous)) run.push(piece);
+    else runs.push([piece]);
+  }
+  return runs;
+}
+
+function cutAt(pieces: Piece[], starts: (Piece | undefined)[]): Piece[][] {
+  const startSet = new Set(starts);
+  return starts.length === 0 ? [pieces] : cut(pieces, (piece) => startSet.has(piece));
+}
+
+/** A full stop with no space after it stands for a space: "gastei.64.no.açougue". */
+function endsSentence(mark: Piece, next: Piece): boolean {
+  return /^[!?\n]$/.test(mark.key) || (mark.key === '.' && next.start > mark.start + 1);
+}
+
+export function splitSentences(pieces: Piece[]): Piece[][] {
+  return cut(
+    pieces,
+    (piece, previous) => endsSentence(previous, piece) && !/^[.!?\n]$/.test(piece.key),
+  );
+}
+
+/** At commas, brackets and emoji. Colons and dashes tie a label to its amount, so they do not cut. */
+export function splitAtPauses(sentence: Piece[]): Piece[][] {
+  return cut(
+    sentence,
+    (piece, previous) =>
+      previous.kind === 'mark' && !/^[-:=.$"~>→]$/.test(previous.key) && piece.kind !== 'mark',
+  );
+}
+
+/** A verb takes along the words that lean on it: "eu não me". */
+function startOfVerb(verb: Piece): Piece {
+  let start = verb;
+  while (
+    start.previous &&
+    (isCue(start.previous, 'not', 'supposing', 'payer', 'share') ||
+      /^(me|eu|ja|so|ainda)$/.test(start.previous.key))
+  ) {
+    start = start.previous;
+  }
+  return start;
+}
+
+/** Speech has no commas, so each further verb opens a clause. */
+function splitAtVerbs(pieces: Piece[]): Piece[][] {
+  const starts = pieces.filter(isVerb).map(startOfVerb);
+  return cutAt(
+    pieces,
+    starts.slice(1).filter((start) => !isVerb(start.previous)),
+  );
+}
+
+/** In "uber 14 no pix almoço 31", the next item starts at "almoço". */
+function nextLabel(amount: Piece): Piece | undefined {
+  let piece = amount.next;
+  while (piece && !piece.amount && (piece.kind !== 'word' || isSmallWord(piece)))
+    piece = piece.next;
+  return piece;
+}
+
+/** In "gastei 50 no bar saldo 200", the second amount takes "saldo" along. */
+function ownLeadIn(amount: Piece): Piece {
+  for (let piece = amount.previous; piece && !piece.amount; piece = piece.previous) {
+    if (
+      piece.installments ??
+      isCue(piece, 'aside', 'total', 'not', 'correction', 'outflow', 'inflow', 'share')
+    )
+      return piece;
+  }
+  return amount;
+}
+
+function splitAtAmounts(pieces: Piece[]): Piece[][] {
+  const amounts = pieces.filter((piece) => piece.amount);
+  const [first] = amounts;
+  if (!first || amounts.length === 1) return [pieces];
+  const labelsComeFirst = pieces.slice(0, pieces.indexOf(first)).some(isLabel);
+  return cutAt(
+    pieces,
+    labelsComeFirst ? amounts.slice(0, -1).map(nextLabel) : amounts.slice(1).map(ownLeadIn),
+  );
+}
+
+/** Each run has at most one verb and one amount. */
+export function splitClauses(phrase: Piece[]): Piece[][] {
+  return cut(phrase, (piece) => isCue(piece, 'and', 'but', 'that'))
+    .flatMap(splitAtVerbs)
+    .flatMap(splitAtAmounts);
+}

@@ -1,0 +1,26 @@
+import type { Clause } from '../clauses/read-clauses.ts';
+import type { Stance } from '../clauses/stance.ts';
+import type { Piece } from '../pieces/piece.ts';
+import type { Amount } from '../spans/span.ts';
+
+/** An amount that may have moved. */
+export interface Claim extends Amount {
+  piece: Piece;
+  clause: Clause;
+  /** The clause whose verb speaks for the amount: its own, or one nearby. */
+  governor: Clause;
+  stance: Stance;
+}
+
+/** One claim with all the clauses that tell of it. */
+export interface Story {
+  /** The clause with the amount or, where none is given, with the verb. */
+  main: Clause;
+  governor: Clause;
+  clauses: Clause[];
+  pieces: Piece[];
+}
+
+export function isMovement(stance: Stance): boolean {
+  return stance === 'out' || stance === 'in';
+}

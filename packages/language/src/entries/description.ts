@@ -1,0 +1,77 @@
+import { LIMITS } from '@foiquanto/domain/limits';
+import { capitalize, fold } from '@foiquanto/domain/text';
+import { isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+import { OF_WORDS } from '../vocabulary/grammar.ts';
+import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
+import type { Story } from './claim.ts';
+
+const MOST_LABELS = 4;
+
+function isShouted(text: string): boolean {
+  return text.length > 3 && text === text.toUpperCase();
+}
+
+/** The vocabulary's spelling where only accents, capitals or a typo differ: "farmacia", "IFOOD". */
+function spell(piece: Piece): string {
+  const { term, key, text } = piece;
+  if (
+    term &&
+    (piece.misspelt || fold(term.spelling).replaceAll('-', ' ') === key.replaceAll(' - ', ' '))
+  )
+    return term.spelling;
+  if (!isLabel(piece)) return fold(text) === 'para' ? 'para' : key;
+  if (!isShouted(text)) return text;
+  return term ? text.toLowerCase() : capitalize(text.toLowerCase());
+}
+
+/** The label next to this one, with the small words between them, if they form one name. */
+function stepFrom(label: Piece, side: 'previous' | 'next', within: Set<Piece>): Piece[] {
+  const step: Piece[] = [];
+  for (
+    let piece = label[side];
+    piece && within.has(piece) && step.length < 3;
+    piece = piece[side]
+  ) {
+    step.push(piece);
+    const isList = step.some(({ key }) => key === 'e' || key === ',');
+    if (isLabel(piece)) return !isList || (piece.term && label.term) ? step : [];
+    const links =
+      side === 'next'
+        ? isSmallWord(piece) && piece.key !== 'por'
+        : OF_WORDS.has(piece.key) || /^n[oa]$/.test(piece.key);
+    if (!links && piece.key !== 'e' && piece.key !== ',') break;
+  }
+  return [];
+}
+
+function nameAround(anchor: Piece, story: Story): Piece[] {
+  const within = new Set(story.pieces);
+  const name = [anchor];
+  for (let labels = 1; labels < MOST_LABELS; labels += 1) {
+    const before = stepFrom(name[0] ?? anchor, 'previous', within);
+    if (before.length > 0) name.unshift(...before.toReversed());
+    else name.push(...stepFrom(name.at(-1) ?? anchor, 'next', within));
+  }
+  return name;
+}
+
+/** What a person would have typed in a form: "Ração do gato", not the sentence. */
+export function describe(story: Story, subject: Piece | undefined): string {
+  const noun = NOUN_OF_VERB.get(subject?.key ?? '');
+  if (noun) return noun;
+
+  const anchor = isLabel(subject)
+    ? subject
+    : [...story.main.pieces, ...story.governor.pieces].find(
+        (piece) => isLabel(piece) && story.pieces.includes(piece),
+      );
+  if (!anchor) return NOUN_OF_VERB.get(story.governor.verb?.key ?? '') ?? '';
+
+  const name = nameAround(anchor, story)
+    .map(spell)
+    .join(' ')
+    .replaceAll(' ,', ',')
+    .replace(/\s+/g, ' ');
+  // "iFood" and "iPhone" keep their own capitals.
+  return (/^.\p{Lu}/u.test(name) ? name : capitalize(name)).slice(0, LIMITS.descriptionCharacters);
+}

@@ -1,0 +1,75 @@
+import { piecesOf } from '../clauses/read-clauses.ts';
+import { hasCue, isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+import { isMovement, type Claim, type Story } from './claim.ts';
+
+/** A note such as "conserto do portão 80" has few words that the vocabulary lacks. */
+const MOST_UNKNOWN_WORDS = 3;
+
+function speaksOfMoney(piece: Piece): boolean {
+  return (
+    Boolean(piece.term ?? piece.method ?? piece.accountIds ?? piece.installments) ||
+    isCue(piece, 'outflow', 'inflow', 'note', 'savings')
+  );
+}
+
+function isTakenBack({ main, clauses, pieces }: Story, claim: Claim): boolean {
+  if (
+    pieces.some(
+      (piece) =>
+        piece.cue === 'denied' && (piece.key !== 'mentira' || piece.start > claim.piece.start),
+    )
+  )
+    return true;
+  if (isMovement(claim.stance)) return false;
+  const after = clauses.filter((clause) => clause.index >= main.index);
+  const staysUnpaid = after.some(
+    (clause) =>
+      clause.stance === 'unmoved' &&
+      !clause.amount &&
+      !clause.relative &&
+      !clause.pieces.some((piece) => isLabel(piece) && piece.term),
+  );
+  return staysUnpaid || hasCue(piecesOf(after), 'calledOff');
+}
+
+/** With no verb at all, a message is a record only if it reads like a note or a bank's notice. */
+function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
+  const sentence = clauses.filter((clause) => clause.sentence === main.sentence);
+  if (sentence.some((clause) => clause.asked) || hasCue(main.pieces, 'habit', 'request'))
+    return false;
+  if (hasCue(pieces, 'outflow', 'inflow', 'note')) return true;
+  if (clauses.some((clause) => clause.stance === 'unmoved' && !clause.relative)) return false;
+
+  const hasOwnTerm = main.pieces.some((piece) => piece.term);
+  const unknown = (hasOwnTerm ? main.pieces : pieces).filter(
+    (piece) => isLabel(piece) && !piece.term,
+  );
+  const remarks = clauses.some(
+    (clause) =>
+      clause.stance === 'remark' &&
+      !clause.relative &&
+      !clause.amount &&
+      (clause.index < main.index || !hasOwnTerm),
+  );
+  if (remarks && !(hasOwnTerm && claim.marked)) return false;
+  if (claim.marked) return true;
+  if (pieces.some(speaksOfMoney)) return unknown.length <= MOST_UNKNOWN_WORDS;
+  const onlyLabels = pieces.every(
+    (piece) => piece.kind !== 'word' || isLabel(piece) || isSmallWord(piece),
+  );
+  const isAtEdge =
+    !claim.piece.previous ||
+    (claim.piece.next?.kind !== 'word' && !isSmallWord(claim.piece.previous));
+  return onlyLabels && isAtEdge && unknown.length <= MOST_UNKNOWN_WORDS;
+}
+
+/** Whether the message gives reason enough to take the number for money that moved. */
+export function isBelievable(story: Story, claim: Claim): boolean {
+  if (isTakenBack(story, claim)) return false;
+  const isSure = claim.marked || isCue(claim.governor.verb, 'paid', 'bought', 'sold');
+  if (!isSure && hasCue(story.main.pieces, 'smallTalk')) return false;
+  if (isMovement(claim.stance)) return true;
+  if (claim.stance === 'silent') return readsAsNote(story, claim);
+  const isPrice = claim.stance === 'cost' || claim.piece.previous?.key === 'por';
+  return claim.marked || isPrice || story.pieces.some(speaksOfMoney);
+}

@@ -1,0 +1,59 @@
+import type { Clause } from '../clauses/read-clauses.ts';
+import { hasCue, isCue, isLabel } from '../pieces/piece.ts';
+import { isMovement, type Claim } from './claim.ts';
+
+/** How many clauses away a verb can still speak for an amount. */
+const REACH = 8;
+
+/** For an amount with no verb of its own: "paguei a luz, 150", or the next item of a list. */
+function findGovernor(clause: Clause, clauses: Clause[], previous: Claim | undefined): Clause {
+  const from = Math.max(clause.index - REACH, previous ? previous.clause.index + 1 : 0);
+  const before = clauses.slice(from, clause.index).filter((other) => !other.asked);
+  const decides = (other: Clause): boolean =>
+    isMovement(other.stance) || other.stance === 'unmoved';
+  const next = clauses[clause.index + 1];
+  const listHead =
+    previous && !hasCue(previous.clause.pieces, 'aside') ? previous.governor : undefined;
+  return (
+    before.findLast((other) => decides(other) && !other.relative) ??
+    before.findLast((other) => isMovement(other.stance) && !previous) ??
+    before.findLast((other) => other.stance === 'did' && !other.relative) ??
+    (next && !next.amount && !next.asked && decides(next) && !listHead ? next : undefined) ??
+    (listHead?.stance === 'silent' ? undefined : listHead) ??
+    clause
+  );
+}
+
+/** "A luz veio 180, já paguei" and "tava 90 e eu comprei": a price, and then its payment. */
+function findSettlement(clause: Clause, clauses: Clause[]): Clause | undefined {
+  if (!isCue(clause.verb, 'billed', 'quoting', 'owing') || hasCue(clause.pieces, 'aside'))
+    return undefined;
+  const after = clauses.slice(clause.index + 1, clause.index + REACH);
+  if (after.some((other) => other.amount)) return undefined;
+  const settles = (other: Clause): boolean =>
+    isMovement(other.stance) && !other.pieces.some(isLabel);
+  const before =
+    clause.verb?.cue === 'billed' ? clauses.slice(Math.max(0, clause.index - 2), clause.index) : [];
+  return after.find(settles) ?? before.find((other) => isMovement(other.stance) && !other.amount);
+}
+
+/** Every amount of the message, with what is said of it. */
+export function findClaims(clauses: Clause[]): Claim[] {
+  const claims: Claim[] = [];
+  for (const clause of clauses) {
+    const piece = clause.amount;
+    if (!piece?.amount) continue;
+    const governor =
+      clause.stance === 'silent'
+        ? findGovernor(clause, clauses, claims.at(-1))
+        : (findSettlement(clause, clauses) ?? clause);
+    claims.push({
+      ...piece.amount,
+      piece,
+      clause,
+      governor,
+      stance: clause.asked ? 'unmoved' : governor.stance,
+    });
+  }
+  return claims;
+}

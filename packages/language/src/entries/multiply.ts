@@ -1,0 +1,65 @@
+import { isCue, isLabel, type Piece } from '../pieces/piece.ts';
+import type { Claim } from './claim.ts';
+
+/** How many pieces back a count or a number of instalments can stand from its price. */
+const REACH = 14;
+
+function lookBack(
+  from: Piece,
+  isIt: (piece: Piece) => unknown,
+  stopsAt: (piece: Piece) => unknown,
+): Piece | undefined {
+  let piece = from.previous;
+  for (let steps = 0; piece && steps < REACH; steps += 1, piece = piece.previous) {
+    if (isIt(piece)) return piece;
+    if (piece.amount ?? stopsAt(piece)) return undefined;
+  }
+  return undefined;
+}
+
+/** The number of instalments when the amount is one of them: "10x de 150", "59,90 x 5". */
+export function installmentsPricedBy({ piece }: Claim): number | undefined {
+  if (piece.next?.installments && piece.next.key.startsWith('x ')) return piece.next.installments;
+  if (piece.previous?.installments) return piece.previous.installments;
+
+  const isEach = isCue(piece.next, 'each', 'habit') || piece.next?.next?.key === 'parcela';
+  const isNamedPart = lookBack(
+    piece,
+    ({ key }) => /^(parcelas?|cada)$/.test(key),
+    (other) => other.kind === 'mark',
+  );
+  if (isEach || isNamedPart)
+    return lookBack(
+      piece,
+      (other) => other.installments,
+      () => false,
+    )?.installments;
+  if (piece.previous?.key !== 'de') return undefined;
+  return lookBack(
+    piece,
+    (other) => other.installments,
+    (other) => isLabel(other) || isCue(other, 'total'),
+  )?.installments;
+}
+
+export function isUnitPrice({ piece, clause }: Claim): boolean {
+  if (isCue(piece.next, 'each')) return true;
+  const before = clause.pieces.slice(0, clause.pieces.indexOf(piece));
+  if (before.some((other) => other.key.startsWith('cada'))) return true;
+  return piece.previous?.key === 'a' && countBefore(piece) !== undefined;
+}
+
+function countBefore(price: Piece): number | undefined {
+  return lookBack(
+    price,
+    (piece) => piece.count,
+    () => false,
+  )?.count;
+}
+
+/** Turns the price of one unit or one instalment into the whole. */
+export function multiply(claim: Claim): Claim {
+  const times =
+    installmentsPricedBy(claim) ?? (isUnitPrice(claim) ? countBefore(claim.piece) : undefined);
+  return times ? { ...claim, cents: Math.round(claim.cents * times), marked: true } : claim;
+}

@@ -1,0 +1,100 @@
+import { sumCents } from '@foiquanto/domain/money';
+import { piecesOf, type Clause } from '../clauses/read-clauses.ts';
+import { hasCue, isCue, isLabel, type Piece } from '../pieces/piece.ts';
+import { isMovement, type Claim } from './claim.ts';
+import { installmentsPricedBy, isUnitPrice } from './multiply.ts';
+
+/** What is said after one amount, up to the end of the next one's clause. */
+function saidOf(later: Claim, earlier: Claim, clauses: Clause[]): Piece[] {
+  return piecesOf(clauses.slice(earlier.clause.index + 1, later.clause.index + 1));
+}
+
+function namesSomethingNew(
+  said: Piece[],
+  earlier: Claim,
+  isName: (piece: Piece) => boolean,
+): boolean {
+  const known = new Set(earlier.clause.pieces.map((piece) => piece.key));
+  return said.some((piece) => isName(piece) && !known.has(piece.key));
+}
+
+/** "Trinta, não, trinta e cinco". */
+function isCorrected(earlier: Claim, later: Claim): boolean {
+  for (let piece = earlier.piece.next; piece && piece !== later.piece; piece = piece.next) {
+    if (piece.cue === 'correction' || piece.key === 'mentira') return true;
+    if (piece.key === 'nao' && !isLabel(piece.next) && piece.previous?.key !== 'e') return true;
+  }
+  return false;
+}
+
+/** The one claim that two neighbours come to, or null when they are two movements. */
+function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
+  const said = saidOf(later, earlier, clauses);
+  const hasNewTerm = namesSomethingNew(
+    said,
+    earlier,
+    (piece) => isLabel(piece) && piece.term !== undefined,
+  );
+  const hasNewLabel = namesSomethingNew(later.clause.pieces, earlier, isLabel);
+  const laterInstead = isMovement(later.stance)
+    ? later
+    : { ...later, stance: earlier.stance, governor: earlier.governor };
+
+  if (isMovement(earlier.stance) && isMovement(later.stance) && earlier.stance !== later.stance)
+    return null;
+  if (hasCue([...earlier.clause.pieces, ...said], 'downPayment')) return null;
+  if (hasCue(said, 'share')) return laterInstead;
+
+  const installments = installmentsPricedBy(later);
+  if (installments && !installmentsPricedBy(earlier)) {
+    // A total that differs by more than rounding is the price before interest.
+    if (Math.abs(later.cents - earlier.cents) < installments * 100) return earlier;
+    if (!hasNewTerm) return laterInstead;
+  }
+  if (hasNewTerm) return null;
+
+  if (isCorrected(earlier, later)) return laterInstead;
+  if (isCue(later.piece.previous, 'not')) return earlier;
+  if (later.cents === earlier.cents && !hasNewLabel && !said.some((piece) => piece.key === 'mais'))
+    return earlier;
+  if (isUnitPrice(later) && !isUnitPrice(earlier)) return earlier;
+  if (hasCue(said, 'but', 'total', 'aside') || isUnitPrice(earlier)) return laterInstead;
+  if (
+    hasNewLabel ||
+    said.some((piece) => /^(mais|depois|outros?|outras?)$/.test(piece.key) || piece.date)
+  )
+    return null;
+  if (!earlier.marked && isLabel(earlier.piece.previous) && (later.marked || later.clause.verb))
+    return laterInstead;
+  if (earlier.stance === 'cost' && isMovement(later.clause.stance)) return later;
+  if (later.piece.previous?.key === '+' || said.some((piece) => piece.method)) return null;
+  return { ...earlier, otherCents: later.cents };
+}
+
+/** "130 no total, sendo 90 de gasolina e 40 de almoço" is two movements, not three. */
+function withoutTotal(claims: Claim[]): Claim[] {
+  if (claims.length < 3) return claims;
+  const sum = sumCents(claims.map((claim) => claim.cents));
+  const total = [claims.at(-1), claims[0]].find((claim) => {
+    if (!claim) return false;
+    const isSum = claim.cents * 2 === sum;
+    const hasTerm = claim.clause.pieces.some((piece) => isLabel(piece) && piece.term);
+    return hasCue(claim.clause.pieces, 'total') ? isSum || !hasTerm : isSum && !hasTerm;
+  });
+  return claims.filter((claim) => claim !== total);
+}
+
+/** Leaves one claim for each movement, where a message gives several figures for it. */
+export function reconcile(claims: Claim[], clauses: Clause[]): Claim[] {
+  const kept: Claim[] = [];
+  for (const claim of withoutTotal(claims)) {
+    const earlier = kept.at(-1);
+    const merged =
+      earlier && claim.clause.index - earlier.clause.index < 12
+        ? merge(earlier, claim, clauses)
+        : null;
+    if (merged) kept.pop();
+    kept.push(merged ?? claim);
+  }
+  return kept;
+}

@@ -1,0 +1,74 @@
+import type { Day } from '@foiquanto/domain/calendar';
+import type { Clause } from '../clauses/read-clauses.ts';
+import { isCue, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
+import { OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
+import { isMovement, type Story } from './claim.ts';
+
+/** In "paguei a faxina de segunda" the day is the cleaning's, and in "pra sábado" it is to come. */
+function datesTheMoney(piece: Piece, { governor }: Story): boolean {
+  if (piece.date === undefined && !piece.period) return false;
+  if (isLedBy(piece, TO_WORDS) || piece.previous?.key === 'desde') return false;
+  if (piece.period)
+    return (
+      (!isLedBy(piece, OF_WORDS) && !isLabel(piece.previous)) ||
+      (/passad/.test(piece.key) && !isLedBy(piece, OF_WORDS))
+    );
+  if (!isLedBy(piece, OF_WORDS) || !isLabel(piece.previous?.previous)) return true;
+  return !isMovement(governor.stance) || governor.verb?.key === 'gastei';
+}
+
+/** The clauses whose dates can be the money's, likeliest first. */
+function datingClauses({ main, governor, clauses }: Story): Clause[] {
+  const tells = (clause: Clause): boolean =>
+    clause.stance !== 'unmoved' && !(clause.relative && clause.stance === 'remark');
+  const before = clauses.filter((clause) => clause.index < main.index && tells(clause));
+  const after = clauses.filter(
+    (clause) =>
+      clause.index > main.index &&
+      tells(clause) &&
+      clause.stance !== 'remark' &&
+      !clause.relative &&
+      !clause.pieces.some(isLabel),
+  );
+  return [
+    main,
+    ...(clauses.includes(governor) ? [governor] : []),
+    ...before.toReversed(),
+    ...after,
+  ];
+}
+
+/** "Hoje, não, pera, foi ontem". */
+function isRetracted({ next }: Piece): boolean {
+  const following = next?.kind === 'mark' ? next.next : next;
+  return isCue(following, 'correction') || (following?.key === 'nao' && !isLabel(following.next));
+}
+
+/** The piece that says when the money moved. */
+export function findWhen(story: Story, today: Day): Piece | undefined {
+  const dates = datingClauses(story).map((clause) =>
+    clause.pieces.filter((piece) => datesTheMoney(piece, story)),
+  );
+  const standing = dates.map((inClause) => inClause.filter((piece) => !isRetracted(piece)));
+  const likeliest = [...standing, ...dates].find((inClause) => inClause.length > 0) ?? [];
+  const past = likeliest.filter((piece) => piece.date && piece.date <= today);
+  // "Sexta, dia 8" is exact in its number, and "agora" is often only a manner of speaking.
+  return (
+    past.find((piece) => /\d/.test(piece.key)) ??
+    past.find((piece) => piece.key !== 'agora') ??
+    past[0] ??
+    likeliest[0]
+  );
+}
+
+export function isAhead({ date, period }: Piece, today: Day): boolean {
+  return (date ?? period?.from ?? today) > today;
+}
+
+/** Null when the message names no one day that has come: "mês passado", "31/02". */
+export function dayOf(when: Piece | undefined, today: Day): Day | null {
+  if (!when) return today;
+  if (isAhead(when, today)) return null;
+  if (when.period) return when.period.to >= today ? today : null;
+  return when.date ?? null;
+}

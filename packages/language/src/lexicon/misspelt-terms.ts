@@ -1,0 +1,47 @@
+import { isOneSlipApart } from '../text/respell.ts';
+import { oneWordTerms, stemOf, type Term } from './terms.ts';
+
+/** Spellings that a Brazilian would read aloud alike get one form: "asougue" and "açougue". */
+function soundOf(stem: string): string {
+  return stem
+    .replace(/[cs]h/g, 'x')
+    .replace(/qu|k/g, 'c')
+    .replace(/[cz]/g, 's')
+    .replace(/g(?=[ei])/g, 'j')
+    .replace(/l(?![aeiouh])|w/g, 'u')
+    .replace(/m(?![aeiou])/g, 'n')
+    .replace(/y|e$/g, 'i')
+    .replace(/^h|(?<=e)i(?=[rxj])|(?<=o)u/g, '')
+    .replace(/(.)\1/g, '$1');
+}
+
+const byStem = new Map(oneWordTerms());
+const bySound = new Map<string, Term>();
+const byFirstLetter = new Map<string, string[]>();
+for (const [stem, term] of byStem) {
+  if (!bySound.has(soundOf(stem))) bySound.set(soundOf(stem), term);
+  const stems = byFirstLetter.get(stem.charAt(0)) ?? [];
+  byFirstLetter.set(stem.charAt(0), stems);
+  if (stem.length >= 4) stems.push(stem);
+}
+
+/** "Lanchinho" is a lanche, "pizzazinha" a pizza and "mercadão" a mercado. */
+function undiminished(stem: string): Term | undefined {
+  const root = /^(.{3,}?)z?(?:inh[oa]|ao|ona)$/
+    .exec(stem)?.[1]
+    ?.replace(/qu$/, 'c')
+    .replace(/gu$/, 'g');
+  if (root === undefined) return undefined;
+  const endings = stem.endsWith('a') ? ['', 'a', 'e'] : ['', 'o', 'e'];
+  return endings.map((ending) => byStem.get(root + ending)).find(Boolean);
+}
+
+/** The term that an unknown word was most likely meant to be. */
+export function guessTerm(key: string): Term | undefined {
+  const stem = stemOf(key);
+  if (stem.length < 3) return undefined;
+  const alike = undiminished(stem) ?? bySound.get(soundOf(stem));
+  if (alike || stem.length < 4) return alike;
+  const slipped = byFirstLetter.get(stem.charAt(0))?.find((known) => isOneSlipApart(stem, known));
+  return byStem.get(slipped ?? '');
+}

@@ -1,0 +1,83 @@
+import { partsOf, type Day } from '@foiquanto/domain/calendar';
+import { fold } from '@foiquanto/domain/text';
+import type { Term } from '../lexicon/terms.ts';
+import { setOf } from '../vocabulary/list.ts';
+import { MODEL_NAMES } from '../vocabulary/units.ts';
+import { isCue, isLabel, leadIn, type Piece } from './piece.ts';
+
+const RIDE_APP: Term = { spelling: '99', expense: { category: 'transport', rank: 'place' } };
+const BEFORE_RIDE_APP = setOf('um, uma, o, a, no, na, do, da, pelo, pela, app, aplicativo');
+const BEFORE_PRICE = setOf('por, de, a, :, -, =');
+
+/** Nobody writes "paguei 3 boletos" of three reais, though "gastei 45 remédios" is 45 reais. */
+const LARGEST_USUAL_COUNT = 12;
+
+function followsVerbOfMoney(piece: Piece): boolean {
+  return isCue(leadIn(piece), 'paid', 'cost', 'received', 'arrived');
+}
+
+function hasPriceNext({ next }: Piece): boolean {
+  return Boolean(next?.amount ?? (BEFORE_PRICE.has(next?.key ?? '') && next?.next?.amount));
+}
+
+function isRideApp(piece: Piece, hasRival: boolean): boolean {
+  if (piece.key !== '99') return false;
+  if (BEFORE_RIDE_APP.has(piece.previous?.key ?? '')) return true;
+  const isPriceOfSomething =
+    followsVerbOfMoney(piece) ||
+    piece.previous?.key === 'por' ||
+    isLabel(piece.previous) ||
+    isLabel(piece.next) ||
+    (/^(de|n[oa])$/.test(piece.next?.key ?? '') && piece.next?.next?.term !== undefined);
+  return hasRival && (hasPriceNext(piece) || !isPriceOfSomething);
+}
+
+/** "Pizzas" is a plural; "ônibus" and "Americanas" only end like one. */
+function isPluralNoun(piece: Piece | undefined): boolean {
+  if (!piece || !isLabel(piece)) return false;
+  const [word = ''] = piece.key.split(' ');
+  return word.endsWith('s') && !fold(piece.term?.spelling ?? '').startsWith(word);
+}
+
+function isCount(piece: Piece, hasRival: boolean): boolean {
+  const value = Number(piece.key);
+  if (!isPluralNoun(piece.next)) {
+    // People drop the plural: "comprei 2 pastel", "1 coxinha 8".
+    const startsItem = !isLabel(piece.previous) && !followsVerbOfMoney(piece);
+    const isFew = value <= (hasRival ? 4 : 1) || isCue(piece.previous, 'bought', 'sold');
+    return isLabel(piece.next) && startsItem && isFew;
+  }
+  if (value <= LARGEST_USUAL_COUNT || !piece.next?.term) return true;
+  if (followsVerbOfMoney(piece) || piece.previous?.term?.expense) return false;
+  return hasRival || piece.previous?.kind === 'word';
+}
+
+function isYear(piece: Piece, hasRival: boolean, today: Day): boolean {
+  if (!/^(199\d|20[0-3]\d)$/.test(piece.text) || piece.text === '2000') return false;
+  if (followsVerbOfMoney(piece) || piece.previous?.key === 'por') return false;
+  const isAboutNow = Math.abs(Number(piece.text) - partsOf(today).year) <= 1;
+  return isAboutNow || (hasRival && !piece.text.endsWith('0'));
+}
+
+/** "iPhone 15", or the size in "tênis 42 por 300". */
+function isModelOrSize(piece: Piece): boolean {
+  const lastWordBefore = piece.previous?.key.split(' ').at(-1) ?? '';
+  if (MODEL_NAMES.has(lastWordBefore) && Number(piece.key) < 30) return true;
+  return isLabel(piece.previous) && hasPriceNext(piece) && piece.next?.key !== '99';
+}
+
+/** Takes the amount away from each plain number that its neighbours show to be something else. */
+export function settleBareNumbers(pieces: Piece[], today: Day): void {
+  const numbers = pieces.filter((piece) => piece.amount);
+  const hasRival = numbers.length > 1;
+  for (const piece of numbers) {
+    if (piece.amount?.marked) continue;
+    if (isRideApp(piece, hasRival)) {
+      Object.assign(piece, { amount: undefined, kind: 'word', term: RIDE_APP });
+    } else if (isYear(piece, hasRival, today) || isModelOrSize(piece)) {
+      Object.assign(piece, { amount: undefined, kind: 'word' });
+    } else if (isCount(piece, hasRival)) {
+      Object.assign(piece, { amount: undefined, count: Number(piece.key.replace('.', '')) });
+    }
+  }
+}

@@ -1,0 +1,18 @@
+import { guessTerm } from '../lexicon/misspelt-terms.ts';
+import { isLabel, type Piece } from './piece.ts';
+
+/** Past this many unknown words a text is prose, where a near match is mostly chance. */
+const MOST_GUESSES = 4;
+
+/** Where no word is a known thing or place, takes an unknown one for the term that it resembles. */
+export function guessMisspelt(pieces: Piece[]): void {
+  if (pieces.some(({ term }) => term && (term.expense ?? term.income)?.rank !== 'hint')) return;
+  const unknown = pieces.filter((piece) => isLabel(piece) && !piece.term && !piece.cue);
+  if (unknown.length > MOST_GUESSES) return;
+  for (const piece of unknown) {
+    const isName = piece.previous !== undefined && /^\p{Lu}\p{Ll}/u.test(piece.text);
+    if (isName) continue;
+    piece.term = guessTerm(piece.key);
+    piece.misspelt = piece.term !== undefined;
+  }
+}

@@ -1,0 +1,68 @@
+import { MONEY_WORD, NUMBER } from './shapes.ts';
+import { rule, type Amount, type Rule, type Span } from './span.ts';
+
+const CURRENCY = String.raw`(?:\$ (?:[:.] )?)`;
+const CENTAVOS = String.raw`(\d\d?)`;
+// What may follow centavos. A noun may not: "uber 20 e 15 pães" has none.
+const THEN = String.raw`(?= $| [^a-z\d]| (?!\S{3,}s )| (?:${MONEY_WORD}|mais|depois) )`;
+
+/** Reads "1.234,56", "1234.56", "1,234.56", "1.500" and "12,5". */
+function parseAmount(text: string): Amount | null {
+  const [, whole, decimals] =
+    /^([1-9]\d{0,2}(?:[.,]\d{3})+|0?\d|[1-9]\d{1,8})(?:[.,](\d\d?))?$/.exec(text) ?? [];
+  if (whole === undefined) return null;
+  const cents = Number(whole.replace(/\D/g, '')) * 100 + Number((decimals ?? '').padEnd(2, '0'));
+  // "1,500" is English for 1.500, or a slip for 1,50.
+  const otherCents = /^\d+,\d{3}$/.test(text) ? Math.round(cents / 1000) : undefined;
+  return { cents, marked: decimals?.length === 2, otherCents };
+}
+
+function marked([reais = '', centavos = '']: string[]): Span | null {
+  const amount = parseAmount(reais.replaceAll(' ', ''));
+  return amount && { amount: { ...amount, cents: amount.cents + Number(centavos), marked: true } };
+}
+
+export const AMOUNT_RULES: Rule[] = [
+  // Thousands set off by a space: "R$ 1 260,00", "12 000".
+  rule(String.raw`${CURRENCY}(\d{1,3}(?: \d{3}){1,2}(?:,\d\d)?)`, marked),
+  rule(
+    String.raw`(\d{1,3} 0\d\d(?:,\d\d)?|\d \d{3},\d\d|(?<=ei |recebi |de |por )\d\d? \d{3}(?:,\d\d)?)(?: ${MONEY_WORD})?`,
+    marked,
+  ),
+
+  rule(
+    String.raw`${CURRENCY}?([\d.]+)(?: ${MONEY_WORD})?(?: e| com| ,)? ${CENTAVOS} centavos?`,
+    marked,
+  ),
+  rule(
+    String.raw`${CURRENCY}?([\d.]+) (?:virgula|ponto) (0 )?${CENTAVOS}(?: ${MONEY_WORD})?`,
+    ([reais, zero, decimals]) => marked([`${reais},${zero}${decimals}`]),
+  ),
+  rule(
+    String.raw`${CURRENCY}?([\d.]+)(?: ${MONEY_WORD})? (?:e|com) (\d\d)${THEN}(?: ${MONEY_WORD})?`,
+    marked,
+  ),
+  rule(String.raw`(\d+) (?:${MONEY_WORD} )?e meio`, ([reais = '']) => marked([reais, '50'])),
+  // A space that slipped in beside the comma: "118, 50".
+  rule(String.raw`${CURRENCY}?([\d.]+) , (\d\d)(?: ${MONEY_WORD}|(?= $| [.!\n] ))`, marked),
+  rule(String.raw`(?:${CURRENCY}|(?<=(?:gastei|paguei|recebi) ))([\d.]+) , (\d\d)${THEN}`, marked),
+  // "Dois e quinhentos" leaves out the "mil".
+  rule(String.raw`([1-9]) e ([1-9][05]0)(?: ${MONEY_WORD})?`, (digits) =>
+    marked([digits.join('')]),
+  ),
+  rule(`${CENTAVOS} centavos?`, ([centavos = '']) => marked(['0', centavos])),
+
+  // A few "paus" are reais to some and thousands to others.
+  rule(String.raw`(\d(?:,\d)?) paus?`, ([figure = '']) => {
+    const amount = parseAmount(figure);
+    return (
+      amount && { amount: { cents: amount.cents, marked: true, otherCents: amount.cents * 1000 } }
+    );
+  }),
+  rule(`${CURRENCY}(?:- )?(${NUMBER})(?: ${MONEY_WORD})?`, marked),
+  rule(String.raw`(${NUMBER}) (?:(?:de )?reais|${MONEY_WORD}|r|\$(?! \d))`, marked),
+  rule(`(${NUMBER})`, ([figure = '']) => {
+    const amount = parseAmount(figure);
+    return amount && { amount };
+  }),
+];

@@ -1,0 +1,37 @@
+import { SHORT_MONTHS } from '../vocabulary/calendar.ts';
+import { FORGIVEN_WORDS, LOOKALIKES, SPELLED_OUT } from '../vocabulary/spelling.ts';
+import type { Token } from './tokenize.ts';
+
+/** One letter added, dropped or changed, or two neighbours swapped. */
+export function isOneSlipApart(typed: string, word: string): boolean {
+  if (Math.abs(typed.length - word.length) > 1) return false;
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at += 1;
+  const agreeAfter = (inTyped: number, inWord: number): boolean =>
+    typed.slice(at + inTyped) === word.slice(at + inWord);
+  const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
+  return agreeAfter(1, 1) || agreeAfter(1, 0) || agreeAfter(0, 1) || (swapped && agreeAfter(2, 2));
+}
+
+function respellWord(typed: string): string {
+  if (/^(?:k{2,}|(?:ha|he|rs){2,}h?)$/.test(typed)) return 'kk';
+  const key = typed.replace(/(\p{L})\1{2,}/gu, '$1');
+  if (LOOKALIKES.has(key)) return key;
+  return SPELLED_OUT.get(key) ?? FORGIVEN_WORDS.find((word) => isOneSlipApart(key, word)) ?? key;
+}
+
+/** "28/dez" and "dia 28 de dez" name a month; "2 de dez reais" does not. */
+function followsDay(tokens: Token[], index: number): boolean {
+  const before = tokens.slice(Math.max(0, index - 2), index).map((token) => token.key);
+  return (
+    /(?:^| )\d\d?(?: \/| de| -)?$/.test(before.join(' ')) && tokens[index + 1]?.key !== 'reais'
+  );
+}
+
+export function respell(tokens: Token[]): Token[] {
+  return tokens.map((token, index) => {
+    if (token.kind !== 'word') return token;
+    const month = SHORT_MONTHS.get(token.key);
+    return { ...token, key: month && followsDay(tokens, index) ? month : respellWord(token.key) };
+  });
+}

@@ -1,0 +1,39 @@
+import type { CategoryKey } from '@foiquanto/domain/categories';
+
+interface ContextRule {
+  /** A purchase in one of these categories... */
+  turns: CategoryKey[];
+  /** ...moves to this one when a term of this one is... */
+  into: CategoryKey;
+  when:
+    /** ...anywhere in the story, even as a hint; */
+    | 'mentioned'
+    /** ...anywhere in the story, as more than a hint; */
+    | 'named'
+    /** ...the place where it was bought; */
+    | 'boughtThere'
+    /** ...what it belongs to or is for. */
+    | 'itsOwner';
+}
+
+/** The first rule that fits decides. */
+export const CONTEXT_RULES: ContextRule[] = [
+  // pizza no iFood
+  { turns: ['food', 'groceries'], into: 'delivery', when: 'named' },
+  // levei o gato pra tomar vacina
+  { turns: ['health'], into: 'pets', when: 'mentioned' },
+  // shampoo do cachorro
+  {
+    turns: ['personalCare', 'shopping', 'groceries', 'food', 'travel', 'education'],
+    into: 'pets',
+    when: 'itsOwner',
+  },
+  // perfume de presente
+  { turns: ['shopping', 'personalCare'], into: 'giftsDonations', when: 'named' },
+  // sorvete no mercado
+  { turns: ['food'], into: 'groceries', when: 'boughtThere' },
+  // picanha no restaurante
+  { turns: ['groceries'], into: 'food', when: 'boughtThere' },
+  // lâmpada do carro
+  { turns: ['shopping', 'housing', 'groceries'], into: 'transport', when: 'itsOwner' },
+];

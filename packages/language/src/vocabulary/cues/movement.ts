@@ -1,0 +1,77 @@
+/** Words that say money moved. */
+export const MOVEMENT_CUES = {
+  /** The sender's money went out. */
+  paid: `
+    paguei, pagamos, gastei, gastamos, desembolsei, desembolsamos, torrei, torramos, quitei, quitamos, acertei com, liquidei,
+    banquei, doei, doamos, contribui, dizimei, ofertei, reembolsei, emprestei, apostei, pixei, despendi, arquei, custeei, amortizei,
+    morri em, morri com, morri numa, morri nuns, la se foram, la se foi, la se vao, se foram, foram se, foi embora, foram embora,
+    me custou, me custaram, me cobrou, me cobraram, me levou, me levaram, me arrancou, me arrancaram, me tomou, me comeu, me saiu,
+    fui cobrado, fui cobrada, fui taxado, fui taxada, debitou, debitaram, descontou, descontaram, foi debitado, foi debitada,
+    foram debitados, foi descontado, foi descontada, foi cobrado, foi cobrada, debitamos, cobramos,
+    saiu da conta, saiu da minha conta, sairam da conta, saiu do meu bolso,
+    efetuei o pagamento, realizei o pagamento, fiz o pagamento, fiz um pagamento, tive um gasto, tive uma despesa,
+    a gente pagou, a gente gastou, voce pagou, voce gastou, voce usou, voce enviou, voce transferiu, voce fez, voce realizou,
+    recebemos seu pagamento, recebemos o seu pagamento, recebemos o pagamento
+  `,
+  /** The same, but a number right after may count the goods. */
+  bought: `
+    comprei, compramos, a gente comprou, voce comprou, adquiri, parcelei, parcelamos, financiei, abasteci, abastecemos, assinei,
+    renovei, contratei, encomendei, recarreguei, enchi o tanque, completei o tanque, almocei, almocamos, jantei, jantamos, lanchei,
+    fiz uma compra, fiz compra, fiz compras, fiz a compra, fiz as compras, arrematei
+  `,
+  /** Money only when an amount and a purpose say so. Any other verb in -ei counts as one of these. */
+  did: `
+    fiz, fizemos, fui, fomos, dei, demos, pus, meti, pedi, pedimos, comi, comemos, bebi, bebemos, tomamos, pegamos, levamos, deixamos,
+    perdi, enchi, troquei, trouxe, vim, sai, saimos, tive, devolvi, transferi, dividi, dividimos, rachamos, garanti, imprimi, curti, assisti,
+    morreu, morreram, voou, voaram, sumiu, evaporou, rodou, vazou, dancou, renovou, levou, levaram, comeu, passou
+  `,
+  /** What something came to. */
+  cost: `
+    deu, deram, foi, foram, custou, custaram, saiu, sairam, ficou, ficaram, cobrou, cobraram, fechou, totalizou, somou,
+    fez por, deixou por, acabou saindo, acabou ficando, acabou dando
+  `,
+  received: `
+    recebi, recebemos, ganhei, ganhamos, faturei, faturamos, faturou, lucrei, apurei, embolsei, arrecadei, herdei,
+    rendeu, renderam, pingou, pingaram, creditou, creditaram, creditamos, estornou, estornaram, reembolsou, reembolsaram, ressarciu,
+    foi creditado, foi creditada, foram creditados, foi depositado, foi depositada, foi estornado, foi estornada, foi devolvido,
+    fui pago, fui paga, fui reembolsado, fui reembolsada, fui ressarcido, fui ressarcida,
+    caiu na conta, caiu na minha conta, entrou na conta, entrou na minha conta, ta na conta, ta na minha conta,
+    voce recebeu, voce ganhou, a gente recebeu, a gente ganhou, peguei de volta, consegui de volta
+  `,
+  sold: 'vendi, vendemos, revendi, a gente vendeu, desapeguei, cobrei, fechei o caixa, fechamos o caixa, voce vendeu',
+  /** Money came in only if it is money that "fell": a phone falls too. */
+  arrived: 'caiu, cairam, entrou, entraram, voltou, voltaram, liberou, liberaram, brotou',
+  /** Someone handed money over: to the sender, unless another receiver is named. */
+  theySent: `
+    depositou, depositaram, transferiu, transferiram, mandou, mandaram, enviou, enviaram, devolveu, devolveram, repassou, repassaram,
+    acertou, acertaram, adiantou, pixou, fez um pix, fez o pix, fez pix, fizeram um pix, fez uma transferencia, fez um deposito
+  `,
+  /** Someone paid: their own affair, unless they paid the sender. */
+  theyPaid: 'pagou, pagaram, quitou, deixou, emprestou, comprou, compraram',
+  theirMoney: `
+    gastou, gastaram, torrou, ganhou, ganharam, recebeu, receberam, vendeu, venderam, perdeu, bancou, tirou, financiou, doou,
+    quem pagou, por conta dele, por conta dela, por conta da empresa
+  `,
+  /** Still to happen, unless a `managed` cue comes first. */
+  toPay:
+    'pagar, gastar, comprar, quitar, desembolsar, abastecer, parcelar, assinar, renovar, torrar, doar, transferir',
+  toReceive: 'receber, ganhar, vender, cair, entrar, faturar, pingar',
+  managed: `
+    acabei de, acabo de, acabamos de, acabou de, acaba de, cabei de, terminei de, tive que, tive de, tivemos que, precisei, consegui, conseguimos,
+    resolvi, decidi, inventei de, aproveitei pra, fui obrigado a, fui obrigada a, o jeito foi, me fez, lembrei de
+  `,
+  /** Nouns and participles, which give a direction where no verb does. */
+  outflow: `
+    pago, paga, pagos, pagas, ta pago, ta paga, foi pago, foi paga, quitado, quitada, gasto, gastos, despesa, despesas, saida, saidas, compra,
+    compras, pagamento, enviado, enviada, debitado, debitada, cobrado, cobrada, cobranca, descontado, comprado, comprada, renovada, renovado,
+    aprovada, aprovado, foi aprovada, foi aprovado, autorizada, foi renovada, pagando, gastando, comprando
+  `,
+  inflow: `
+    recebido, recebida, recebidos, recebimento, creditado, creditada, depositado, depositada, deposito, estornado, estornada, devolvido, devolvida,
+    vendido, vendida, vendidos, vendidas, ganhos, entradas, credito em conta, de volta, vendendo, rodando
+  `,
+  saved:
+    'guardei, guardamos, poupei, apliquei, investi, aportei, separei, juntei, aporte, aplicacao',
+  redeemed: 'resgatei, resgatamos, resgate',
+  withdrew: 'saquei, sacamos, saque',
+} as const;
