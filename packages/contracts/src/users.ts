@@ -28,6 +28,8 @@ export const userSchema = preferencesSchema.extend({
   emailConfirmed: z.boolean(),
   /** False once the address's owner has claimed the account, until they choose a new one. */
   hasPassword: z.boolean(),
+  /** Whether there is an account to record to. Without one, the app opens on Onboarding. */
+  hasAccount: z.boolean(),
   createdAt: instantSchema,
   plan: z.enum(PLANS),
   /** Stays set after the trial, which is given once. */

@@ -2,7 +2,7 @@ import type { MiddlewareHandler } from 'hono';
 import type { Context } from '../../context.ts';
 import { emit } from '../../realtime.ts';
 import { Refusal } from '../../refusal.ts';
-import { findSession, type ActiveSession } from './sessions.ts';
+import { findSession, SESSION_ENDED, type ActiveSession } from './sessions.ts';
 import { bearerToken } from './tokens.ts';
 
 export interface SignedIn {
@@ -12,7 +12,7 @@ export interface SignedIn {
 export function requireSession(ctx: Context): MiddlewareHandler<SignedIn> {
   return async (c, next) => {
     const active = findSession(ctx, bearerToken(c.req.header('authorization')));
-    if (!active) throw new Refusal('unauthorized', 'Sua sessão terminou. Entre de novo.');
+    if (!active) throw new Refusal('unauthorized', SESSION_ENDED);
     c.set('user', active.user);
     c.set('session', active.session);
     await next();

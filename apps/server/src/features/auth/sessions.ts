@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { prepared } from '../../database/prepared.ts';
+import { Refusal } from '../../refusal.ts';
 import { users, type UserRow } from '../users/tables.ts';
 import { sessions, type SessionRow } from './tables.ts';
 import { hashToken, newToken } from './tokens.ts';
@@ -9,6 +10,14 @@ export interface ActiveSession {
   user: UserRow;
   session: SessionRow;
 }
+
+/** A user who has just signed in, and the bearer token they are given. */
+export interface Admission {
+  user: UserRow;
+  token: string;
+}
+
+export const SESSION_ENDED = 'Sua sessão terminou. Entre de novo.';
 
 const sessionByTokenHash = prepared((db) =>
   db
@@ -32,6 +41,19 @@ export function openSession(
 
 export function findSession(ctx: Context, token: string): ActiveSession | undefined {
   return sessionByTokenHash(ctx.db).get({ tokenHash: hashToken(token) });
+}
+
+export function requireStillOpen(ctx: Context, { tokenHash }: SessionRow): void {
+  const active = sessionByTokenHash(ctx.db).get({ tokenHash });
+  if (!active) throw new Refusal('unauthorized', SESSION_ENDED);
+}
+
+export function markOpenedByLink(ctx: Context, { tokenHash }: SessionRow): void {
+  ctx.db
+    .update(sessions)
+    .set({ openedBy: 'link', createdAt: ctx.clock.now() })
+    .where(eq(sessions.tokenHash, tokenHash))
+    .run();
 }
 
 function endSessionsWhere(ctx: Context, condition: SQL | undefined): void {

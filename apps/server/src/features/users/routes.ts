@@ -3,7 +3,8 @@ import { Hono } from 'hono';
 import type { Context } from '../../context.ts';
 import { readBody } from '../../http/request.ts';
 import type { SignedIn } from '../auth/guard.ts';
-import { presentUser, updateUser } from './users.ts';
+import { presentUser } from './present.ts';
+import { updateUser } from './users.ts';
 
 export function userRoutes(ctx: Context): Hono<SignedIn> {
   return new Hono<SignedIn>()

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { User } from '@foiquanto/contracts/users';
 import type { Day } from '@foiquanto/domain/calendar';
 import { planAt, type Plan } from '@foiquanto/domain/plans';
-import { levelFor, streakOn } from '@foiquanto/domain/rewards';
 import { dayAt, DEFAULT_TIME_ZONE } from '@foiquanto/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
@@ -17,8 +15,12 @@ const userById = prepared((db) =>
     .where(eq(users.id, sql.placeholder('id'))),
 );
 
+export function findUser(ctx: Context, id: string): UserRow | undefined {
+  return userById(ctx.db).get({ id });
+}
+
 export function getUser(ctx: Context, id: string): UserRow {
-  return found(userById(ctx.db).get({ id }), 'Usuário não encontrado.');
+  return found(findUser(ctx, id), 'Usuário não encontrado.');
 }
 
 export function findUserByEmail(ctx: Context, email: string): UserRow | undefined {
@@ -47,31 +49,4 @@ export function todayOf(ctx: Context, user: UserRow): Day {
 
 export function planOf(ctx: Context, user: UserRow): Plan {
   return planAt(user, ctx.clock.now());
-}
-
-export function presentUser(ctx: Context, user: UserRow): User {
-  return {
-    id: user.id,
-    email: user.email,
-    emailConfirmed: user.emailConfirmedAt !== null,
-    hasPassword: user.passwordHash !== null,
-    createdAt: user.createdAt.toISOString(),
-    timezone: user.timezone,
-    plan: planOf(ctx, user),
-    trialEndsAt: user.trialEndsAt?.toISOString() ?? null,
-    monthlyIncomeCents: user.monthlyIncomeCents,
-    summaryHour: user.summaryHour,
-    summaryEnabled: user.summaryEnabled,
-    alertsEnabled: user.alertsEnabled,
-    xp: user.xp,
-    level: levelFor(user.xp),
-    streakDays: streakOn(user, todayOf(ctx, user)),
-    lastActiveDate: user.lastActiveDate,
-    available: {
-      whatsapp: ctx.whatsapp !== null,
-      speech: ctx.speech !== null,
-      bank: ctx.bank !== null,
-      stores: ctx.stores !== null,
-    },
-  };
 }
