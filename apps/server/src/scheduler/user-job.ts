@@ -1,0 +1,82 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { weekOf, type Day } from '@foiquanto/domain/calendar';
+import { wallTimeAt } from '@foiquanto/domain/time';
+import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Context } from '../context.ts';
+import { users, type UserRow } from '../features/users/tables.ts';
+import { getUser } from '../features/users/users.ts';
+import type { Job } from './job.ts';
+import { inSlices } from './slices.ts';
+import { userJobRuns } from './tables.ts';
+
+export const NIGHTLY_HOUR = 21;
+
+interface UserJob {
+  name: string;
+  /** On the user's own calendar, where a week starts on Monday. */
+  every: 'day' | 'week';
+  /** It is due from this hour of the user's clock: a fixed one, or a column of `users`. */
+  hour: number | SQLiteColumn;
+  run: (ctx: Context, user: UserRow) => void;
+}
+
+/** The present moment in one time zone. */
+interface Round {
+  timezone: string;
+  hour: number;
+  /** Today, or for a weekly job this week's Monday. */
+  day: Day;
+}
+
+function roundIn(ctx: Context, job: UserJob, timezone: string): Round {
+  const { day, hour } = wallTimeAt(ctx.clock.now(), timezone);
+  return { timezone, hour, day: job.every === 'week' ? weekOf(day).from : day };
+}
+
+function usersDue(ctx: Context, job: UserJob, round: Round): { id: string }[] {
+  const runOfRound = ctx.db
+    .select()
+    .from(userJobRuns)
+    .where(
+      and(
+        eq(userJobRuns.userId, users.id),
+        eq(userJobRuns.job, job.name),
+        gte(userJobRuns.ranOn, round.day),
+      ),
+    );
+  const hourHasCome = sql`${job.hour} <= ${round.hour}`;
+  return ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.timezone, round.timezone), hourHasCome, notExists(runOfRound)))
+    .all();
+}
+
+/** The run is noted in the same commit as its work, which is what makes it happen only once. */
+function runOnce(ctx: Context, job: UserJob, round: Round, userId: string): void {
+  const { changes } = ctx.db
+    .insert(userJobRuns)
+    .values({ userId, job: job.name, ranOn: round.day })
+    .onConflictDoUpdate({
+      target: [userJobRuns.userId, userJobRuns.job],
+      set: { ranOn: round.day },
+      setWhere: lt(userJobRuns.ranOn, round.day),
+    })
+    .run();
+  if (changes > 0) job.run(ctx, getUser(ctx, userId));
+}
+
+/** Only the present day or week is ever due, so downtime is caught up with one run and no flood. */
+export function forEachUser(job: UserJob): Job {
+  async function run(ctx: Context, signal: AbortSignal): Promise<void> {
+    const zones = ctx.db.selectDistinct({ timezone: users.timezone }).from(users).all();
+    for (const { timezone } of zones) {
+      await letOthersRun();
+      const round = roundIn(ctx, job, timezone);
+      const due = usersDue(ctx, job, round);
+      await inSlices(ctx, signal, due, ({ id }) => runOnce(ctx, job, round, id));
+    }
+  }
+  return { name: job.name, everyMs: 0, run };
+}
