@@ -10,7 +10,6 @@ import { signInRoutes } from './features/auth/public-routes.ts';
 import { sessionRoutes } from './features/auth/routes.ts';
 import { bankWebhookRoutes } from './features/bank/public-routes.ts';
 import { bankRoutes } from './features/bank/routes.ts';
-import { storeWebhookRoutes } from './features/billing/public-routes.ts';
 import { billingRoutes } from './features/billing/routes.ts';
 import { budgetRoutes } from './features/budgets/routes.ts';
 import { calendarRoutes } from './features/calendar/routes.ts';
@@ -34,13 +33,7 @@ import { answerErrors } from './http/errors.ts';
 import { sizeLimit } from './http/size-limit.ts';
 import { Refusal } from './refusal.ts';
 
-const PUBLIC_ROUTES = [
-  signInRoutes,
-  privacyNoticeRoutes,
-  whatsAppWebhookRoutes,
-  bankWebhookRoutes,
-  storeWebhookRoutes,
-];
+const PUBLIC_ROUTES = [signInRoutes, privacyNoticeRoutes, whatsAppWebhookRoutes, bankWebhookRoutes];
 
 const SIGNED_IN_ROUTES = [
   sessionRoutes,

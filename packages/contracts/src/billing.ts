@@ -36,5 +36,3 @@ export const purchaseProofSchema = z.object({
     .min(1, 'Falta o comprovante da compra.'),
 });
 export type PurchaseProof = z.infer<typeof purchaseProofSchema>;
-
-export const appStoreNotificationSchema = z.object({ signedPayload: z.string() });
