@@ -1,7 +1,20 @@
-// SKELETON
 import { Hono } from 'hono';
 import type { Context } from '../../context.ts';
 import type { SignedIn } from '../auth/guard.ts';
+import { eraseUser } from './erase.ts';
+import { exportUser } from './export.ts';
+
 export function privacyRoutes(ctx: Context): Hono<SignedIn> {
-  return new Hono<SignedIn>();
+  return new Hono<SignedIn>()
+    .get('/me/export', (c) => {
+      const json = ReadableStream.from(exportUser(ctx, c.var.user));
+      return c.body(json.pipeThrough(new TextEncoderStream()), 200, {
+        'content-type': 'application/json; charset=utf-8',
+        'content-disposition': 'attachment; filename="foi-quanto-meus-dados.json"',
+      });
+    })
+    .delete('/me', (c) => {
+      eraseUser(ctx, c.var.user);
+      return c.body(null, 204);
+    });
 }
