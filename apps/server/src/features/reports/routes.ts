@@ -1,0 +1,38 @@
+import {
+  REPORT_MEDIA_TYPES,
+  reportFileName,
+  reportFilterSchema,
+  reportFormatSchema,
+} from '@foiquanto/contracts/reports';
+import { Hono } from 'hono';
+import type { Context } from '../../context.ts';
+import { readQuery } from '../../http/request.ts';
+import { createTurns } from '../../turns.ts';
+import type { SignedIn } from '../auth/guard.ts';
+import { writePdf } from './pdf.ts';
+import { buildReport } from './report.ts';
+import { summarize } from './summary.ts';
+import { writeXlsx } from './xlsx.ts';
+
+const WRITERS = { xlsx: writeXlsx, pdf: writePdf };
+
+export function reportRoutes(ctx: Context): Hono<SignedIn> {
+  // A user's exports take turns, so that nobody can fill the memory with them.
+  const inTurn = createTurns();
+
+  return new Hono<SignedIn>()
+    .get('/reports/summary', (c) =>
+      c.json(summarize(ctx, c.var.user, readQuery(c.req, reportFilterSchema))),
+    )
+    .get('/reports', async (c) => {
+      const { user } = c.var;
+      const { format } = readQuery(c.req, reportFormatSchema);
+      const filter = readQuery(c.req, reportFilterSchema);
+      const write = WRITERS[format];
+      const file = await inTurn(user.id, async () => write(await buildReport(ctx, user, filter)));
+      return c.body(file, 200, {
+        'content-type': REPORT_MEDIA_TYPES[format],
+        'content-disposition': `attachment; filename="${reportFileName(filter, format)}"`,
+      });
+    });
+}
