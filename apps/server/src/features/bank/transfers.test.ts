@@ -1,0 +1,81 @@
+import { startBankCustomer } from '@foiquanto/test/support/bank';
+import { expect, test, vi } from 'vitest';
+
+const BILL_PAID = { kind: 'cardBill', description: 'PAGAMENTO', amountCents: -90000 } as const;
+const BILL_RECEIVED = { ...BILL_PAID, amountCents: 90000 };
+
+/** A customer whose next consent covers the checking account alone. */
+async function startWithCheckingOnly() {
+  const customer = await startBankCustomer();
+  const [checking] = await customer.bank.listAccounts('any');
+  vi.spyOn(customer.bank, 'listAccounts').mockResolvedValueOnce([checking]);
+  return customer;
+}
+
+test('a bill payment seen from both sides is one transfer', async () => {
+  const { bank, connect, accounts, transactions } = await startBankCustomer();
+  bank.addLine('checking', { ...BILL_PAID, occurredAt: '2027-01-10T15:00:00Z' });
+  bank.addLine('card', BILL_RECEIVED);
+
+  await connect();
+
+  const [checking, card] = await accounts();
+  expect(await transactions()).toMatchObject([
+    { type: 'transfer', amountCents: 90000, accountId: checking.id, toAccountId: card.id },
+  ]);
+});
+
+test('two equal investments seen from both sides are two transfers', async () => {
+  const { bank, connect, transactions } = await startBankCustomer();
+  for (let count = 0; count < 2; count += 1) {
+    bank.addLine('checking', { kind: 'investment', amountCents: -50000 });
+    bank.addLine('brokerage', { kind: 'investment', amountCents: 50000 });
+  }
+
+  await connect();
+
+  expect(await transactions()).toMatchObject([{ type: 'transfer' }, { type: 'transfer' }]);
+});
+
+test('a deleted transfer is not brought back by its other side', async () => {
+  const { user, bank, connect, passHours, transactions } = await startBankCustomer();
+  bank.addLine('card', BILL_RECEIVED);
+  await connect();
+  await user.delete(`/transactions/${(await transactions())[0].id}`);
+  bank.addLine('checking', BILL_PAID);
+
+  await passHours(6);
+
+  expect(await transactions()).toEqual([]);
+});
+
+test('for a user with no card, a bill is an expense in debts', async () => {
+  const { bank, connect, transactions } = await startWithCheckingOnly();
+  bank.addLine('checking', BILL_PAID);
+
+  await connect();
+
+  expect(await transactions()).toMatchObject([{ type: 'expense', categoryId: 'debts' }]);
+});
+
+test('a bill that was an expense becomes a transfer once its card is connected', async () => {
+  const { bank, connect, transactions } = await startWithCheckingOnly();
+  bank.addLine('checking', BILL_PAID);
+  bank.addLine('card', BILL_RECEIVED);
+  await connect();
+
+  await connect([]);
+
+  expect(await transactions()).toMatchObject([{ type: 'transfer', categoryId: null }]);
+});
+
+test('an investment by a user with nowhere to keep it goes to a new account', async () => {
+  const { bank, connect, accounts, transactions } = await startWithCheckingOnly();
+  bank.addLine('checking', { kind: 'investment', amountCents: -50000 });
+
+  await connect();
+
+  const [, investments] = await accounts();
+  expect(investments).toMatchObject({ name: 'Investimentos', balanceCents: 50000 });
+  expect(await transactions()).toMatchObject([{ type: 'transfer', toAccountId: investments.id }]);
+});

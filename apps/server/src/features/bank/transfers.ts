@@ -1,0 +1,94 @@
+import type { NewAccount } from '@foiquanto/contracts/accounts';
+import type { AccountType } from '@foiquanto/domain/accounts';
+import { addDays } from '@foiquanto/domain/calendar';
+import { and, between, eq, ne } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { createAccount, getAccount, listAccounts, type HeldAccount } from '../accounts/accounts.ts';
+import { updateRow } from '../transactions/rows.ts';
+import type { UserRow } from '../users/tables.ts';
+import type { Line } from './statement.ts';
+import { importedLines, type ImportedLine } from './tables.ts';
+
+/** A bill paid by boleto takes up to three working days to reach the card. */
+const ARRIVAL_DAYS = 5;
+
+const CHECKING: NewAccount = { name: 'Conta corrente', type: 'checking' };
+const INVESTMENTS: NewAccount = { name: 'Investimentos', type: 'investment' };
+
+interface Ends {
+  accountId: string;
+  toAccountId: string;
+}
+
+function endsOf(line: Line, otherAccountId: string): Ends {
+  return line.amountCents < 0
+    ? { accountId: line.accountId, toAccountId: otherAccountId }
+    : { accountId: otherAccountId, toAccountId: line.accountId };
+}
+
+function likeliest(candidates: HeldAccount[], own: HeldAccount): HeldAccount | undefined {
+  return (
+    candidates.find((account) => account.connectionId === own.connectionId) ??
+    candidates.find((account) => account.isDefault) ??
+    candidates[0]
+  );
+}
+
+/** A bank names only its own end of a transfer, so the other is the user's likeliest account. */
+function guessOtherAccount(ctx: Context, user: UserRow, line: Line): HeldAccount | undefined {
+  const own = getAccount(ctx, user, line.accountId);
+  const ofType = (...types: AccountType[]): HeldAccount | undefined => {
+    const candidates = listAccounts(ctx, user).filter(({ type }) => types.includes(type));
+    return likeliest(
+      candidates.filter(({ id }) => id !== own.id),
+      own,
+    );
+  };
+
+  if (line.kind === 'cardBill' && own.type !== 'card') return ofType('card');
+  if (own.type !== 'checking') return ofType('checking') ?? createAccount(ctx, user, CHECKING);
+  return ofType('investment', 'savings') ?? createAccount(ctx, user, INVESTMENTS);
+}
+
+/** Null for spend or income, which a bill is for a user with no card. */
+export function transferEndsOf(ctx: Context, user: UserRow, line: Line): Ends | null {
+  if (line.kind === 'ordinary') return null;
+  const other = guessOtherAccount(ctx, user, line);
+  return other ? endsOf(line, other.id) : null;
+}
+
+function isOnlySide(ctx: Context, { transactionId }: ImportedLine): boolean {
+  const sameTransaction = eq(importedLines.transactionId, transactionId);
+  return ctx.db.select().from(importedLines).where(sameTransaction).all().length === 1;
+}
+
+function findOtherSide(ctx: Context, user: UserRow, line: Line): ImportedLine | undefined {
+  const mirrorsLine = and(
+    eq(importedLines.userId, user.id),
+    eq(importedLines.amountCents, -line.amountCents),
+    eq(importedLines.kind, line.kind),
+    ne(importedLines.accountId, line.accountId),
+    between(
+      importedLines.date,
+      addDays(line.date, -ARRIVAL_DAYS),
+      addDays(line.date, ARRIVAL_DAYS),
+    ),
+  );
+  const mirrored = ctx.db
+    .select()
+    .from(importedLines)
+    .where(mirrorsLine)
+    .orderBy(importedLines.date)
+    .all();
+  return mirrored.find((known) => isOnlySide(ctx, known));
+}
+
+/** Gives the id of the transfer that the other account already reported, now with both ends known. */
+export function joinOtherSide(ctx: Context, user: UserRow, line: Line): string | null {
+  if (line.kind === 'ordinary') return null;
+  const other = findOtherSide(ctx, user, line);
+  if (!other) return null;
+  const ends = endsOf(line, other.accountId);
+  updateRow(ctx, other.transactionId, { type: 'transfer', categoryId: null, ...ends });
+  return other.transactionId;
+}
