@@ -1,0 +1,72 @@
+import { MINUTE_MS } from '@foiquanto/domain/time';
+import type { Amendment, Subject } from '@foiquanto/language';
+import type { Context } from '../../../context.ts';
+import { CONVERSATION_GAP_MS } from '../conversations.ts';
+import { ageOf, earlierExchanges, findExchange } from '../exchanges.ts';
+import type { Reply } from '../message.ts';
+import type { ExchangeRow } from '../tables.ts';
+import { showsCards, type Outcome, type Turn } from '../turn.ts';
+import { correct } from './correct.ts';
+import { savedBy, select, type Saved } from './saved.ts';
+import { undo } from './undo.ts';
+
+const AMEND_WINDOW_MS = 10 * MINUTE_MS;
+const LOOKBACK = 50;
+
+const NOTHING_CHANGED: Reply = {
+  text: 'Não mudei nada. Diga como deve ficar, um registro por vez: "era 45", "foi ontem" ou "muda pra lazer".',
+};
+
+interface Target {
+  saved: Saved[];
+  /** A quoted confirmation never grows old. */
+  ageMs: number;
+}
+
+function exchangesInReach(ctx: Context, turn: Turn): ExchangeRow[] {
+  const { quotedId } = turn.message;
+  if (quotedId === undefined) return earlierExchanges(ctx, turn, LOOKBACK);
+  const quoted = findExchange(ctx, turn.user, quotedId);
+  return quoted ? [quoted] : [];
+}
+
+function findTarget(ctx: Context, turn: Turn, subject: Subject): Target | null {
+  for (const exchange of exchangesInReach(ctx, turn)) {
+    const saved = select(savedBy(ctx, turn.user, exchange.reply), subject);
+    const ageMs = turn.message.quotedId === undefined ? ageOf(exchange, turn) : 0;
+    if (saved.length > 0) return { saved, ageMs };
+  }
+  return null;
+}
+
+function explainMiss(turn: Turn, { kind }: Amendment, target: Target | null): Reply {
+  const verb = kind === 'undo' ? 'desfazer' : 'corrigir';
+  const reason = target
+    ? 'Já passaram 10 minutos, então não mudei nada.'
+    : `Não achei o que ${verb}, então não mudei nada.`;
+  const way = showsCards(turn) ? 'use o cartão dele ou o Extrato' : 'responda à confirmação dele';
+  return { text: `${reason} Para ${verb} um registro mais antigo, ${way}.` };
+}
+
+function apply(ctx: Context, turn: Turn, saved: Saved[], amendment: Amendment): Outcome | null {
+  switch (amendment.kind) {
+    case 'undo':
+      return undo(ctx, turn, saved);
+    case 'unclear':
+      return NOTHING_CHANGED;
+    case 'correction': {
+      // Words that change nothing may be a purchase of their own: a second "o café foi 5".
+      const otherwise = amendment.canStandAlone ? null : NOTHING_CHANGED;
+      return correct(ctx, turn, saved, amendment) ?? otherwise;
+    }
+  }
+}
+
+/** Undoes or corrects. Null when the words turn out to be a message of their own. */
+export function amend(ctx: Context, turn: Turn, amendment: Amendment): Outcome | null {
+  const target = findTarget(ctx, turn, amendment.subject);
+  if (target && target.ageMs <= AMEND_WINDOW_MS) return apply(ctx, turn, target.saved, amendment);
+
+  const isFreshInMind = target !== null && target.ageMs < CONVERSATION_GAP_MS;
+  return amendment.canStandAlone && !isFreshInMind ? null : explainMiss(turn, amendment, target);
+}

@@ -1,0 +1,72 @@
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { inserter } from '../../database/inserter.ts';
+import { prepared } from '../../database/prepared.ts';
+import type { UserRow } from '../users/tables.ts';
+import type { Reply } from './message.ts';
+import { exchanges, type ExchangeRow } from './tables.ts';
+import type { Turn } from './turn.ts';
+
+const insertExchange = inserter(exchanges);
+const ofUser = eq(exchanges.userId, sql.placeholder('userId'));
+
+const exchangeByMessage = prepared((db) =>
+  db
+    .select()
+    .from(exchanges)
+    .where(and(ofUser, eq(exchanges.messageId, sql.placeholder('messageId')))),
+);
+
+const exchangesOfThread = prepared((db) =>
+  db
+    .select()
+    .from(exchanges)
+    .where(
+      and(
+        ofUser,
+        eq(exchanges.threadId, sql.placeholder('threadId')),
+        lt(exchanges.seq, sql.placeholder('beforeSeq')),
+      ),
+    )
+    .orderBy(desc(exchanges.seq))
+    .limit(sql.placeholder('limit')),
+);
+
+export function storeExchange(ctx: Context, { user, message, text }: Turn, reply: Reply): void {
+  const { id: messageId, threadId, sentAt } = message;
+  insertExchange(ctx.db, { userId: user.id, messageId, threadId, sentAt, text, reply });
+}
+
+export function findExchange(
+  ctx: Context,
+  user: UserRow,
+  messageId: string,
+): ExchangeRow | undefined {
+  return exchangeByMessage(ctx.db).get({ userId: user.id, messageId });
+}
+
+interface ThreadPage {
+  threadId: string;
+  limit: number;
+  beforeSeq?: number;
+}
+
+/** Newest first. */
+export function listExchanges(
+  ctx: Context,
+  user: UserRow,
+  { threadId, limit, beforeSeq = Number.MAX_SAFE_INTEGER }: ThreadPage,
+): ExchangeRow[] {
+  return exchangesOfThread(ctx.db).all({ userId: user.id, threadId, limit, beforeSeq });
+}
+
+/** How long before the message being handled an earlier one was sent. */
+export function ageOf(exchange: ExchangeRow, { message }: Turn): number {
+  return message.sentAt.getTime() - exchange.sentAt.getTime();
+}
+
+/** Newest first. A message that was delivered late cannot refer to those sent after it. */
+export function earlierExchanges(ctx: Context, turn: Turn, limit: number): ExchangeRow[] {
+  const latest = listExchanges(ctx, turn.user, { threadId: turn.message.threadId, limit });
+  return latest.filter((exchange) => ageOf(exchange, turn) >= 0);
+}

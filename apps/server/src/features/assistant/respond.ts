@@ -1,0 +1,93 @@
+import type { Amendment, Entry } from '@foiquanto/language';
+import type { Context } from '../../context.ts';
+import { amend } from './amending/amend.ts';
+import { applyEdits } from './amending/correct.ts';
+import { savedBy } from './amending/saved.ts';
+import { undo } from './amending/undo.ts';
+import { readTap } from './buttons.ts';
+import { earlierExchanges, findExchange } from './exchanges.ts';
+import { giveUp, noteAbandoned, takeAnswer, wouldLoop } from './follow-up/answer.ts';
+import type { OpenQuestion } from './follow-up/question.ts';
+import type { Reply } from './message.ts';
+import { recordEntries, recordReceipt } from './recording/record.ts';
+import { serveRequest } from './requests/serve.ts';
+import type { Outcome, Turn } from './turn.ts';
+import { paragraphs } from './wording.ts';
+
+const NOT_UNDERSTOOD: Reply = {
+  text: 'Não entendi, então não anotei nada. Mande algo como "paguei 150 de luz", ou "ajuda".',
+};
+
+const STALE_BUTTON: Reply = {
+  text: 'Esse botão não vale mais, então não anotei nada. Mande de novo, como "mercado 85".',
+};
+
+function isSure({ amountCents, doubt }: Entry): boolean {
+  return amountCents !== null && doubt === null;
+}
+
+function amendmentIn(ctx: Context, turn: Turn, entries: Entry[]): Amendment | null {
+  const isQuoting = turn.message.quotedId !== undefined;
+  const amendment = ctx.reader.readAmendment(turn.text, turn.sender, isQuoting);
+  if (!amendment || !entries.some(isSure)) return amendment;
+  // The first message of a thread has nothing to amend.
+  return earlierExchanges(ctx, turn, 1).length > 0 ? amendment : null;
+}
+
+/** Null when the words mean nothing to the assistant. */
+function respondToWords(ctx: Context, turn: Turn): Outcome | null {
+  const entries = ctx.reader.readEntries(turn.text, turn.sender);
+  const amendment = amendmentIn(ctx, turn, entries);
+  const amended = amendment && amend(ctx, turn, amendment);
+  if (amended) return amended;
+  if (entries.some(isSure)) return recordEntries(ctx, turn, entries);
+
+  const request = ctx.reader.readRequest(turn.text, turn.sender);
+  if (request) return serveRequest(ctx, turn, request);
+  return entries.length > 0 ? recordEntries(ctx, turn, entries) : null;
+}
+
+function abandoning(question: OpenQuestion | null, outcome: Outcome): Outcome {
+  if (!question) return outcome;
+  return { ...outcome, text: paragraphs(noteAbandoned(question), outcome.text) };
+}
+
+function respondToText(ctx: Context, turn: Turn, question: OpenQuestion | null): Outcome {
+  if (!question) return respondToWords(ctx, turn) ?? NOT_UNDERSTOOD;
+
+  const answered = takeAnswer(ctx, turn, question);
+  if (answered) return answered;
+  const outcome = respondToWords(ctx, turn);
+  if (!outcome) return giveUp(question);
+  const asksAgain = outcome.question && wouldLoop(question, outcome.question);
+  return asksAgain && !outcome.transactionIds ? giveUp(question) : abandoning(question, outcome);
+}
+
+/** A confirmation's buttons act like the app's card: at any time, and leaving a question open. */
+function respondToTap(
+  ctx: Context,
+  turn: Turn,
+  buttonId: string,
+  question: OpenQuestion | null,
+): Outcome {
+  const tap = readTap(buttonId);
+  if (tap?.action === 'undo') {
+    const confirmed = findExchange(ctx, turn.user, tap.messageId)?.reply ?? {};
+    return { ...undo(ctx, turn, savedBy(ctx, turn.user, confirmed)), question };
+  }
+  if (tap?.action === 'category') {
+    const edit = { id: tap.transactionId, changes: { categoryId: tap.categoryId } };
+    return { ...applyEdits(ctx, turn, [edit]), question };
+  }
+  const text = tap && tap.questionId === question?.id && question.quickReplies[tap.choice];
+  if (!text) return { ...STALE_BUTTON, question };
+  const message = { ...turn.message, quotedId: undefined };
+  return respondToText(ctx, { ...turn, message, text }, question);
+}
+
+export function respond(ctx: Context, turn: Turn, question: OpenQuestion | null): Outcome {
+  const { content } = turn.message;
+  if (content.kind === 'button') return respondToTap(ctx, turn, content.buttonId, question);
+  if (content.kind === 'receipt') return abandoning(question, recordReceipt(ctx, turn, content));
+  return respondToText(ctx, turn, question);
+}

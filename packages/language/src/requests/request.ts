@@ -1,0 +1,87 @@
+import type { Day, Period } from '@foiquanto/domain/calendar';
+import type { Side } from '@foiquanto/domain/accounts';
+import type { CategoryType } from '@foiquanto/domain/categories';
+import type { Mentions } from '../reading.ts';
+
+/** What a few words say about a record: "45 ontem no crédito". */
+export interface Details extends Pick<
+  Mentions,
+  'date' | 'time' | 'installments' | 'method' | 'accountIds'
+> {
+  /** Null unless exactly one amount is given. */
+  amountCents: number | null;
+  /** The same words as `date`, read for an appointment: "sexta" is the coming one. */
+  comingDate: Day | null;
+  type: CategoryType | null;
+  /** A category called by its own name. */
+  categoryId: string | null;
+  /** The thing or merchant that is spoken of, folded. */
+  topic: string | null;
+}
+
+/** Which record is meant: "o uber", "o de 40", "o segundo". With nothing set, the latest. */
+export interface Subject {
+  /** Folded words of its description. */
+  words: string[];
+  amountCents: number | null;
+  date: Day | null;
+  /** Among the records of one message: 0 is the first, -1 the last. */
+  position: number | null;
+}
+
+interface AboutRecord {
+  subject: Subject;
+  /** With no record to fit, the same words are a message of their own: "o uber foi 32". */
+  canStandAlone: boolean;
+}
+
+export interface Correction extends AboutRecord {
+  kind: 'correction';
+  details: Details;
+  /** Set when the amount is added to the record's or taken from it: "soma mais 6". */
+  sign: 1 | -1 | null;
+  description: string | null;
+}
+
+/** `unclear` says that a record is wrong, but not what would be right. */
+export type Amendment = Correction | (AboutRecord & { kind: 'undo' | 'unclear' });
+
+/** A message read as the answer to a follow-up question. */
+export interface Answer {
+  agrees: boolean;
+  details: Details;
+  subject: Subject;
+}
+
+/** What a question about the user's money covers. */
+export interface Scope {
+  period: Period | null;
+  categoryId: string | null;
+  /** A merchant or thing that is no category's name, folded: "uber". */
+  topic: string | null;
+  accountIds: string[];
+  onCards: boolean;
+  side: Side;
+}
+
+export interface AppointmentRequest {
+  kind: 'appointment';
+  title: string;
+  date: Day | null;
+  time: Mentions['time'];
+}
+
+/** Subjects that get a fixed reply. */
+export type Remark =
+  'help' | 'greeting' | 'thanks' | 'advice' | 'goals' | 'forecast' | 'reports' | 'plan';
+
+/** Something asked of the assistant, other than recording money or amending a record. */
+export type Request =
+  | { kind: 'total'; type: CategoryType; scope: Scope }
+  | { kind: 'latest'; type: CategoryType | null; count: number | null; scope: Scope }
+  | { kind: 'overview' | 'balance'; scope: Scope }
+  | { kind: 'budgetLeft'; categoryId: string | null }
+  | { kind: 'setBudget'; categoryId: string | null; limitCents: number }
+  | { kind: 'agenda'; period: Period | null }
+  | AppointmentRequest
+  | { kind: 'remark'; about: Remark };
