@@ -2,8 +2,9 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts', 'src/admin.ts'],
-  outdir: 'dist',
+  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/features/reports/xlsx-worker.js'],
+  entryNames: '[name]',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -8,6 +8,7 @@ import { createLog } from '@foiquanto/server/log';
 import { runDueJobs } from '@foiquanto/server/scheduler/scheduler';
 import { createContext, startServer } from '@foiquanto/server/server';
 import type { Services } from '@foiquanto/server/services';
+import { readConfig } from '@foiquanto/server/settings';
 import { createFakeBank } from '../fakes/bank.ts';
 import { createFakeClock } from '../fakes/clock.ts';
 import { createFakeMailer } from '../fakes/mailer.ts';
@@ -38,17 +39,13 @@ export async function startSandbox(options: SandboxOptions = {}) {
     stores: createFakeStores(),
   };
   const services = { clock, reader: ownReader, ...fakes, ...options.services };
-  const config = {
-    dataKey: randomBytes(32).toString('hex'),
-    dataDir: mkdtempSync(join(tmpdir(), 'foiquanto-')),
-    host: '127.0.0.1',
-    port: 0,
-    publicUrl: 'https://foiquanto.example',
-    appUrl: 'foiquanto://',
-    trustedProxies: 0,
-    controller: { name: 'Foi Quanto', email: 'privacidade@foiquanto.example' },
-    ...options.config,
+  const settings = {
+    DATA_KEY: randomBytes(32).toString('hex'),
+    DATA_DIR: mkdtempSync(join(tmpdir(), 'foiquanto-')),
+    PORT: '0',
+    PUBLIC_URL: 'https://foiquanto.example',
   };
+  const config = { ...readConfig(settings), ...options.config };
   const logLines: string[] = [];
   const log = createLog('info', { write: (line) => logLines.push(line) });
 
@@ -74,7 +71,7 @@ export async function startSandbox(options: SandboxOptions = {}) {
     },
     async stop() {
       await server.stop();
-      rmSync(config.dataDir, { recursive: true });
+      rmSync(settings.DATA_DIR, { recursive: true });
     },
   };
 }

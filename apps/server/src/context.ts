@@ -7,6 +7,7 @@ import type { Services } from './services.ts';
 export interface Config {
   dataKey: string;
   dataDir: string;
+  backupDir: string;
   host: string;
   port: number;
   /** The address that users reach, for links in mail and for callbacks. */

@@ -1,15 +1,13 @@
 import { once } from 'node:events';
-import { mkdirSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { Logger } from 'pino';
 import { createApi } from './api.ts';
 import type { Config, Context } from './context.ts';
 import { createCommits } from './database/commits.ts';
-import { DATABASE_FILE, openDatabase } from './database/open.ts';
+import { openDatabase } from './database/open.ts';
 import { listenForChat } from './features/assistant/socket.ts';
 import { guardSockets } from './features/auth/guard.ts';
 import { startWhatsAppWorkers } from './features/whatsapp/workers.ts';
@@ -22,9 +20,10 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+const DRAIN_MS = 8000;
+
 export function createContext(config: Config, services: Services, log: Logger): Context {
-  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const db = openDatabase(join(config.dataDir, DATABASE_FILE), config.dataKey);
+  const db = openDatabase(config.dataDir, config.dataKey);
   return { ...services, ...createCommits(db), config, db, log, realtime: createRealtime() };
 }
 
@@ -43,7 +42,10 @@ export async function startServer(
   return {
     port: (http.address() as AddressInfo).port,
     stop: async () => {
+      const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+      // This closes the HTTP server too, once the requests under way have been answered.
       await ctx.realtime.close();
+      clearTimeout(deadline);
       await Promise.all(workers.map((worker) => worker.stop()));
       ctx.db.$client.close();
     },

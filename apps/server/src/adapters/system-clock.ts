@@ -1,0 +1,3 @@
+import type { Clock } from '@foiquanto/domain/time';
+
+export const systemClock: Clock = { now: () => new Date() };
