@@ -7,9 +7,10 @@ import {
 } from '@foiquanto/domain/categories';
 import { fold } from '@foiquanto/domain/text';
 import { readClauses } from './clauses/read-clauses.ts';
-import { categoryOf, findSubject } from './entries/category.ts';
+import { categoryOf } from './entries/category.ts';
 import { findNamed } from './entries/own-category.ts';
 import { storyOf } from './entries/stories.ts';
+import { findSubject } from './entries/subject.ts';
 import { guessMisspelt } from './pieces/misspellings.ts';
 import { isLabel, type Piece } from './pieces/piece.ts';
 import { readPieces } from './pieces/read-pieces.ts';

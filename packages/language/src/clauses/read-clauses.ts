@@ -1,6 +1,6 @@
 import { hasCue, isCue, isLabel, type Piece } from '../pieces/piece.ts';
 import { isVerb, splitAtPauses, splitClauses, splitSentences } from './split.ts';
-import { stanceOf, type Stance } from './stance.ts';
+import { stanceOf, verbOf, type Stance } from './stance.ts';
 
 export interface Clause {
   pieces: Piece[];
@@ -24,14 +24,32 @@ function isRealQuestion(phrase: Piece[]): boolean {
   return phrase.some((piece) => piece.amount ?? (isLabel(piece) || isVerb(piece)));
 }
 
+function stanceInMessage(
+  pieces: Piece[],
+  amount: Piece | undefined,
+  before: Clause | undefined,
+  isReceipt: boolean,
+): Stance {
+  const stance = stanceOf(pieces, amount);
+  // A receipt gives the due date of the bill that it settled.
+  if (isReceipt && !amount && hasCue(pieces, 'owing')) return 'remark';
+  // "Me mostra o que passou de 100" is all one request.
+  const continuesUnmoved = isCue(pieces[0], 'that') && before?.stance === 'unmoved';
+  return continuesUnmoved && stance !== 'out' && stance !== 'in' ? 'unmoved' : stance;
+}
+
 export function readClauses(message: Piece[]): Clause[] {
   const clauses: Clause[] = [];
+  const isReceipt = hasCue(message, 'settled');
   splitSentences(message).forEach((sentencePieces, sentence) => {
     const isRhetorical = hasCue(sentencePieces, 'rhetorical');
-    let asked = false;
+    const hasMark = sentencePieces.some((piece) => piece.key === '?');
+    let asked = isCue(sentencePieces[0], 'wondering');
     for (const phrase of splitAtPauses(sentencePieces)) {
       asked ||= !isRhetorical && isRealQuestion(phrase);
       for (const pieces of splitClauses(phrase)) {
+        // "Nem sei quanto foi o uber, mas o almoço deu 30."
+        if (!hasMark && isCue(pieces[0], 'but')) asked = false;
         asked ||= hasCue(pieces, 'asking');
         const amount = pieces.find((piece) => piece.amount);
         clauses.push({
@@ -39,8 +57,8 @@ export function readClauses(message: Piece[]): Clause[] {
           index: clauses.length,
           sentence,
           amount,
-          verb: pieces.find(isVerb),
-          stance: stanceOf(pieces, amount),
+          verb: verbOf(pieces, amount),
+          stance: stanceInMessage(pieces, amount, clauses.at(-1), isReceipt),
           relative: isCue(pieces[0], 'that'),
           asked,
         });

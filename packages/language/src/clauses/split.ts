@@ -20,6 +20,7 @@ const VERBS: Cue[] = [
   'owing',
   'quoting',
   'billed',
+  'note',
 ];
 
 export function isVerb(piece: Piece | undefined): boolean {
@@ -76,12 +77,18 @@ function startOfVerb(verb: Piece): Piece {
   return start;
 }
 
+/** "Gastei foi 16" and "tá devendo" are one verb each. */
+function continuesVerb(piece: Piece): boolean {
+  if (isCue(piece, 'cost')) return isVerb(piece.previous) && !isCue(piece.previous, 'quoting');
+  return isVerb(piece.previous) && !isCue(piece, 'paid', 'bought', 'received', 'sold');
+}
+
 /** Speech has no commas, so each further verb opens a clause. */
 function splitAtVerbs(pieces: Piece[]): Piece[][] {
   const starts = pieces.filter(isVerb).map(startOfVerb);
   return cutAt(
     pieces,
-    starts.slice(1).filter((start) => !isVerb(start.previous)),
+    starts.slice(1).filter((start) => !continuesVerb(start)),
   );
 }
 
@@ -93,7 +100,7 @@ function nextLabel(amount: Piece): Piece | undefined {
   return piece;
 }
 
-/** In "gastei 50 no bar saldo 200", the second amount takes "saldo" along. */
+/** In "gastei 50 no bar saldo 200" or "dei 50 num lanche de 32", the second amount takes a word along. */
 function ownLeadIn(amount: Piece): Piece {
   for (let piece = amount.previous; piece && !piece.amount; piece = piece.previous) {
     if (
@@ -102,7 +109,8 @@ function ownLeadIn(amount: Piece): Piece {
     )
       return piece;
   }
-  return amount;
+  const priced = amount.previous?.key === 'de' ? amount.previous.previous : undefined;
+  return priced && isLabel(priced) ? priced : amount;
 }
 
 function splitAtAmounts(pieces: Piece[]): Piece[][] {
@@ -116,9 +124,15 @@ function splitAtAmounts(pieces: Piece[]): Piece[][] {
   );
 }
 
+/** "Os 18 que gastei no lanche" is one clause. */
+function tiesAmountToVerb({ cue, previous, next }: Piece): boolean {
+  const verb = next?.key === 'eu' ? next.next : next;
+  return cue === 'that' && previous?.amount !== undefined && isCue(verb, 'paid', 'received');
+}
+
 /** Each run has at most one verb and one amount. */
 export function splitClauses(phrase: Piece[]): Piece[][] {
-  return cut(phrase, (piece) => isCue(piece, 'and', 'but', 'that'))
+  return cut(phrase, (piece) => isCue(piece, 'and', 'but', 'that') && !tiesAmountToVerb(piece))
     .flatMap(splitAtVerbs)
     .flatMap(splitAtAmounts);
 }

@@ -1,5 +1,5 @@
 import { hasCue, isCue, isLabel, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
-import { OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
+import { TO_WORDS } from '../vocabulary/grammar.ts';
 import { isVerb } from './split.ts';
 
 /** What a clause says of money. */
@@ -16,38 +16,54 @@ export type Stance =
   | 'remark'
   | 'silent';
 
-/** "Saldo atual R$ 90" and "10 de troco", but not "com desconto ficou 80". */
+/** "Saldo atual R$ 90" and "10 de troco", but not "com desconto ficou 80" or "paguei o restante, 80". */
 function isAside(before: Piece[], amount: Piece): boolean {
-  if (OF_WORDS.has(amount.next?.key ?? '') && isCue(amount.next?.next, 'aside')) return true;
+  const noun = /^d[eoa]$/i.test(amount.next?.text ?? '') ? amount.next?.next : undefined;
+  // One also puts "saldo" on a travel card.
+  if (noun?.cue === 'aside' && !(noun.key === 'saldo' && hasCue(before, 'did', 'bought')))
+    return true;
+
   const nearest = before.findLast((piece) =>
-    isCue(piece, 'aside', 'outflow', 'inflow', 'paid', 'received'),
+    isCue(piece, 'aside', 'outflow', 'settled', 'inflow', 'paid', 'received'),
   );
   if (nearest?.cue !== 'aside' || amount.previous?.key === 'por') return false;
-  return leadIn(nearest)?.key !== 'com' || amount.previous?.key.endsWith('de') === true;
+  if (nearest.previous?.key === 'o' && isVerb(leadIn(nearest))) return false;
+  const isCondition = leadIn(nearest)?.key === 'com' && nearest.key !== 'saldo';
+  return !isCondition || amount.previous?.key.endsWith('de') === true;
 }
 
 function isNegated(verb: Piece): boolean {
   const before = /^(me|te|eu|ja|se)$/.test(verb.previous?.key ?? '') ? verb.previous : verb;
-  return isCue(before?.previous, 'not');
+  return isCue(before?.previous, 'not') || /^(nada|nadinha|nem)$/.test(verb.next?.key ?? '');
 }
 
-/** "Me pagou um almoço" is a treat, where "me pagou o almoço de ontem, 30" may be a debt. */
-function isTreat(verb: Piece): boolean {
+/** In the North-East the "não" comes last: "paguei a luz ainda não". */
+function endsInDenial(pieces: Piece[]): boolean {
+  const last = pieces.findLast((piece) => piece.kind !== 'mark');
+  if (last?.key !== 'nao' || last === pieces[0]) return false;
+  const following = last.next?.kind === 'mark' ? last.next.next : last.next;
   return (
-    verb.key.startsWith('pag') &&
-    /^(um|uma)$/.test(verb.next?.key ?? '') &&
-    verb.next?.next?.term?.expense !== undefined &&
-    !verb.next.next.term.income
+    last.previous?.key === 'ainda' ||
+    !(following?.amount ?? following?.next?.amount ?? isCue(following, 'cost', 'correction'))
   );
 }
 
+/** "Ganhei um tênis de 300" or "me pagou um almoço" brings goods, not money. */
+function isGoods({ next: article }: Piece): boolean {
+  const term = /^(um|uma)$/.test(article?.key ?? '') ? article?.next?.term : undefined;
+  return term?.expense !== undefined && !term.income;
+}
+
 function stanceOfOthers(verb: Piece, pieces: Piece[]): Stance {
-  if (isTreat(verb)) return 'unmoved';
+  if (isGoods(verb) && !hasCue(pieces, 'payer')) return 'unmoved';
+  // "Me mandou comprar pão".
+  if (verb.next?.cue === 'toPay') return 'remark';
   if (
     hasCue(pieces, 'toMe', 'payer') ||
     pieces.some((piece) => piece.term?.income?.rank === 'thing')
   )
     return 'in';
+  if (/^(mand|envi)/.test(verb.key) && !pieces.some(isMoney)) return 'silent';
   const namesReceiver = pieces.some((piece) => isLabel(piece) && isLedBy(piece, TO_WORDS));
   return verb.cue === 'theySent' && !namesReceiver ? 'in' : 'unmoved';
 }
@@ -67,21 +83,27 @@ function stanceOfVerb(verb: Piece, pieces: Piece[]): Stance {
     case 'withdrew':
       return 'out';
     case 'received':
+      return isGoods(verb) ? 'remark' : 'in';
     case 'sold':
       return 'in';
     case 'arrived':
       return pieces.some(isMoney) ? 'in' : 'silent';
+    case 'billed':
+      return pieces.some((piece) => piece.method === 'pix' || piece.term?.income?.rank === 'thing')
+        ? 'in'
+        : 'remark';
     case 'theySent':
     case 'theyPaid':
       return stanceOfOthers(verb, pieces);
     case 'did':
     case 'cost':
       return verb.previous?.key === 'me' &&
-        /^(deu|deram|passou)$/.test(verb.key) &&
+        /^(deu|deram|passou|passaram)$/.test(verb.key) &&
         pieces.some(isMoney)
         ? 'in'
         : verb.cue;
     case 'managed':
+      if (verb.next?.cue === 'not') return 'unmoved';
       if (hasCue(pieces, 'toReceive')) return 'in';
       if (hasCue(pieces, 'toPay')) return verb.next?.key === 'me' ? 'in' : 'out';
       return 'did';
@@ -96,20 +118,34 @@ function stanceOfVerb(verb: Piece, pieces: Piece[]): Stance {
   }
 }
 
+/** A verb of state speaks only of an amount that follows it, unlike in "R$ 90 no Bar Tem Tudo". */
+export function verbOf(pieces: Piece[], amount: Piece | undefined): Piece | undefined {
+  const verb = pieces.find((piece) => isVerb(piece) && piece.cue !== 'note');
+  const comesTooLate = verb?.cue === 'quoting' && amount !== undefined && verb.start > amount.start;
+  return comesTooLate ? undefined : verb;
+}
+
 export function stanceOf(pieces: Piece[], amount: Piece | undefined): Stance {
   if (amount && isAside(pieces.slice(0, pieces.indexOf(amount)), amount)) return 'remark';
 
-  const verb = pieces.find(isVerb);
-  const head = verb ?? pieces.find((piece) => isCue(piece, 'outflow', 'inflow')) ?? amount;
-  const before = head ? pieces.slice(0, pieces.indexOf(head)) : pieces;
-  if (hasCue(before, 'request')) return 'unmoved';
-  if (!verb && hasCue(before, 'toPay', 'toReceive')) return 'unmoved';
+  const verb = verbOf(pieces, amount);
+  const head = verb ?? pieces.find((piece) => isCue(piece, 'outflow', 'settled', 'inflow'));
+  const headStart = (head ?? amount)?.start ?? Infinity;
+  const before = pieces.filter((piece) => piece.start < headStart);
+  if (hasCue(before, 'request') || (!verb && hasCue(before, 'toPay', 'toReceive')))
+    return 'unmoved';
+
+  // "Minha colega paga 4.500 de aluguel", unlike "luz paga 150".
+  if (
+    head?.key === 'paga' &&
+    head.previous?.kind === 'word' &&
+    head.next?.amount &&
+    !before.some((piece) => piece.term ?? piece.key === 'conta')
+  )
+    return 'unmoved';
 
   const stance = verb ? stanceOfVerb(verb, pieces) : 'silent';
-  if (head && ((isNegated(head) && head !== amount) || hasCue(before, 'supposing'))) {
-    return stance === 'out' || stance === 'in' || stance === 'unmoved' || !verb
-      ? 'unmoved'
-      : 'remark';
-  }
-  return stance;
+  const isUnreal = (head && isNegated(head)) || ((head ?? amount) && hasCue(before, 'supposing'));
+  if (!isUnreal && !endsInDenial(pieces)) return stance;
+  return stance === 'did' || stance === 'cost' || stance === 'remark' ? 'remark' : 'unmoved';
 }

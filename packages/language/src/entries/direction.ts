@@ -1,59 +1,96 @@
 import type { CategoryType } from '@foiquanto/domain/categories';
-import { hasCue, isCue, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
-import { OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
+import type { Clause } from '../clauses/read-clauses.ts';
+import { hasCue, isCue, isLabel, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
+import {
+  CUSTOMERS,
+  EARNING_VERBS,
+  GIG_APPS,
+  GIVING_VERBS,
+  WORKING_VERBS,
+} from '../vocabulary/earning.ts';
+import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import { isMovement, type Story } from './claim.ts';
+
+/** Null when the message could mean either. */
+type Direction = CategoryType | null;
+
+function directionOfClause({ stance }: Clause): CategoryType {
+  return stance === 'in' ? 'income' : 'expense';
+}
 
 /** "Salário da diarista" is paid by the sender. */
 function namesEmployee(pieces: Piece[]): boolean {
-  return pieces.some(
-    ({ term }) =>
-      term?.expense?.rank === 'place' &&
-      ['housing', 'businessCosts'].includes(term.expense.category),
-  );
+  return pieces.some((piece) => {
+    const sense = piece.term?.expense;
+    const isWorker =
+      sense?.rank === 'place' && ['housing', 'businessCosts'].includes(sense.category);
+    return isWorker && piece.previous?.key !== 'de' && piece.previous?.key !== 'como';
+  });
 }
 
 function directionOfNouns(pieces: Piece[]): CategoryType | undefined {
-  if (hasCue(pieces, 'inflow')) return 'income';
-  if (pieces.some((piece) => piece.term?.income?.rank === 'thing'))
+  if (pieces.some((piece) => piece.cue === 'inflow' && !isLedBy(piece, AT_WORDS))) return 'income';
+  if (pieces.some((piece) => piece.term?.income?.rank === 'thing' && !isLedBy(piece, TO_WORDS))) {
     return namesEmployee(pieces) ? 'expense' : 'income';
+  }
+  if (hasCue(pieces, 'savings') && pieces.some((piece) => piece.key === 'juros')) return 'income';
   const subject = pieces.find(isLabel);
   if (subject?.cue === 'payer' && !isLedBy(subject, TO_WORDS)) return 'income';
-  return hasCue(pieces, 'outflow') ? 'expense' : undefined;
+  return hasCue(pieces, 'outflow', 'settled') ? 'expense' : undefined;
+}
+
+/** "Fiz 290 de corrida" is takings, "fiz 290 de mercado" is spending, and "fiz 290" may be either. */
+function directionOfTakings({ pieces }: Clause): Direction {
+  const isByWorking = pieces.some((piece) => /..[aei]ndo$/.test(piece.key));
+  if (isByWorking || pieces.some((piece) => piece.term?.income ?? GIG_APPS.has(piece.key)))
+    return 'income';
+  const isSpent = pieces.some(
+    (piece) => piece.term ?? isCue(piece, 'outflow', 'settled', 'savings'),
+  );
+  return isSpent ? 'expense' : null;
+}
+
+function tellsOfTakings({ amount, verb, pieces }: Clause): boolean {
+  if (!amount || !verb || !EARNING_VERBS.has(verb.key) || hasCue(pieces, 'savings')) return false;
+  return leadIn(amount) === verb || (verb.key.startsWith('fech') && amount.previous?.key === 'com');
+}
+
+/** "Fiz a unha de uma cliente, 55". */
+function isWorkForCustomer({ verb, pieces }: Clause): boolean {
+  if (!verb || !WORKING_VERBS.has(verb.key) || verb.next?.next?.method) return false;
+  return pieces.some((piece) => CUSTOMERS.has(piece.key) && leadIn(piece)?.key !== 'com');
 }
 
 /** "Pix 80 Ana" does not say who paid whom. */
-function directionOfBarePix({ pieces }: Story): CategoryType | null {
+function directionOfBarePix(pieces: Piece[], pix: Piece): Direction {
   if (pieces.some((piece) => piece.term?.expense ?? TO_WORDS.has(piece.key))) return 'expense';
-  if (
-    pieces.some(
-      (piece) => piece.method === 'pix' && /^(no|via|por|pelo)$/.test(piece.previous?.key ?? ''),
-    )
-  )
-    return 'expense';
+  if (/^(no|via|por|pelo)$/.test(pix.previous?.key ?? '')) return 'expense';
   return pieces.some((piece) => isLabel(piece) && isLedBy(piece, OF_WORDS)) ? 'income' : null;
 }
 
-/** Which way the money went, or null when the message could mean either. */
-export function directionOf(story: Story): CategoryType | null {
-  const { main, governor, clauses, pieces } = story;
-  if (governor === main && isMovement(main.stance))
-    return main.stance === 'in' ? 'income' : 'expense';
-
+function directionOfNote({ main, clauses, pieces }: Story): Direction {
   const sign = main.amount?.previous;
   if (sign?.key === '+' && (!sign.previous || sign.previous.key === '\n')) return 'income';
-
-  const isOwnVerb = clauses.includes(governor) || governor.sentence === main.sentence;
-  if (isMovement(governor.stance) && isOwnVerb)
-    return governor.stance === 'in' ? 'income' : 'expense';
-
-  const told = clauses.filter((clause) => isMovement(clause.stance));
-  const nearest = told.findLast((clause) => clause.index < main.index) ?? told[0];
-  if (nearest) return nearest.stance === 'in' ? 'income' : 'expense';
-
+  // "Caiu a bolsa, 700".
+  const { verb, amount } = clauses[clauses.indexOf(main) - 1] ?? main;
+  if (!amount && verb?.cue === 'arrived' && !isLabel(verb.previous)) return 'income';
   const byNouns = directionOfNouns(main.pieces) ?? directionOfNouns(pieces);
-  if (byNouns) return byNouns;
-  const isBarePix =
-    !isCue(governor.verb, 'did', 'cost', 'managed') &&
-    pieces.some((piece) => piece.method === 'pix');
-  return isBarePix ? directionOfBarePix(story) : 'expense';
+  const pix = pieces.find((piece) => piece.method === 'pix');
+  return byNouns ?? (pix ? directionOfBarePix(pieces, pix) : 'expense');
+}
+
+export function directionOf(story: Story): Direction {
+  const { main, governor, clauses } = story;
+  const isGovernorNear = clauses.includes(governor) || governor.sentence === main.sentence;
+  if (isMovement(governor.stance) && isGovernorNear) return directionOfClause(governor);
+  if (tellsOfTakings(main)) return directionOfTakings(main);
+  if (GIVING_VERBS.has(main.verb?.key ?? '')) return 'expense';
+
+  const told = clauses.filter((clause) => isMovement(clause.stance) && !clause.relative);
+  const nearest = told.findLast((clause) => clause.index < main.index) ?? told[0];
+  if (nearest) return directionOfClause(nearest);
+  if (clauses.some(isWorkForCustomer)) return 'income';
+  if (!isCue(governor.verb, 'did', 'cost', 'managed')) return directionOfNote(story);
+  const namesExpense = main.pieces.some((piece) => piece.term?.expense);
+  return directionOfNouns(namesExpense ? main.pieces : story.pieces) ?? 'expense';
 }

@@ -1,11 +1,12 @@
 import type { Doubt, Entry, PaymentMethod, Sender } from '../reading.ts';
 import type { Piece } from '../pieces/piece.ts';
-import { categoryOf, findSubject } from './category.ts';
+import { categoryOf } from './category.ts';
 import { isMovement } from './claim.ts';
 import { describe } from './description.ts';
 import { directionOf } from './direction.ts';
 import { findNamed } from './own-category.ts';
 import type { Told } from './shared-details.ts';
+import { findSubject } from './subject.ts';
 import { readTransfer } from './transfer.ts';
 import { dayOf } from './when.ts';
 

@@ -1,3 +1,4 @@
+import { GIVING_VERBS } from '../vocabulary/earning.ts';
 import { piecesOf } from '../clauses/read-clauses.ts';
 import { hasCue, isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
 import { isMovement, type Claim, type Story } from './claim.ts';
@@ -8,7 +9,7 @@ const MOST_UNKNOWN_WORDS = 3;
 function speaksOfMoney(piece: Piece): boolean {
   return (
     Boolean(piece.term ?? piece.method ?? piece.accountIds ?? piece.installments) ||
-    isCue(piece, 'outflow', 'inflow', 'note', 'savings')
+    isCue(piece, 'outflow', 'settled', 'inflow', 'note', 'savings')
   );
 }
 
@@ -35,10 +36,19 @@ function isTakenBack({ main, clauses, pieces }: Story, claim: Claim): boolean {
 /** With no verb at all, a message is a record only if it reads like a note or a bank's notice. */
 function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
   const sentence = clauses.filter((clause) => clause.sentence === main.sentence);
-  if (sentence.some((clause) => clause.asked) || hasCue(main.pieces, 'habit', 'request'))
+  if (sentence.some((clause) => clause.asked) || hasCue(piecesOf(sentence), 'habit', 'request'))
     return false;
-  if (hasCue(pieces, 'outflow', 'inflow', 'note')) return true;
+  if (hasCue(pieces, 'outflow', 'settled', 'inflow', 'note')) return true;
   if (clauses.some((clause) => clause.stance === 'unmoved' && !clause.relative)) return false;
+  // "Meu aluguel é 1200" states a fact.
+  const [opener] = main.pieces;
+  if (
+    opener?.key === 'e' &&
+    opener !== pieces[0] &&
+    opener.previous?.kind === 'word' &&
+    !main.pieces.some((piece) => (opener.text === 'é' ? piece.term : isLabel(piece)))
+  )
+    return false;
 
   const hasOwnTerm = main.pieces.some((piece) => piece.term);
   const unknown = (hasOwnTerm ? main.pieces : pieces).filter(
@@ -53,9 +63,10 @@ function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
   );
   if (remarks && !(hasOwnTerm && claim.marked)) return false;
   if (claim.marked) return true;
-  if (pieces.some(speaksOfMoney)) return unknown.length <= MOST_UNKNOWN_WORDS;
+  if (pieces.some(speaksOfMoney) || claim.piece.previous?.key === 'por')
+    return unknown.length <= MOST_UNKNOWN_WORDS;
   const onlyLabels = pieces.every(
-    (piece) => piece.kind !== 'word' || isLabel(piece) || isSmallWord(piece),
+    (piece) => !piece.time && (piece.kind !== 'word' || isLabel(piece) || isSmallWord(piece)),
   );
   const isAtEdge =
     !claim.piece.previous ||
@@ -71,5 +82,6 @@ export function isBelievable(story: Story, claim: Claim): boolean {
   if (isMovement(claim.stance)) return true;
   if (claim.stance === 'silent') return readsAsNote(story, claim);
   const isPrice = claim.stance === 'cost' || claim.piece.previous?.key === 'por';
-  return claim.marked || isPrice || story.pieces.some(speaksOfMoney);
+  const isHandedOver = GIVING_VERBS.has(story.main.verb?.key ?? '');
+  return claim.marked || isPrice || isHandedOver || story.pieces.some(speaksOfMoney);
 }

@@ -24,17 +24,24 @@ function findGovernor(clause: Clause, clauses: Clause[], previous: Claim | undef
   );
 }
 
-/** "A luz veio 180, já paguei" and "tava 90 e eu comprei": a price, and then its payment. */
+/** "A luz veio 180, já paguei" and "comprei um tênis, era 200": a price beside its payment. */
 function findSettlement(clause: Clause, clauses: Clause[]): Clause | undefined {
   if (!isCue(clause.verb, 'billed', 'quoting', 'owing') || hasCue(clause.pieces, 'aside'))
     return undefined;
   const after = clauses.slice(clause.index + 1, clause.index + REACH);
   if (after.some((other) => other.amount)) return undefined;
-  const settles = (other: Clause): boolean =>
-    isMovement(other.stance) && !other.pieces.some(isLabel);
-  const before =
-    clause.verb?.cue === 'billed' ? clauses.slice(Math.max(0, clause.index - 2), clause.index) : [];
-  return after.find(settles) ?? before.find((other) => isMovement(other.stance) && !other.amount);
+  const later = after.find(
+    (other) =>
+      isMovement(other.stance) && !other.pieces.some((piece) => isLabel(piece) && piece.term),
+  );
+  if (later) return later;
+
+  const isPastPrice = /^(era|eram|tava|custava|veio|vieram|ta)$/.test(clause.verb?.key ?? '');
+  if (!isPastPrice || clause.pieces.some((piece) => piece.term)) return undefined;
+  const before = clauses.slice(Math.max(0, clause.index - 2), clause.index);
+  return before.some((other) => other.amount)
+    ? undefined
+    : before.find((other) => isMovement(other.stance));
 }
 
 /** Every amount of the message, with what is said of it. */

@@ -1,6 +1,6 @@
 import { readClauses, type Clause } from '../clauses/read-clauses.ts';
 import { guessMisspelt } from '../pieces/misspellings.ts';
-import { hasCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+import { hasCue, isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
 import { readPieces } from '../pieces/read-pieces.ts';
 import type { Entry, Sender } from '../reading.ts';
 import { isMovement, type Story } from './claim.ts';
@@ -18,7 +18,7 @@ function isBareName(pieces: Piece[]): boolean {
   const fits = (piece: Piece): boolean =>
     piece.kind === 'mark' ||
     isSmallWord(piece) ||
-    piece.cue === 'outflow' ||
+    isCue(piece, 'outflow', 'settled') ||
     (isLabel(piece) && piece.term !== undefined) ||
     piece.method !== undefined ||
     /^(hoje|ontem)$/.test(piece.key);

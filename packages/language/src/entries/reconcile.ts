@@ -21,7 +21,8 @@ function namesSomethingNew(
 /** "Trinta, não, trinta e cinco". */
 function isCorrected(earlier: Claim, later: Claim): boolean {
   for (let piece = earlier.piece.next; piece && piece !== later.piece; piece = piece.next) {
-    if (piece.cue === 'correction' || piece.key === 'mentira') return true;
+    if (piece.cue === 'correction' || /^(mentira|opa|desculpa|melhor)$/.test(piece.key))
+      return true;
     if (piece.key === 'nao' && !isLabel(piece.next) && piece.previous?.key !== 'e') return true;
   }
   return false;
@@ -51,9 +52,20 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
     if (Math.abs(later.cents - earlier.cents) < installments * 100) return earlier;
     if (!hasNewTerm) return laterInstead;
   }
+  // With nothing named between two figures, the second repeats or corrects the first.
+  const isRestated = !earlier.clause.pieces.some(isLabel) || !hasNewTerm;
+  if (isRestated && isCorrected(earlier, later)) return laterInstead;
+  if (
+    later.cents === earlier.cents &&
+    (earlier.piece.next === later.piece || isCorrected(earlier, later))
+  )
+    return laterInstead;
+  // "De 200 por 150".
+  if (earlier.piece.next?.key === 'por' && earlier.piece.next.next === later.piece)
+    return laterInstead;
   if (hasNewTerm) return null;
+  if (later.piece.previous?.key === 'por' && !hasNewLabel) return laterInstead;
 
-  if (isCorrected(earlier, later)) return laterInstead;
   if (isCue(later.piece.previous, 'not')) return earlier;
   if (later.cents === earlier.cents && !hasNewLabel && !said.some((piece) => piece.key === 'mais'))
     return earlier;
@@ -64,7 +76,10 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
     said.some((piece) => /^(mais|depois|outros?|outras?)$/.test(piece.key) || piece.date)
   )
     return null;
-  if (!earlier.marked && isLabel(earlier.piece.previous) && (later.marked || later.clause.verb))
+  // "Comprei um tênis 42, paguei 300".
+  const isPartOfName =
+    !earlier.marked && !isCue(earlier.piece.previous, 'paid', 'cost', 'received');
+  if (isPartOfName && (later.marked || isCue(later.clause.verb, 'paid', 'cost', 'received')))
     return laterInstead;
   if (earlier.stance === 'cost' && isMovement(later.clause.stance)) return later;
   if (later.piece.previous?.key === '+' || said.some((piece) => piece.method)) return null;
@@ -84,10 +99,28 @@ function withoutTotal(claims: Claim[]): Claim[] {
   return claims.filter((claim) => claim !== total);
 }
 
+/** Beside an amount in "R$", as in a bank's notice, a plain number is a card, a code or a phone. */
+function withoutStrayNumbers(claims: Claim[], clauses: Clause[]): Claim[] {
+  const isNotice = piecesOf(clauses).some(
+    (piece) => isCue(piece, 'settled', 'inflow') || /^(compra|voce .*)$/.test(piece.key),
+  );
+  const hasCentavos = (claim: Claim): boolean => /,\d\d$/.test(claim.piece.key);
+  const isFormal = claims.some((claim) => claim.piece.key.startsWith('$') && hasCentavos(claim));
+  return claims.filter(({ marked, piece, clause }) => {
+    if (marked || isCue(piece.previous, 'paid', 'received', 'cost')) return true;
+    if (isFormal) return !isNotice && clause.pieces.some((other) => other.term);
+    return !(
+      claims.some(hasCentavos) &&
+      /^\d{4,}$/.test(piece.text) &&
+      (piece.previous?.method ?? piece.previous?.accountIds)
+    );
+  });
+}
+
 /** Leaves one claim for each movement, where a message gives several figures for it. */
 export function reconcile(claims: Claim[], clauses: Clause[]): Claim[] {
   const kept: Claim[] = [];
-  for (const claim of withoutTotal(claims)) {
+  for (const claim of withoutTotal(withoutStrayNumbers(claims, clauses))) {
     const earlier = kept.at(-1);
     const merged =
       earlier && claim.clause.index - earlier.clause.index < 12

@@ -1,6 +1,6 @@
 import type { Day } from '@foiquanto/domain/calendar';
 import type { Clause } from '../clauses/read-clauses.ts';
-import { isCue, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
+import { isLabel, isLedBy, isRetracted, type Piece } from '../pieces/piece.ts';
 import { OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import { isMovement, type Story } from './claim.ts';
 
@@ -17,31 +17,42 @@ function datesTheMoney(piece: Piece, { governor }: Story): boolean {
   return !isMovement(governor.stance) || governor.verb?.key === 'gastei';
 }
 
-/** The clauses whose dates can be the money's, likeliest first. */
-function datingClauses({ main, governor, clauses }: Story): Clause[] {
-  const tells = (clause: Clause): boolean =>
-    clause.stance !== 'unmoved' && !(clause.relative && clause.stance === 'remark');
-  const before = clauses.filter((clause) => clause.index < main.index && tells(clause));
-  const after = clauses.filter(
-    (clause) =>
-      clause.index > main.index &&
-      tells(clause) &&
-      clause.stance !== 'remark' &&
-      !clause.relative &&
-      !clause.pieces.some(isLabel),
+/** Whether a clause beside the payment tells of the same day. */
+function sharesTheDay(clause: Clause, main: Clause): boolean {
+  const { stance, relative, verb, pieces } = clause;
+  if (stance === 'unmoved' || verb?.cue === 'owing' || verb?.key.startsWith('venc')) return false;
+  if (stance === 'remark' && (relative || verb?.cue === 'intending')) return false;
+  // "O retorno é dia 28" has its subject in the clause before.
+  const hasSubject =
+    pieces.some(isLabel) || (pieces[0]?.key === 'e' && isLabel(pieces[0].previous) && !verb);
+  const isOnlyADate = !hasSubject && stance !== 'remark';
+  // "Tô sem fogão faz 10 dias" is how long, not when.
+  if (clause.index < main.index)
+    return (
+      isOnlyADate ||
+      !pieces.some((piece) => piece.date && /^(faz|ha|tem) /.test(piece.key) && stance !== 'did')
+    );
+  return (
+    (isOnlyADate && !relative) ||
+    pieces.some(
+      (piece) =>
+        piece.date &&
+        piece.key.includes('/') &&
+        stance === 'silent' &&
+        (piece.next?.time ?? clause.sentence === main.sentence),
+    )
   );
-  return [
-    main,
-    ...(clauses.includes(governor) ? [governor] : []),
-    ...before.toReversed(),
-    ...after,
-  ];
 }
 
-/** "Hoje, não, pera, foi ontem". */
-function isRetracted({ next }: Piece): boolean {
-  const following = next?.kind === 'mark' ? next.next : next;
-  return isCue(following, 'correction') || (following?.key === 'nao' && !isLabel(following.next));
+/** The clauses whose dates can be the money's, likeliest first. */
+function datingClauses({ main, governor, clauses }: Story): Clause[] {
+  const others = clauses.filter((clause) => clause !== main && sharesTheDay(clause, main));
+  return [
+    main,
+    ...clauses.filter((clause) => clause === governor),
+    ...others.filter((clause) => clause.index < main.index).toReversed(),
+    ...others.filter((clause) => clause.index > main.index),
+  ];
 }
 
 /** The piece that says when the money moved. */

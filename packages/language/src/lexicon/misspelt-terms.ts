@@ -1,3 +1,4 @@
+import { COMMON_WORDS } from '../vocabulary/common-words.ts';
 import { isOneSlipApart } from '../text/respell.ts';
 import { oneWordTerms, stemOf, type Term } from './terms.ts';
 
@@ -22,7 +23,7 @@ for (const [stem, term] of byStem) {
   if (!bySound.has(soundOf(stem))) bySound.set(soundOf(stem), term);
   const stems = byFirstLetter.get(stem.charAt(0)) ?? [];
   byFirstLetter.set(stem.charAt(0), stems);
-  if (stem.length >= 4) stems.push(stem);
+  if (stem.length >= 4 && (term.expense ?? term.income)?.rank !== 'hint') stems.push(stem);
 }
 
 /** "Lanchinho" is a lanche, "pizzazinha" a pizza and "mercadão" a mercado. */
@@ -36,12 +37,26 @@ function undiminished(stem: string): Term | undefined {
   return endings.map((ending) => byStem.get(root + ending)).find(Boolean);
 }
 
+const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
+
+/** Short words have many real neighbours, so only a neighbouring key or a swap counts as a typo. */
+function isLikelyTypo(typed: string, word: string): boolean {
+  if (!isOneSlipApart(typed, word)) return false;
+  if (typed.length !== word.length) return word.length >= 6;
+  const at = [...typed].findIndex((letter, index) => letter !== word[index]);
+  const keysApart = Math.abs(
+    KEYBOARD.indexOf(typed.charAt(at)) - KEYBOARD.indexOf(word.charAt(at)),
+  );
+  return word.length >= 7 || keysApart === 1 || typed[at + 1] !== word[at + 1];
+}
+
 /** The term that an unknown word was most likely meant to be. */
 export function guessTerm(key: string): Term | undefined {
   const stem = stemOf(key);
-  if (stem.length < 3) return undefined;
-  const alike = undiminished(stem) ?? bySound.get(soundOf(stem));
-  if (alike || stem.length < 4) return alike;
-  const slipped = byFirstLetter.get(stem.charAt(0))?.find((known) => isOneSlipApart(stem, known));
+  if (stem.length < 3 || COMMON_WORDS.has(stem)) return undefined;
+  const unjoined = byStem.get(stem.replace(/^(?:n[oa]|d[eoa]|pr[oa])(?=.{4}|luz|gas)/, ''));
+  const alike = undiminished(stem) ?? bySound.get(soundOf(stem)) ?? unjoined;
+  if (alike) return alike;
+  const slipped = byFirstLetter.get(stem.charAt(0))?.find((known) => isLikelyTypo(stem, known));
   return byStem.get(slipped ?? '');
 }

@@ -2,7 +2,7 @@ import { partsOf, type Day } from '@foiquanto/domain/calendar';
 import { fold } from '@foiquanto/domain/text';
 import type { Term } from '../lexicon/terms.ts';
 import { setOf } from '../vocabulary/list.ts';
-import { MODEL_NAMES } from '../vocabulary/units.ts';
+import { ADDRESS_WORDS, MODEL_NAMES } from '../vocabulary/units.ts';
 import { isCue, isLabel, leadIn, type Piece } from './piece.ts';
 
 const RIDE_APP: Term = { spelling: '99', expense: { category: 'transport', rank: 'place' } };
@@ -61,9 +61,36 @@ function isYear(piece: Piece, hasRival: boolean, today: Day): boolean {
 
 /** "iPhone 15", or the size in "tênis 42 por 300". */
 function isModelOrSize(piece: Piece): boolean {
+  if (
+    /^[48]k$/i.test(piece.text) &&
+    /tv|monitor|camera|polegadas|\d$/.test(piece.previous?.key ?? '')
+  )
+    return true;
   const lastWordBefore = piece.previous?.key.split(' ').at(-1) ?? '';
   if (MODEL_NAMES.has(lastWordBefore) && Number(piece.key) < 30) return true;
   return isLabel(piece.previous) && hasPriceNext(piece) && piece.next?.key !== '99';
+}
+
+/** "Condomínio do apto 142, bloco 3". */
+function isAddress({ previous }: Piece, hasRival: boolean): boolean {
+  if (/^(d[oa]|n[oa]|ao)$/.test(previous?.key ?? '')) return true;
+  if (!hasRival || !previous || !ADDRESS_WORDS.has(previous.key)) return false;
+  return !previous.term?.expense || /^[dn][oa]$/.test(previous.previous?.key ?? '');
+}
+
+/** "Peguei duas", "fomos em três", "os dois". */
+function isHeadcount(piece: Piece): boolean {
+  if (/^duas$/i.test(piece.text)) return true;
+  const isSmall = Number(piece.key) <= (/\d/.test(piece.text) ? 6 : 9);
+  if (!isSmall || piece.previous?.term) return false;
+  const isPriced =
+    isCue(piece.previous, 'paid', 'cost', 'received') ||
+    (piece.next?.term ?? piece.next?.next?.term) !== undefined;
+  return (
+    !isPriced &&
+    piece.previous !== undefined &&
+    /^(os|as|em|pra|nos|entre|somos|eramos)$/.test(piece.previous.key)
+  );
 }
 
 /** Takes the amount away from each plain number that its neighbours show to be something else. */
@@ -74,9 +101,13 @@ export function settleBareNumbers(pieces: Piece[], today: Day): void {
     if (piece.amount?.marked) continue;
     if (isRideApp(piece, hasRival)) {
       Object.assign(piece, { amount: undefined, kind: 'word', term: RIDE_APP });
-    } else if (isYear(piece, hasRival, today) || isModelOrSize(piece)) {
+    } else if (
+      isYear(piece, hasRival, today) ||
+      isModelOrSize(piece) ||
+      isAddress(piece, hasRival)
+    ) {
       Object.assign(piece, { amount: undefined, kind: 'word' });
-    } else if (isCount(piece, hasRival)) {
+    } else if (isCount(piece, hasRival) || isHeadcount(piece)) {
       Object.assign(piece, { amount: undefined, count: Number(piece.key.replace('.', '')) });
     }
   }

@@ -9,8 +9,9 @@ export function guessMisspelt(pieces: Piece[]): void {
   if (pieces.some(({ term }) => term && (term.expense ?? term.income)?.rank !== 'hint')) return;
   const unknown = pieces.filter((piece) => isLabel(piece) && !piece.term && !piece.cue);
   if (unknown.length > MOST_GUESSES) return;
+  const hasLowerCase = pieces.some((piece) => /\p{Ll}/u.test(piece.text));
   for (const piece of unknown) {
-    const isName = piece.previous !== undefined && /^\p{Lu}\p{Ll}/u.test(piece.text);
+    const isName = hasLowerCase && piece.previous !== undefined && /^\p{Lu}/u.test(piece.text);
     if (isName) continue;
     piece.term = guessTerm(piece.key);
     piece.misspelt = piece.term !== undefined;

@@ -67,3 +67,17 @@ export function leadIn(piece: Piece): Piece | undefined {
 export function isLedBy(piece: Piece, words: ReadonlySet<string>): boolean {
   return words.has(leadIn(piece)?.key ?? '');
 }
+
+/** "Hoje, não, pera, foi ontem" takes back "hoje"; "água, quer dizer, luz" takes back "água". */
+export function isRetracted({ next }: Piece): boolean {
+  let following = next;
+  for (
+    let skipped = 0;
+    skipped < 3 && /^(\W|ah|eh|ai|opa)$/.test(following?.key ?? '');
+    skipped += 1
+  ) {
+    following = following?.next;
+  }
+  if (following?.key !== 'nao') return isCue(following, 'correction');
+  return following.next?.cue === undefined || isCue(following.next, 'cost', 'correction', 'plain');
+}

@@ -46,14 +46,15 @@ export function readPieces(message: string, setting: Setting): Piece[] {
     to = Math.max(span?.to ?? 0, cue?.to ?? 0, term?.to ?? 0, from + 1);
 
     const previous = pieces.at(-1);
-    const isPhrase = kind === 'word' || term !== undefined;
+    const isPhrase = kind === 'word' || (kind === 'number' && term !== undefined);
+    const isPlain = cue?.to === to && cue.meaning === 'plain';
     const piece: Piece = {
       kind: kindOf(kind === 'mark', isPhrase, span?.to === to),
       key: keys.slice(from, to).join(' '),
       text: text.slice(start, tokens[to - 1]?.end),
       start,
       cue: cue?.to === to ? cue.meaning : undefined,
-      term: term?.to === to ? term.meaning : undefined,
+      term: term?.to === to && !isPlain ? term.meaning : undefined,
       previous,
       next: undefined,
     };

@@ -18,7 +18,7 @@ function parseAmount(text: string): Amount | null {
 }
 
 function marked([reais = '', centavos = '']: string[]): Span | null {
-  const amount = parseAmount(reais.replaceAll(' ', ''));
+  const amount = parseAmount(reais.replaceAll(' ', '').replace(/^0+(?=\d)/, ''));
   return amount && { amount: { ...amount, cents: amount.cents + Number(centavos), marked: true } };
 }
 

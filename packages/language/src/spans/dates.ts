@@ -1,3 +1,5 @@
+import { WEEKDAY_NAMES } from '@foiquanto/domain/day-labels';
+import { fold } from '@foiquanto/domain/text';
 import {
   addDays,
   addMonths,
@@ -101,7 +103,7 @@ export const DATE_RULES: Rule[] = [
   rule(`dia ${DAY} (?:des[st]e mes|do corrente(?: mes)?)`, ([day], { today }) => ({
     date: inMonth(dayNumber(day), today, 0),
   })),
-  rule(`(?<!(?:bom|por|meio|todo) )dia ${DAY}${NOT_MONEY}`, ([day], setting) => ({
+  rule(`(?<!(?:bom|por|meio) )dia ${DAY}${NOT_MONEY}`, ([day], setting) => ({
     date: nearestDay(dayNumber(day), setting),
   })),
 
@@ -127,6 +129,10 @@ export const DATE_RULES: Rule[] = [
   })),
   rule(`${WEEKDAY}(?: des[st]a semana| agora)?`, ([name = ''], { today, tense }) => ({
     date: latestWeekday(name, tense === 'past' ? today : addDays(today, 7)),
+  })),
+
+  rule('([2-6]) (?:° |a )(?:- )?feira', ([ordinal], { today }) => ({
+    date: latestWeekday(fold(WEEKDAY_NAMES[Number(ordinal) - 1] ?? ''), today),
   })),
 
   rule(`(?:(?:ha|a|faz) )?${STRETCH} atras`, (stretch, { today }) => shifted(stretch, today, -1)),

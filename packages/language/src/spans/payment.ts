@@ -48,6 +48,12 @@ export const PAYMENT_RULES: Rule[] = [
   rule(`(${BANK})`, ([alias = ''], { accounts = [] }) =>
     idsOf(accounts.filter((account) => isAtBank(account, BANKS.get(alias)))),
   ),
+  // A notice opens with its bank's name, which says nothing of the purchase.
+  rule(
+    String.raw`(?<=^ |\[ )(?:banco|cooperativa|carteira|beneficio) [a-z]+(?= [:\]-] | informa )`,
+    () => idsOf([]),
+  ),
+  rule('(?<=^ cartao )[a-z]+(?= : )', () => idsOf([])),
   rule(`(${anyOf(PAYMENT_METHODS.keys())})`, ([name = '']) => ({
     method: PAYMENT_METHODS.get(name),
   })),

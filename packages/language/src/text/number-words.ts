@@ -31,6 +31,9 @@ function readGroup(tokens: Token[], from: number): Reading | null {
   for (let at = from; ; at = skipAnd(tokens, at + 1)) {
     const value = valueOf(tokens[at]);
     if (value === undefined || value >= room) return reading;
+    // "Cento e vinte uma bota": reais are never "uma".
+    if (reading && /^(uma|duas)$/.test(tokens[at]?.key ?? '') && tokens[at + 1]?.key !== 'horas')
+      return reading;
     if (reading && tokens[at + 1]?.key === 'centavos' && room === 100) return reading;
     const sum: number = (reading?.value ?? 0) + value;
     reading = { value: sum, next: at + 1 };

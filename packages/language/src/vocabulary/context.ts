@@ -1,6 +1,6 @@
 import type { CategoryKey } from '@foiquanto/domain/categories';
 
-interface ContextRule {
+export interface ContextRule {
   /** A purchase in one of these categories... */
   turns: CategoryKey[];
   /** ...moves to this one when a term of this one is... */
@@ -10,14 +10,38 @@ interface ContextRule {
     | 'mentioned'
     /** ...anywhere in the story, as more than a hint; */
     | 'named'
+    /** ...the shop or the person paid; */
+    | 'whoWasPaid'
     /** ...the place where it was bought; */
     | 'boughtThere'
     /** ...what it belongs to or is for. */
     | 'itsOwner';
 }
 
+/** Money that comes in for one of these is most likely a friend's share of it. */
+export const SHARED_COSTS: CategoryKey[] = [
+  'food',
+  'delivery',
+  'leisure',
+  'subscriptions',
+  'travel',
+  'utilities',
+];
+
 /** The first rule that fits decides. */
 export const CONTEXT_RULES: ContextRule[] = [
+  // tomate pra revender
+  {
+    turns: ['groceries', 'shopping', 'personalCare', 'housing', 'other', 'leisure', 'education'],
+    into: 'businessCosts',
+    when: 'itsOwner',
+  },
+  // fornecedor de farinha
+  {
+    turns: ['groceries', 'food', 'shopping', 'personalCare'],
+    into: 'businessCosts',
+    when: 'whoWasPaid',
+  },
   // pizza no iFood
   { turns: ['food', 'groceries'], into: 'delivery', when: 'named' },
   // levei o gato pra tomar vacina
@@ -34,6 +58,8 @@ export const CONTEXT_RULES: ContextRule[] = [
   { turns: ['food'], into: 'groceries', when: 'boughtThere' },
   // picanha no restaurante
   { turns: ['groceries'], into: 'food', when: 'boughtThere' },
+  // edredom na lavanderia
+  { turns: ['shopping', 'transport'], into: 'housing', when: 'boughtThere' },
   // lâmpada do carro
   { turns: ['shopping', 'housing', 'groceries'], into: 'transport', when: 'itsOwner' },
 ];

@@ -4,25 +4,35 @@ export const ARTICLES = setOf('o, a, os, as, um, uma, uns, umas');
 export const POSSESSIVES = setOf('meu, minha, meus, minhas, nosso, nossa, seu, sua');
 
 export const OF_WORDS = setOf('de, do, da, dos, das, dum, duma');
-export const AT_WORDS = setOf('em, no, na, nos, nas, num, numa, pelo, pela, via');
+export const AT_WORDS = setOf(`
+  em, no, na, nos, nas, num, numa, pelo, pela, via, pelos, pelas, nuns, numas,
+`);
 export const TO_WORDS = setOf('pra, pro, pras, pros, ao, ate, prum, pruma');
 export const OTHER_PREPOSITIONS = setOf('com, por, sem, sobre, entre, desde, apos, ref, referente');
 
 /** Everyday words that never name what was bought. */
 export const PLAIN_WORDS = setOf(`
-  eu, tu, ele, ela, eles, elas, voce, voces, mim, te, lhe, comigo, dele, dela, deles, delas, gente, a gente,
-  isso, isto, aquilo, esse, essa, esses, essas, este, aquele, aquela, aqueles, aquelas, nesse, nessa, neste, nesta, nisso,
-  desse, dessa, deste, desta, disso, daquele, daquela, naquele, naquela, nele, nela, outro, outra, outros, outras,
-  algum, alguma, alguns, algumas, todo, toda, todos, todas, nada, algo, coisa, ninguem, alguem,
-  aqui, ali, la, ca, ja, ainda, so, apenas, somente, tambem, mesmo, mesma, bem, mal, muito, muita, pouco, demais, tao, tanto,
-  cedo, cedinho, tarde, noite, manha, madrugada, tardinha, noitinha, antes, logo, finalmente, enfim, novamente, de novo,
-  exatamente, exatos, certinho, praticamente, aproximadamente, cerca, mais ou menos, tipo, assim, meio, menos, acho,
-  sim, ok, ne, viu, hein, ha, ah, eh, oh, ue, uai, bah, tche, oxe, oxente, vixe, eita, nossa senhora, aff, affe, ufa, putz, poxa, po, opa,
-  egua, visse, hum, hmm, ahn, ne nao, ta bom, ta bem, ta certo, ta ok, pois e, sei la, meu deus, gracas a deus, credo, caramba,
-  oi, ola, oie, alo, salve, fala, bom dia, boa tarde, boa noite, tudo bem, tudo bom, tudo certo, e ai, bom, boa,
-  valeu, obrigado, beleza, favor, por favor, por gentileza, grato, grata, abraco, beijo, bjs, tchau, desculpa, atenciosamente, prezados, prezado,
-  mano, cara, vei, veio, amiga, miga, amigo, rapaz, menina, menino, guri, moco, moca, querido, querida, parceiro, chefe,
-  kk, haha, rsrs, hehe, caro, cara, barato, barata, absurdo, facada, carissimo, pronto, feito, certo, olha, sabe, veja,
-  valor, preco, quantia, importancia, reais, grana, data, hora, dia, vez, mes, semana, ano, so isso, e isso, a vista, sem juros, com juros,
-  se nao me engano, nao sei o que, como e que chama, como e que e, como e o nome, deixa eu ver, na hora, no fim, no final
+  eu, tu, ele, ela, eles, elas, voce, voces, mim, te, lhe, dele, dela, deles, delas, gente, a gente,
+  isso, isto, aquilo, esse, essa, esses, essas, este, aquele, aquela, aqueles, aquelas, nesse,
+  nessa, neste, nesta, nisso, desse, dessa, deste, desta, disso, daquele, daquela, naquele, naquela,
+  nele, nela, outro, outra, outros, outras, algum, alguma, alguns, algumas, todo, toda, todos,
+  todas, nada, algo, coisa, ninguem, alguem, aqui, ali, la, ca, ja, ainda, so, apenas, somente,
+  tambem, mesmo, mesma, bem, mal, muito, muita, pouco, demais, tao, tanto, cedo, cedinho, tarde,
+  noite, manha, madrugada, tardinha, noitinha, antes, logo, finalmente, enfim, novamente, de novo,
+  exatamente, exatos, certinho, praticamente, aproximadamente, cerca, mais ou menos, tipo, assim,
+  meio, menos, acho, sim, ok, ne, viu, hein, ha, ah, eh, oh, ue, uai, bah, tche, oxe, oxente, vixe,
+  eita, nossa senhora, aff, affe, ufa, putz, poxa, po, opa, egua, visse, hum, hmm, ahn, ne nao,
+  ta bom, ta bem, ta certo, ta ok, pois e, sei la, meu deus, gracas a deus, credo, caramba, oi, ola,
+  oie, alo, salve, fala, bom dia, boa tarde, boa noite, tudo bem, tudo bom, tudo certo, bom, boa,
+  valeu, obrigado, beleza, favor, por favor, por gentileza, grato, grata, abraco, beijo, bjs, tchau,
+  desculpa, atenciosamente, prezados, prezado, mano, cara, vei, veio, amiga, miga, amigo, rapaz,
+  menina, menino, guri, moco, moca, querido, querida, parceiro, chefe, kk, haha, rsrs, hehe, caro,
+  barato, barata, absurdo, facada, carissimo, pronto, feito, certo, olha, sabe, veja, valor, preco,
+  quantia, importancia, reais, grana, data, hora, dia, vez, mes, semana, ano, so isso, e isso,
+  a vista, sem juros, com juros, se nao me engano, nao sei o que, como e que chama, como e que e,
+  como e o nome, deixa eu ver, na hora, no fim, no final, juro, parca, bora, como, ate que enfim,
+  nao tem como, nao tem jeito, nao teve jeito, nao aguentei, nao resisti, nao deu outra, ainda bem,
+  ainda bem que, pelo menos, sem querer, sao, com sucesso, efetuado, efetuada, realizado, realizada,
+  confirmado, confirmada, concluido, concluida, informa, por causa, trem bao, esse trem, um trem,
+  to, teve, houve, rolou,
 `);

@@ -15,5 +15,4 @@ export const NOUN_OF_VERB = headingsOf({
   Estorno: 'estornou, estornaram, estornado, estornada, foi estornado, foi estornada',
   Reembolso: 'reembolsou, reembolsaram, fui reembolsado, fui reembolsada, ressarciu',
   Devolução: 'devolveu, devolveram, devolvido, foi devolvido',
-  Pagamento: 'pagamento',
 });

@@ -3,7 +3,10 @@
  * ("pão de queijo", "iFood"). Matching ignores case, accents, hyphens and regular plurals.
  */
 export interface Topic {
-  /** Goods and services that settle the category wherever they were bought: "ração". */
+  /**
+   * Goods and services that settle the category wherever they were bought: "ração". In an
+   * income category, what is income by itself: "salário".
+   */
   things: string;
   /** Kinds of shop and the people who are paid. A thing outranks them: "ração no mercado". */
   places?: string;

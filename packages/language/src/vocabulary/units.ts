@@ -8,10 +8,13 @@ export const SELLING_UNITS = list(`
 
 /** A number before one of these measures something other than money. */
 export const MEASURES = list(`
-  g, gr, grama, gramas, mg, mcg, ml, cm, mm, km, kms, quilometros, gb, giga, gigas, tb, mb, mega, megas, w, watts, v, volts, kw, kwh,
-  btu, btus, cv, cc, cilindradas, mah, ah, amperes, hz, pol, polegadas, hectares, alqueires, kcal, calorias, graus, grau,
-  ano, anos, aninho, aninhos, mes, meses, semana, semanas, dias, h, hs, hr, hrs, hora, horas, min, minuto, minutos, segundos,
-  pontos, pts, milhas, estrelas, vezes, pessoas, lugares, bocas, portas, fios, folhas, passos, por cento, porcento
+  g, gr, grama, gramas, mg, mcg, ml, cm, mm, km, kms, quilometros, gb, giga, gigas, tb, mb, mega,
+  megas, w, watts, v, volts, kw, kwh, btu, btus, cv, cc, cilindradas, mah, ah, amperes, hz, pol,
+  polegadas, hectares, alqueires, kcal, calorias, graus, grau, ano, anos, aninho, aninhos, mes,
+  meses, semana, semanas, dias, h, hs, hr, hrs, hora, horas, min, minuto, minutos, segundos, pontos,
+  pts, milhas, estrelas, vezes, pessoas, lugares, bocas, portas, fios, folhas, passos, por cento,
+  porcento, robux, v - bucks, vbucks, rp, vp, gemas, diamantes, moedas, coins, seguidores, likes,
+  views, fps,
 `);
 
 export const FOREIGN_MONEY = list(
@@ -20,9 +23,10 @@ export const FOREIGN_MONEY = list(
 
 /** A number after one of these identifies something. */
 export const NUMBERED_THINGS = list(`
-  final, fim, terminado em, terminacao, numero, nro, nr, agencia, ag, cpf, cnpj, cep, rg, protocolo, codigo, cod, senha, id, nsu, aut,
-  autorizacao, autenticacao, nf, nfe, ramal, ligue, ddd, br, km, aro, tamanho, tam, fator, fps, versao, capitulo, pagina,
-  episodio, temporada, salmo, versiculo, nivel, fase, top, turma, portao de embarque, poltrona, guiche, rodada
+  final, terminado em, terminacao, numero, nro, nr, agencia, ag, protocolo, codigo, cod, senha, id,
+  nsu, aut, autorizacao, autenticacao, nf, nfe, ramal, ligue, ddd, br, km, aro, tamanho, tam, fator,
+  fps, versao, capitulo, pagina, episodio, temporada, salmo, versiculo, nivel, fase, top, turma,
+  portao de embarque, poltrona, guiche, rodada, leito, andar, rota,
 `);
 
 /** A small number after one of these is a model or a size, where a large one is a price. */
@@ -31,8 +35,13 @@ export const MODEL_NAMES = setOf(`
   watch, series, band, flip, charge, jordan, max, pro, formula, serie, bbb, covid, omega
 `);
 
+export const MOTORBIKES = list(
+  'biz, cg, fan, titan, bros, factor, xre, cb, ybr, pcx, twister, crosser',
+);
+
 /** A number after one of these is an address or a reference, unless the message has no other. */
 export const ADDRESS_WORDS = setOf(`
-  apto, apartamento, ap, sala, mesa, quarto, bloco, lote, quadra, casa, box, loja, rua, avenida, av, linha, pedido, nota,
-  comanda, vaga, bomba, voo, canal, camisa, contrato, os, posto, onibus, modelo, placa
+  apto, apartamento, ap, sala, mesa, quarto, bloco, lote, quadra, casa, box, loja, rua, avenida, av,
+  linha, pedido, nota, comanda, vaga, bomba, voo, canal, camisa, contrato, posto, onibus, modelo,
+  placa,
 `);

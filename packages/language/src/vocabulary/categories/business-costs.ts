@@ -34,12 +34,19 @@ export const businessCosts: Topic = {
     ração das vacas, ração dos porcos, ração das galinhas, vacina do gado, farelo de soja,
     bezerro, novilha, alevino, arame farpado, mourão, irrigação, trator, hora de trator,
     diesel do trator, colheitadeira, ordenhadeira, arrendamento, aluguel do pasto,
+
+    reposição, sacolinha, forminha, descartável, fachada, aluguel do box, taxa da feira,
+    semente, veneno para lavoura, feno, peça do trator, plantadeira,
+
+    ingrediente, sacola plástica, hospedagem do portfólio,
   `,
   places: `
     fornecedor, fornecedora, contador, contadora, contabilidade, escritório de contabilidade,
     funcionário, funcionária, ajudante, colaborador, colaboradora, estagiário, estagiária,
     terceirizado, gestor de tráfego, gestora de tráfego, social media, gráfica, transportadora,
     coworking, tratorista, vaqueiro, agrônomo, agrônoma,
+
+    atendente, balconista, vendedora, peão, carregador de feira, representante,
   `,
   merchants: `
     Google Ads, Meta Ads, Facebook Ads, Facebk, Instagram Ads, TikTok Ads, Mercado Ads,
@@ -49,7 +56,19 @@ export const businessCosts: Topic = {
     Alibaba,
   `,
   hints: `
-    revenda, revender, maquininha, equipamento, escritório, galpão, CNPJ, impulsionei,
+    revenda, revender, maquininha, galpão, CNPJ, impulsionei,
     impulsionar, domínio, lavoura, plantio, colheita, safra, gado, pasto,
+
+    frete,
+
+    barraca, banca, freguesa, freguês, ateliê, vender, produção, meu negócio, minha loja,
+    minha lojinha, meu salão, minha oficina, minha lanchonete, meu restaurante, meu bar,
+    meu comércio, minha confeitaria,
+
+    terceirizei, job, comissão, cliente, post,
+
+    pro salão, pra oficina, pra loja, pra lojinha, pra lanchonete, pra barbearia, pro estúdio,
+    pro trailer, pra empresa, pra firma, pra fazenda, pro sítio, pra roça, pra encomenda,
+    pras encomendas, chapa, carga, repus, repor,
   `,
 };

@@ -36,6 +36,8 @@ export const education: Topic = {
     cartolina, papel sulfite, sulfite, papel A4, folha A4, papel crepom, papel almaço,
     papel contact, resma, post-it, grampeador, calculadora científica, xerox, fotocópia,
     encadernação, plastificação,
+
+    pós, reforço, banca de reforço, beca, plotagem, fardamento, farda,
   `,
   places: `
     escola, escolinha, colégio, creche, berçário, maternal, jardim de infância, faculdade, facul,
@@ -56,5 +58,7 @@ export const education: Topic = {
   hints: `
     aula, aulinha, professor, professora, prof, matrícula, inglês, espanhol, estudo, escolar,
     semestre, impressão, borracha, calculadora, uniforme, treinamento,
+
+    📚,
   `,
 };

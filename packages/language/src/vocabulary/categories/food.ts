@@ -61,6 +61,12 @@ export const food: Topic = {
     pastel de nata, pé de moleque, quebra-queixo, arroz doce, banoffee, macaron, dindin gourmet,
     suco de uva, suco de limão, suco de maracujá, suco de abacaxi, suco de caju, mate gelado,
     chá gelado, bubble tea, frappuccino, Guaravita, Schweppes, H2OH,
+
+    confeito, dindim, chupe-chupe, din-din, munguzá, unha de caranguejo,
+    pequizada, costelão, cachorrão, prensado, italianinho, tutu,
+    expresso, vitamina de fruta, paleta mexicana, frozen, rodada de chope,
+    biscoito Globo, amendoim torrado, mariscada, tereré, refresco, desjejum,
+    ceia,
   `,
   places: `
     restaurante, restaurant, restaurante universitário, bandejão, refeitório, cantina, lanchonete,
@@ -72,6 +78,8 @@ export const food: Topic = {
     buteco, botequim, birosca, pub, gastrobar, choperia, cervejaria, loja de conveniência,
     conveniência, garçom, garçonete, pipoqueiro, sorveteiro, salgadeira, doceira, boleira,
     confeiteira,
+
+    trailer de lanche, baiana do acarajé, tacacazeira,
   `,
   merchants: `
     McDonald's, McDonalds, Mc Donalds, Mc Donald's, Mac Donalds, MacDonalds, Méqui,
@@ -98,5 +106,9 @@ export const food: Topic = {
     bolo, torta, doce, bala, cuca, salada, caldo, espeto, misto, combo, PF, RU, Mc, japa, japonês,
     quiosque, gorjeta, cerveja, cervejinha, breja, cerva, gelada, birita, goró, long neck, latão,
     pinga, bebida, salgadinho, chocolate, bombom, paçoca,
+
+    🍕, 🍔, 🍟, 🍺, 🍻, ☕, 🍣, 🍦, 🍽, 🥖, 🍞, 🌭,
+
+    mate,
   `,
 };

@@ -16,11 +16,15 @@ export const giftsDonations: Topic = {
     bingo beneficente, bazar beneficente, financiamento coletivo, dízimo, ofertório,
     oferta da igreja, oferta na igreja, oferta do culto, oferta no culto, oferta da missa,
     oferta missionária, primícia, oferenda, intenção de missa,
+
+    óbolo, coleta da igreja, cesta de café, festa da padroeira,
   `,
   places: `
     igreja, paróquia, capela, santuário, diocese, congregação, centro espírita, terreiro,
     sinagoga, pastoral, ONG, orfanato, instituição de caridade, projeto social, abrigo de animais,
     morador de rua, moradora de rua, pedinte, missionário, missionária, floricultura, florista,
+
+    asilo, abrigo,
   `,
   merchants: `
     Vakinha, Benfeitoria, Kickante, Apoia.se, Criança Esperança, Teleton, AACD, APAE, GRAACC, LBV,
@@ -33,5 +37,7 @@ export const giftsDonations: Topic = {
     oferta, culto, missa, pastor, padre, beneficente, solidário, solidária, lembrança, mimo,
     agrado, flores, orquídea, aniversário, niver, casamento, batizado, afilhado, afilhada,
     Dia das Mães, Dia dos Pais, Dia dos Namorados, Dia das Crianças, Dia dos Professores,
+
+    🎁,
   `,
 };

@@ -68,6 +68,10 @@ export const groceries: Topic = {
     carambola, seriguela, umbu, fruta do conde, tâmara, rabanete, nabo, alho-poró, salsão,
     escarola, chicória, almeirão, moranga, cabotiá, jambu, limpa alumínio, limpa forno, limpador,
     aromatizador, cera de piso, Perfex, bucha de louça, prendedor de roupa,
+
+    cará, bacuri, tucumã, farinha d'água, jabá, músculo bovino, cupim bovino, nata, chimia, mel,
+    jaraqui, pão careca, torrada, vela de sete dias, cândida, víveres, provisões,
+    gêneros alimentícios, coisas de casa, frios,
   `,
   places: `
     mercado, supermercado, super mercado, supermerc, hipermercado, mercadinho, mercadão,
@@ -77,6 +81,8 @@ export const groceries: Topic = {
     casa de carne, frigorífico, peixaria, peixeiro, avícola, laticínio, queijaria, leiteiro,
     adega, distribuidora de bebida, depósito de bebida, casa do norte, cerealista,
     loja de produtos naturais, bomboniere,
+
+    taberna,
   `,
   merchants: `
     Carrefour, Carrefur, Atacadão, Assaí, Pão de Açúcar, Sam's Club, Sams Club, Makro, Walmart,
@@ -100,5 +106,7 @@ export const groceries: Topic = {
     súper, hiper, rancho, despensa, mistura, congelado, sal, óleo, molho, pimenta, milho, trigo,
     manga, coco, erva, chá, gelo, vinho, espumante, cachaça, vodka, vodca, whisky, uísque, gin,
     licor, Heineken, Brahma, Skol, Itaipava, Budweiser, Amstel, Spaten, Guanabara,
+
+    🛒, 🥩, 🥬, 🍎,
   `,
 };

@@ -72,6 +72,9 @@ export const health: Topic = {
     cistoscopia, cateterismo, cintilografia, eletroneuromiografia, doppler, ultrassom morfológico,
     mapeamento de retina, urocultura, panorâmica do dente, faceta de resina, coroa de dente,
     lente de contato dental, Corega, Ensure, Nutren, Sustagen,
+
+    estetoscópio, palmilha, colar cervical, fitoterápico, floral, toxicológico, RPG postural,
+    armação,
   `,
   places: `
     farmácia, farma, farmacinha, drogaria, farmácia de manipulação, hospital, clínica,
@@ -87,6 +90,8 @@ export const health: Topic = {
     nutricionista, nutri, nutrólogo, nutróloga, fisioterapeuta, fonoaudiólogo, fonoaudióloga,
     fono, quiropraxista, acupunturista, dentista, ortodontista, odonto, odontologia, odontológica,
     odontopediatra, enfermeiro, enfermeira, cuidador de idoso, cuidadora de idoso, doula,
+
+    enfermeira particular, botica,
   `,
   merchants: `
     Drogasil, Droga Raia, DrogaRaia, Raia Drogasil, RD Saúde, Pague Menos, Drogaria São Paulo,
@@ -109,5 +114,7 @@ export const health: Topic = {
     extração, preventivo, genérico, gripe, febre, tosse, alergia, enxaqueca, sinusite, rinite,
     dengue, diabetes, pressão alta, doente, treino, malhar, malhação, funcional, fitness, gym,
     psico, cardio, cuidador, cuidadora, Raia, Pacheco, Growth,
+
+    💊, 🦷, 🏥, 💉,
   `,
 };

@@ -88,6 +88,10 @@ export const housing: Topic = {
     refletor, fita de LED, painel de LED, fotocélula, energia solar, grama esmeralda,
     grama sintética, placa de grama, terra adubada, terra vegetal, mangueira de jardim,
     paisagismo,
+
+    areia de obra, gesso, cerâmica, lixa, pincel, silicone, conexão de PVC, registro de água,
+    bancada, lâmpada, grade, cerca, alarme, entupimento, bucha, roçada, poda, grama,
+    adubo de jardim, muda de planta, cloro, lenha,
   `,
   places: `
     imobiliária, senhorio, locador, dono da casa, dono do apartamento, síndico, síndica, zelador,
@@ -110,6 +114,12 @@ export const housing: Topic = {
     dedetizador, refrigerista, antenista, engenheiro civil, topógrafo, casa de construção,
     casa de ferragens, casa de tintas, loja de ferragens, olaria, serraria, concreteira,
     estofaria,
+
+    babá,
+
+    caseiro, cozinheira, engenheiro,
+
+    técnico,
   `,
   merchants: `
     QuintoAndar, Quinto Andar, CredPago, Leroy Merlin, Leroy, Telhanorte, Telha Norte, Sodimac,
@@ -129,5 +139,11 @@ export const housing: Topic = {
     calçada, madeira, prego, tomada, descarga, resistência, cond,
 
     pia, ralo, laje, cascalho,
+
+    🏠,
+
+    construção,
+
+    conserto, reparo, instalação,
   `,
 };

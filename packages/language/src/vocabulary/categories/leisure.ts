@@ -60,6 +60,8 @@ export const leisure: Topic = {
 
     aposta esportiva, Loteca, Super Sete, Mais Milionária, Loteria Federal, Trimania, Hiper Saúde,
     caça-níquel, Cartola FC,
+
+    aparelhagem, isca, vara de pescar, igarapé, escuna, álbum, dominó, gift card,
   `,
   places: `
     cinema, cine, teatro, circo, museu, planetário, zoológico, zoo, jardim botânico,
@@ -98,5 +100,7 @@ export const leisure: Topic = {
     churras, pagode, samba, forró, carnaval, bloquinho, filme, musical, exposição, evento, jogo,
     game, skin, pelada, society, quadra, campeonato, torneio, clube, parque, praia, cachoeira,
     trilha, pesca, hobby, bet, apostei, Quina, Maracanã, Mineirão, Allianz Parque,
+
+    🎬, 🎮, 🎟,
   `,
 };

@@ -37,6 +37,8 @@ export const personalCare: Topic = {
     gilete, barbeador, aparelho de barbear, lâmina de barbear, espuma de barbear,
     creme de barbear, pós-barba, cera depilatória, fralda, lenço umedecido, lenço de papel,
     pomada de assadura,
+
+    chapinha, navalhado, preenchimento, corretivo, algodão, enxaguante, beleza,
   `,
   places: `
     salão, salão de beleza, barbearia, barbeiro, barbeira, barber, barbershop, cabeleireiro,
@@ -58,5 +60,7 @@ export const personalCare: Topic = {
   hints: `
     cabelo, corte, escova, pezinho, bigode, make, creme, colônia, protetor, pente, pinça,
     drenagem, bronze, higiene, pele, autocuidado, hair, beauty,
+
+    💅, 💇, 💈,
   `,
 };

@@ -56,5 +56,7 @@ export const pets: Topic = {
     porquinho da índia, chinchila, coelho, jabuti, tartaruga, aquário, shih tzu, shitzu, poodle,
     pinscher, yorkshire, labrador, pitbull, buldogue, pug, spitz, pulga, carrapato, sachê,
     caminha, castrar, castrei, banho,
+
+    🐶, 🐱, 🐕, 🐈, 🐾,
   `,
 };

@@ -74,6 +74,11 @@ export const shopping: Topic = {
     colchonete, colchão inflável, capa de sofá, cobre-leito, mosquiteiro, cercadinho,
     andador de bebê, banheira de bebê, carrinho de controle remoto, carrinho de mão,
     cortador de grama, roçadeira, motosserra, serra elétrica, enxada,
+
+    pisante,
+
+    scrub, pijama cirúrgico, pala, maiô, processador, pilha, extensão, antena, copo, taça, cuia,
+    bomba de chimarrão, balde, bacia, mamadeira, chupeta, isopor, cooler, bugiganga, quinquilharia,
   `,
   places: `
     shopping, loja de roupa, loja de calçados, loja de departamento, loja de móveis,
@@ -81,6 +86,10 @@ export const shopping: Topic = {
     butique, brechó, bazar, outlet, camelô, camelódromo, sapataria, sapateiro, costureira,
     costureiro, alfaiate, armarinho, joalheria, relojoaria, relojoeiro, assistência técnica,
     sex shop, marketplace,
+
+    25 de Março,
+
+    importados, Brás, Saara, Santa Ifigênia, Feira dos Importados, Paraguai,
   `,
   merchants: `
     Mercado Livre, MercadoLivre, Shopee, Shoppe, Shope, Shein, Amazon, Amazon Marketplace,
@@ -103,10 +112,12 @@ export const shopping: Topic = {
     PBKids,
   `,
   hints: `
-    loja, lojinha, comprinha, magazine, celular, cel, telefone, TV, PC, câmera, eletrônico, bolsa,
+    loja, lojinha, comprinha, magazine, celular, cel, TV, PC, câmera, eletrônico, bolsa,
     saia, bota, colar, mala, luva, acessório, mesa, forno, quadro, manta, escada, bike, bola,
     look,
 
     cama, Alexa, Pandora, macaquinho, cadeira,
+
+    eletro, modas, confecções, variedades, store, shop,
   `,
 };

@@ -31,6 +31,8 @@ export const taxesFees: Topic = {
     cópia autenticada, apostilamento, emolumento, custas processuais, custas judiciais,
     segunda via, RG, carteira de identidade, passaporte, taxa do passaporte,
     contribuição sindical, mensalidade do sindicato, conselho de classe,
+
+    anuidade do Coren, CRM, CRO, CRC, GRU, GTA do gado, ANTT,
   `,
   places: `
     cartório, tabelião, tabelionato, despachante, sindicato, alfândega, junta comercial,

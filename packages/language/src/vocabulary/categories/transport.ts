@@ -84,6 +84,11 @@ export const transport: Topic = {
     consertar o carro, consertar a moto, bauleto, pedaleira da moto, mata-cachorro,
     antena corta-pipa, coroa e pinhão, kit transmissão, luva de moto, selim,
     corrente da bicicleta, pneu da bicicleta,
+
+    S10, correia, palheta, viseira, martelinho, alternativo, lancha, voadeira,
+    rabeta, barco, catamarã, locomoção, Jaé, passe, lavagem,
+
+    câmbio, conserto do câmbio,
   `,
   places: `
     posto, posto de gasolina, posto de combustível, auto posto, autoposto, oficina,
@@ -98,6 +103,8 @@ export const transport: Topic = {
     posto de GNV, garagista, guincheiro, chapeador, chapeação, capotaria, tapeçaria automotiva,
     chaveiro automotivo, lava-auto, lava-carro, ferro-velho, loja de pneus, motorista do Uber,
     topiqueiro, balseiro,
+
+    frentista, barqueiro,
   `,
   merchants: `
     Uber, UberX, Uber Moto, Uber Black, Uber Comfort, Uber Trip, Ubertrip, uberzinho, 99Pop,
@@ -127,5 +134,7 @@ export const transport: Topic = {
     Toyota, Hyundai, Renault, HB20, Onix, Corolla, Kwid, Saveiro, Hilux, Fusca, Biz,
 
     carona, travessia,
+
+    ⛽, 🚗, 🚕, 🚌, 🚇, 🏍, 🛵, 🅿,
   `,
 };

@@ -16,6 +16,8 @@ export const travel: Topic = {
     passeio turístico, passeio de buggy, passeio de bugue, passeio de jangada, passeio de balão,
     traslado, translado, seguro viagem, seguro de viagem, chip internacional, visto americano,
     visto de turista, visto canadense, compra de milhas, souvenir, suvenir,
+
+    casa de praia, casa na praia, temporada,
   `,
   places: `
     hotel, hotel fazenda, apart-hotel, pousada, pousadinha, hostel, albergue, resort, chalé,
@@ -40,5 +42,7 @@ export const travel: Topic = {
   hints: `
     viagem, viajem, viajei, viajar, viajamos, viajando, férias, turismo, avião, aéreo, cruzeiro,
     navio, milhas, transfer, tour, bate e volta, Azul, Gol, TAM, TAP,
+
+    Localiza, Unidas, ✈, 🏨,
   `,
 };

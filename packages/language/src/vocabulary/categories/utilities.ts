@@ -55,5 +55,9 @@ export const utilities: Topic = {
   `,
   hints: `
     água, net, recarga, chip, operadora, Claro, Vivo, Light,
+
+    💡, ⚡, 💧,
+
+    telefone,
   `,
 };

@@ -16,7 +16,10 @@ export const STRUCTURE_CUES = {
   /** The sender's part of a larger bill. */
   share:
     'minha parte, a minha parte, minha metade, minha cota, meu lado, o meu, a minha deu, a minha ficou',
-  toMe: 'me, nos, pra mim, pra gente, pra voce, na minha conta, na sua conta, em sua conta, no meu pix, pra minha conta, te',
+  toMe: `
+    me, pra mim, pra gente, pra voce, na minha conta, na sua conta, em sua conta, no meu pix,
+    pra minha conta, te, comigo, pra nos,
+  `,
   /** People who pay the sender in the ordinary course of things. */
   payer: `
     cliente, clientes, fregues, freguesa, inquilino, inquilina, aluno, aluna, paciente, passageiro, passageira, hospede, comprador, compradora,
@@ -32,8 +35,9 @@ export const STRUCTURE_CUES = {
   rhetorical:
     'acredita, acreditas, cre, sabe quanto, adivinha, adivinha quanto, sabia, olha quanto, pode isso, lembra que, lembra daquele, lembra daquela',
   savings: `
-    poupanca, reserva de emergencia, reserva, caixinha, cofrinho, porquinho, cofre, investimento, investimentos, cdb, lci, lca, tesouro, tesouro direto,
-    tesouro selic, renda fixa, acoes, fii, fiis, corretora, bitcoin, cripto, previdencia
+    poupanca, reserva de emergencia, reserva, caixinha, cofrinho, porquinho, cofre, investimento,
+    investimentos, cdb, lci, lca, tesouro, tesouro direto, tesouro selic, renda fixa, acoes, fii,
+    fiis, corretora, bitcoin, cripto, previdencia, aporte, aplicacao,
   `,
   downPayment: 'de entrada, entrada de, de sinal',
 } as const;

@@ -1,0 +1,75 @@
+import type { CategoryType } from '@foiquanto/domain/categories';
+import type { Clause } from '../clauses/read-clauses.ts';
+import type { Sense } from '../lexicon/terms.ts';
+import { isLedBy, isRetracted, leadIn, type Piece } from '../pieces/piece.ts';
+import { TO_WORDS } from '../vocabulary/grammar.ts';
+import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
+import { isMovement, type Story } from './claim.ts';
+
+const RANK_SCORE: Record<Sense['rank'], number> = { thing: 6, place: 5, hint: 2 };
+
+function isCapitalized(piece: Piece | undefined): boolean {
+  return piece?.kind === 'word' && /^\p{Lu}/u.test(piece.text);
+}
+
+/** "Hotel em Gravatá" is not about a tie, nor "a Pipoca, minha gata" about popcorn. */
+function isProperName({ text, term, previous }: Piece): boolean {
+  if (!/^\p{Lu}\p{Ll}/u.test(text) || !/^\p{Ll}/u.test(term?.spelling ?? '')) return false;
+  return (
+    /^(em|a|o|pra|dona|seu)$/.test(previous?.key ?? '') ||
+    (previous?.previous !== undefined && isCapitalized(previous))
+  );
+}
+
+function termScore(piece: Piece, { rank }: Sense): number {
+  // "Abasteci" says as much as "gasolina".
+  if (NOUN_OF_VERB.has(piece.key) && piece.cue !== 'sold') return RANK_SCORE.thing + 1;
+  return RANK_SCORE[rank === 'thing' && isProperName(piece) ? 'hint' : rank];
+}
+
+/** A term counts for more the nearer it stands to the money. */
+function clauseScore(clause: Clause, { main, governor }: Story): number {
+  if (clause === main) return 4;
+  const distance =
+    0.1 * Math.abs(clause.index - main.index) + 0.8 * Math.abs(clause.sentence - main.sentence);
+  if (clause === governor || isMovement(clause.stance)) return 3 - distance;
+  if (clause.stance === 'did') return 1.5 - distance;
+  if (clause.stance === 'unmoved') return -2 - distance;
+  return (clause.index < main.index ? 0.5 : -0.5) - distance;
+}
+
+/** What the words around a term add to it or take from it. */
+function placementScore(piece: Piece, earlier: Piece | undefined): number {
+  if (leadIn(piece)?.key === 'sem') return -4;
+  // "520 de tinta".
+  if (leadIn(piece)?.previous?.amount && !isLedBy(piece, TO_WORDS)) return 0.8;
+  if (!earlier) return 0;
+  // "Escola Pé de Feijão" is one name, and in "uber pro dentista" the dentist is where the ride led.
+  const sharesName =
+    earlier.previous !== undefined && isCapitalized(earlier) && isCapitalized(piece);
+  return sharesName || isLedBy(piece, TO_WORDS) ? -2 : 0;
+}
+
+/** The term that says best what the money was for. */
+export function findSubject(story: Story, type: CategoryType): Piece | undefined {
+  const retracted = new Set(story.pieces.filter(isRetracted).map((piece) => piece.key));
+  const mentions = new Map<string | undefined, number>();
+  for (const { term } of story.pieces) {
+    const category = term?.[type]?.category;
+    mentions.set(category, (mentions.get(category) ?? 0) + 1);
+  }
+
+  let best: { piece: Piece; score: number } | undefined;
+  for (const clause of story.clauses) {
+    for (const piece of clause.pieces) {
+      const sense = piece.term?.[type];
+      if (!sense) continue;
+      let score =
+        termScore(piece, sense) + clauseScore(clause, story) + placementScore(piece, best?.piece);
+      if (mentions.get(sense.category) !== 1) score += 0.6;
+      if (retracted.has(piece.key)) score -= 8;
+      if (!best || score > best.score) best = { piece, score };
+    }
+  }
+  return best?.piece;
+}

@@ -1,0 +1,29 @@
+import type { Topic } from '../topic.ts';
+
+export const business: Topic = {
+  things: `
+    venda, faturamento, apurado, freela, freelance, frila, bico, biscate, cachê, job, lucro, caixa do dia,
+    fechamento do caixa, féria do dia, movimento do dia, publi, AdSense, monetização,
+
+    changa,
+
+    repasse,
+  `,
+  places: `
+    cliente, freguês, freguesa, aluno, aluna, paciente, passageiro, passageira, contratante,
+  `,
+  hints: `
+    faturei, faturamos, faturou, apurei, lucrei, cobrei, atendi, entreguei, rodando, rodei, vendendo,
+    serviço, trampo, projeto, encomenda, sinal, honorário, consultoria, diária, faxina, frete, carreto, corrida, entrega,
+    aula particular, mão de obra, empreitada, maquininha, fiado, nota fiscal, contrato, atendimento, ensaio,
+
+    fee, live, Twitch, YouTube, TikTok, Hotmart, Kiwify, Workana,
+    noiva, logo, site, fotos, edição, revisão, tradução, instalação, conserto, pintura,
+    costura,
+
+    laticínio, cooperativa, frigorífico, transportadora, safra, sacas, gado,
+
+    meu salão, minha loja, minha lojinha, meu pet shop, minha oficina, minha barraca, barraca,
+    movimento,
+  `,
+};

@@ -1,0 +1,22 @@
+import type { Topic } from '../topic.ts';
+
+export const refunds: Topic = {
+  things: `
+    estorno, reembolso, cashback, cash back, restituição, ressarcimento, devolução, dinheiro de volta,
+  `,
+  places: `
+    estornou, estornaram, estornado, estornada, foi estornado, foi estornada, reembolsou, reembolsaram, fui reembolsado,
+    fui reembolsada, ressarciu, devolveu, devolveram, devolvido, foi devolvido, de volta, peguei de volta,
+
+    restituiu, restituíram,
+
+    parte dele, parte dela, parte deles, parte delas,
+  `,
+  hints: `
+    devia, devendo, emprestei, emprestado, parte, metade, racha, rateio, voltou, voltaram,
+
+    devolvi, cancelado, cancelada, cancelaram, cancelou, dívida,
+
+    seguradora, sinistro,
+  `,
+};
