@@ -45,6 +45,11 @@ export type NewTransaction = z.infer<typeof newTransactionSchema>;
 export const transactionChangesSchema = fieldsSchema.partial();
 export type TransactionChanges = z.infer<typeof transactionChangesSchema>;
 
+/** Every field at once, as the form and the offline queue hold them. */
+export const draftSchema = fieldsSchema
+  .required()
+  .extend({ accountId: accountIdSchema.nullable() });
+
 export const deletionQuerySchema = z.object({ scope: z.enum(['all', 'following']).default('all') });
 export type DeletionScope = z.infer<typeof deletionQuerySchema>['scope'];
 

@@ -1,4 +1,5 @@
 import { FALLBACK_CATEGORY } from '@foiquanto/domain/categories';
+import { asTransfer, inCategory } from '@foiquanto/domain/drafts';
 import { splitPurchase, type Purchase } from '@foiquanto/domain/installments';
 import { findFault, findMissingAccount, type Draft } from '@foiquanto/domain/transactions';
 import type { Context } from '../../context.ts';
@@ -20,20 +21,13 @@ export function requireUsableAccounts(
 }
 
 function fitToType(ctx: Context, user: UserRow, draft: Draft): Draft {
-  if (draft.type === 'transfer') {
-    return { ...draft, categoryId: null, description: draft.description || 'Transferência' };
-  }
+  if (draft.type === 'transfer') return asTransfer(draft);
   const category = getCategory(ctx, user, draft.categoryId ?? FALLBACK_CATEGORY[draft.type]);
   if (category.type !== draft.type) {
     const kind = draft.type === 'expense' ? 'despesa' : 'receita';
     throw new Refusal('invalid', `${category.name} não é uma categoria de ${kind}.`, 'categoryId');
   }
-  return {
-    ...draft,
-    toAccountId: null,
-    categoryId: category.id,
-    description: draft.description || category.name,
-  };
+  return inCategory(draft, category);
 }
 
 /** Refuses what may not be stored, and fills in what was left out. */
