@@ -69,5 +69,7 @@ export function readClauses(message: Piece[]): Clause[] {
 }
 
 export function piecesOf(clauses: readonly Clause[]): Piece[] {
-  return clauses.flatMap((clause) => clause.pieces);
+  const pieces: Piece[] = [];
+  for (const clause of clauses) pieces.push(...clause.pieces);
+  return pieces;
 }

@@ -1,7 +1,7 @@
 import type { Cue } from '../lexicon/cues.ts';
 import { isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
 
-const VERBS: Cue[] = [
+const VERBS = new Set<Cue | undefined>([
   'paid',
   'bought',
   'did',
@@ -21,10 +21,10 @@ const VERBS: Cue[] = [
   'quoting',
   'billed',
   'note',
-];
+]);
 
 export function isVerb(piece: Piece | undefined): boolean {
-  return isCue(piece, ...VERBS);
+  return VERBS.has(piece?.cue);
 }
 
 /** Cuts a list wherever `startsAnew` says that an item opens a new run. */
@@ -39,8 +39,9 @@ function cut(pieces: Piece[], startsAnew: (piece: Piece, previous: Piece) => boo
 }
 
 function cutAt(pieces: Piece[], starts: (Piece | undefined)[]): Piece[][] {
+  if (starts.length === 0) return [pieces];
   const startSet = new Set(starts);
-  return starts.length === 0 ? [pieces] : cut(pieces, (piece) => startSet.has(piece));
+  return cut(pieces, (piece) => startSet.has(piece));
 }
 
 /** A full stop with no space after it stands for a space: "gastei.64.no.açougue". */

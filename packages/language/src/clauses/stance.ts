@@ -70,7 +70,8 @@ function stanceOfOthers(verb: Piece, pieces: Piece[]): Stance {
 
 function isMoney(piece: Piece): boolean {
   return (
-    Boolean(piece.amount ?? piece.method ?? piece.term?.income) || /^(grana|valor)$/.test(piece.key)
+    Boolean(piece.amount ?? piece.method ?? piece.term?.income) ||
+    /^(dinheiro|grana|valor)$/.test(piece.key)
   );
 }
 
@@ -143,6 +144,17 @@ export function stanceOf(pieces: Piece[], amount: Piece | undefined): Stance {
     !before.some((piece) => piece.term ?? piece.key === 'conta')
   )
     return 'unmoved';
+
+  // "Minha filha gastou 200 no meu cartão".
+  const isOnSendersCard = pieces.some(
+    (piece) => piece.method === 'credit' && piece.previous?.key.endsWith('meu'),
+  );
+  if (
+    isOnSendersCard &&
+    isCue(verb, 'theyPaid', 'theirMoney') &&
+    /^(gast|compr|torr)/.test(verb?.key ?? '')
+  )
+    return 'out';
 
   const stance = verb ? stanceOfVerb(verb, pieces) : 'silent';
   const isUnreal = (head && isNegated(head)) || ((head ?? amount) && hasCue(before, 'supposing'));

@@ -42,6 +42,15 @@ function inContext(category: CategoryKey, subject: Piece, { pieces }: Story): Ca
   return rule?.into ?? category;
 }
 
+const SMALLEST_WATER_BILL_CENTS = 1200;
+
+function isBottleOfWater({ key, previous }: Piece, { main }: Story): boolean {
+  const isCheap = (main.amount?.amount?.cents ?? Infinity) < SMALLEST_WATER_BILL_CENTS;
+  return (
+    /^aguas?$/.test(key) && (isCheap || previous?.key === 'uma' || previous?.count !== undefined)
+  );
+}
+
 /** For income that no word of the income vocabulary explains. */
 function inferIncome({ governor, pieces }: Story): CategoryKey {
   const sold = [...pieces, ...governor.pieces].find(
@@ -52,6 +61,8 @@ function inferIncome({ governor, pieces }: Story): CategoryKey {
     return /^((o )?meus?|minhas?|o|a|aquel[ea])$/.test(sold.next?.key ?? '')
       ? 'otherIncome'
       : 'business';
+
+  if (governor.verb?.key === 'ganhei') return 'otherIncome';
 
   const forWhat = pieces.find(
     (piece) => piece.term?.expense && piece.previous?.previous && !piece.key.startsWith('alugue'),
@@ -70,6 +81,7 @@ export function categoryOf(
 ): CategoryKey {
   const category = subject?.term?.[type]?.category;
   if (type === 'income') return category ?? inferIncome(story);
+  if (subject && isBottleOfWater(subject, story)) return 'food';
   if (subject && category) return inContext(category, subject, story);
   return hasCue(story.pieces, 'bought') ? 'shopping' : FALLBACK_CATEGORY[type];
 }

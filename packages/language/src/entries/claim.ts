@@ -24,3 +24,10 @@ export interface Story {
 export function isMovement(stance: Stance): boolean {
   return stance === 'out' || stance === 'in';
 }
+
+export interface Telling {
+  story: Story;
+  /** Null when the message gives no amount. */
+  claim: Claim | null;
+  maybeUnpaid?: boolean;
+}

@@ -71,6 +71,7 @@ export function describe(story: Story, subject: Piece | undefined): string {
     .map(spell)
     .join(' ')
     .replaceAll(' ,', ',')
+    .replaceAll('°', 'º')
     .replace(/\s+/g, ' ');
   // "iFood" and "iPhone" keep their own capitals.
   return (/^.\p{Lu}/u.test(name) ? name : capitalize(name)).slice(0, LIMITS.descriptionCharacters);

@@ -55,6 +55,15 @@ function tellsOfTakings({ amount, verb, pieces }: Clause): boolean {
   return leadIn(amount) === verb || (verb.key.startsWith('fech') && amount.previous?.key === 'com');
 }
 
+/** "Achei 50 na rua", "peguei 200 emprestado". */
+function isFoundOrBorrowed({ verb, amount }: Clause): boolean {
+  if (!amount || leadIn(amount) !== verb) return false;
+  return (
+    /^(achei|encontrei)$/.test(verb?.key ?? '') ||
+    (verb?.key === 'peguei' && /^emprestad/.test(amount.next?.key ?? ''))
+  );
+}
+
 /** "Fiz a unha de uma cliente, 55". */
 function isWorkForCustomer({ verb, pieces }: Clause): boolean {
   if (!verb || !WORKING_VERBS.has(verb.key) || verb.next?.next?.method) return false;
@@ -73,7 +82,16 @@ function directionOfNote({ main, clauses, pieces }: Story): Direction {
   if (sign?.key === '+' && (!sign.previous || sign.previous.key === '\n')) return 'income';
   // "Caiu a bolsa, 700".
   const { verb, amount } = clauses[clauses.indexOf(main) - 1] ?? main;
-  if (!amount && verb?.cue === 'arrived' && !isLabel(verb.previous)) return 'income';
+  if (!amount && verb?.cue === 'arrived' && verb.previous?.term?.expense?.category !== 'shopping')
+    return 'income';
+  const words = pieces.filter((piece) => !piece.amount && !/^[.,!:\n]$/.test(piece.key));
+  // A lone "50", or "pagamento 3200", which is also what wages are called.
+  if (
+    words.every((piece) => piece.key === 'pagamento' || isCue(piece, 'not', 'correction')) &&
+    !pieces[0]?.previous
+  )
+    return null;
+  if (words.length === 1 && /^(vale|quinzena)$/.test(words[0]?.key ?? '')) return 'income';
   const byNouns = directionOfNouns(main.pieces) ?? directionOfNouns(pieces);
   const pix = pieces.find((piece) => piece.method === 'pix');
   return byNouns ?? (pix ? directionOfBarePix(pieces, pix) : 'expense');
@@ -83,6 +101,7 @@ export function directionOf(story: Story): Direction {
   const { main, governor, clauses } = story;
   const isGovernorNear = clauses.includes(governor) || governor.sentence === main.sentence;
   if (isMovement(governor.stance) && isGovernorNear) return directionOfClause(governor);
+  if (isFoundOrBorrowed(main)) return 'income';
   if (tellsOfTakings(main)) return directionOfTakings(main);
   if (GIVING_VERBS.has(main.verb?.key ?? '')) return 'expense';
 

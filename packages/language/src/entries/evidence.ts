@@ -1,6 +1,6 @@
 import { GIVING_VERBS } from '../vocabulary/earning.ts';
 import { piecesOf } from '../clauses/read-clauses.ts';
-import { hasCue, isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+import { hasCue, isCue, isKnownLabel, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
 import { isMovement, type Claim, type Story } from './claim.ts';
 
 /** A note such as "conserto do portão 80" has few words that the vocabulary lacks. */
@@ -28,7 +28,7 @@ function isTakenBack({ main, clauses, pieces }: Story, claim: Claim): boolean {
       clause.stance === 'unmoved' &&
       !clause.amount &&
       !clause.relative &&
-      !clause.pieces.some((piece) => isLabel(piece) && piece.term),
+      !clause.pieces.some(isKnownLabel),
   );
   return staysUnpaid || hasCue(piecesOf(after), 'calledOff');
 }
@@ -63,10 +63,17 @@ function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
   );
   if (remarks && !(hasOwnTerm && claim.marked)) return false;
   if (claim.marked) return true;
+  // "O ônibus 432 atrasou".
+  if (hasCue(main.pieces, 'happened')) return false;
   if (pieces.some(speaksOfMoney) || claim.piece.previous?.key === 'por')
     return unknown.length <= MOST_UNKNOWN_WORDS;
   const onlyLabels = pieces.every(
-    (piece) => !piece.time && (piece.kind !== 'word' || isLabel(piece) || isSmallWord(piece)),
+    (piece) =>
+      !piece.time &&
+      (piece.kind !== 'word' ||
+        isLabel(piece) ||
+        isSmallWord(piece) ||
+        isCue(piece, 'not', 'correction')),
   );
   const isAtEdge =
     !claim.piece.previous ||
@@ -75,11 +82,12 @@ function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
 }
 
 /** Whether the message gives reason enough to take the number for money that moved. */
-export function isBelievable(story: Story, claim: Claim): boolean {
+export function isBelievable(story: Story, claim: Claim, continuesList: boolean): boolean {
   if (isTakenBack(story, claim)) return false;
   const isSure = claim.marked || isCue(claim.governor.verb, 'paid', 'bought', 'sold');
   if (!isSure && hasCue(story.main.pieces, 'smallTalk')) return false;
   if (isMovement(claim.stance)) return true;
+  if (continuesList && story.pieces.length <= 6 && story.main.pieces.some(isLabel)) return true;
   if (claim.stance === 'silent') return readsAsNote(story, claim);
   const isPrice = claim.stance === 'cost' || claim.piece.previous?.key === 'por';
   const isHandedOver = GIVING_VERBS.has(story.main.verb?.key ?? '');

@@ -1,5 +1,5 @@
 import type { Clause } from '../clauses/read-clauses.ts';
-import { hasCue, isCue, isLabel } from '../pieces/piece.ts';
+import { hasCue, isCue, isKnownLabel } from '../pieces/piece.ts';
 import { isMovement, type Claim } from './claim.ts';
 
 /** How many clauses away a verb can still speak for an amount. */
@@ -7,6 +7,8 @@ const REACH = 8;
 
 /** For an amount with no verb of its own: "paguei a luz, 150", or the next item of a list. */
 function findGovernor(clause: Clause, clauses: Clause[], previous: Claim | undefined): Clause {
+  // "Não almocei, só um café de 7".
+  if (clause.pieces[0]?.key === 'so' || clause.pieces[0]?.cue === 'but') return clause;
   const from = Math.max(clause.index - REACH, previous ? previous.clause.index + 1 : 0);
   const before = clauses.slice(from, clause.index).filter((other) => !other.asked);
   const decides = (other: Clause): boolean =>
@@ -30,10 +32,7 @@ function findSettlement(clause: Clause, clauses: Clause[]): Clause | undefined {
     return undefined;
   const after = clauses.slice(clause.index + 1, clause.index + REACH);
   if (after.some((other) => other.amount)) return undefined;
-  const later = after.find(
-    (other) =>
-      isMovement(other.stance) && !other.pieces.some((piece) => isLabel(piece) && piece.term),
-  );
+  const later = after.find((other) => isMovement(other.stance) && !other.pieces.some(isKnownLabel));
   if (later) return later;
 
   const isPastPrice = /^(era|eram|tava|custava|veio|vieram|ta)$/.test(clause.verb?.key ?? '');
@@ -55,7 +54,9 @@ export function findClaims(clauses: Clause[]): Claim[] {
         ? findGovernor(clause, clauses, claims.at(-1))
         : (findSettlement(clause, clauses) ?? clause);
     claims.push({
-      ...piece.amount,
+      cents: piece.amount.cents,
+      marked: piece.amount.marked,
+      otherCents: piece.amount.otherCents,
       piece,
       clause,
       governor,

@@ -46,7 +46,13 @@ export function isUnitPrice({ piece, clause }: Claim): boolean {
   if (isCue(piece.next, 'each')) return true;
   const before = clause.pieces.slice(0, clause.pieces.indexOf(piece));
   if (before.some((other) => other.key.startsWith('cada'))) return true;
-  return piece.previous?.key === 'a' && countBefore(piece) !== undefined;
+  if (piece.previous?.key === 'a') return countBefore(piece) !== undefined;
+  // "2 passagens de 4,40" prices each one, where "5 kg de arroz de 28" prices the bag.
+  return (
+    piece.previous?.key === 'de' &&
+    isLabel(piece.previous.previous) &&
+    before.some((other) => other.count && /^\d+$/.test(other.key))
+  );
 }
 
 function countBefore(price: Piece): number | undefined {

@@ -1,8 +1,8 @@
-import { sumCents } from '@foiquanto/domain/money';
 import { piecesOf, type Clause } from '../clauses/read-clauses.ts';
-import { hasCue, isCue, isLabel, type Piece } from '../pieces/piece.ts';
+import { hasCue, isCue, isKnownLabel, isLabel, type Piece } from '../pieces/piece.ts';
 import { isMovement, type Claim } from './claim.ts';
 import { installmentsPricedBy, isUnitPrice } from './multiply.ts';
+import { isDownPayment, withoutTotal } from './totals.ts';
 
 /** What is said after one amount, up to the end of the next one's clause. */
 function saidOf(later: Claim, earlier: Claim, clauses: Clause[]): Piece[] {
@@ -31,11 +31,7 @@ function isCorrected(earlier: Claim, later: Claim): boolean {
 /** The one claim that two neighbours come to, or null when they are two movements. */
 function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
   const said = saidOf(later, earlier, clauses);
-  const hasNewTerm = namesSomethingNew(
-    said,
-    earlier,
-    (piece) => isLabel(piece) && piece.term !== undefined,
-  );
+  const hasNewTerm = namesSomethingNew(said, earlier, isKnownLabel);
   const hasNewLabel = namesSomethingNew(later.clause.pieces, earlier, isLabel);
   const laterInstead = isMovement(later.stance)
     ? later
@@ -43,7 +39,7 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
 
   if (isMovement(earlier.stance) && isMovement(later.stance) && earlier.stance !== later.stance)
     return null;
-  if (hasCue([...earlier.clause.pieces, ...said], 'downPayment')) return null;
+  if (isDownPayment(earlier) || isDownPayment(later)) return null;
   if (hasCue(said, 'share')) return laterInstead;
 
   const installments = installmentsPricedBy(later);
@@ -67,15 +63,14 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
   if (later.piece.previous?.key === 'por' && !hasNewLabel) return laterInstead;
 
   if (isCue(later.piece.previous, 'not')) return earlier;
-  if (later.cents === earlier.cents && !hasNewLabel && !said.some((piece) => piece.key === 'mais'))
-    return earlier;
+  const isAnother = said.some(
+    (piece) => piece.date ?? /^(mais|depois|de novo|outr[oa]s?)$/.test(piece.key),
+  );
+  const isListed = later.stance === 'silent' && later.clause.pieces.some(isLabel);
+  if (later.cents === earlier.cents && !hasNewLabel && !isAnother && !isListed) return earlier;
   if (isUnitPrice(later) && !isUnitPrice(earlier)) return earlier;
   if (hasCue(said, 'but', 'total', 'aside') || isUnitPrice(earlier)) return laterInstead;
-  if (
-    hasNewLabel ||
-    said.some((piece) => /^(mais|depois|outros?|outras?)$/.test(piece.key) || piece.date)
-  )
-    return null;
+  if (hasNewLabel || isAnother || isListed) return null;
   // "Comprei um tênis 42, paguei 300".
   const isPartOfName =
     !earlier.marked && !isCue(earlier.piece.previous, 'paid', 'cost', 'received');
@@ -84,19 +79,6 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
   if (earlier.stance === 'cost' && isMovement(later.clause.stance)) return later;
   if (later.piece.previous?.key === '+' || said.some((piece) => piece.method)) return null;
   return { ...earlier, otherCents: later.cents };
-}
-
-/** "130 no total, sendo 90 de gasolina e 40 de almoço" is two movements, not three. */
-function withoutTotal(claims: Claim[]): Claim[] {
-  if (claims.length < 3) return claims;
-  const sum = sumCents(claims.map((claim) => claim.cents));
-  const total = [claims.at(-1), claims[0]].find((claim) => {
-    if (!claim) return false;
-    const isSum = claim.cents * 2 === sum;
-    const hasTerm = claim.clause.pieces.some((piece) => isLabel(piece) && piece.term);
-    return hasCue(claim.clause.pieces, 'total') ? isSum || !hasTerm : isSum && !hasTerm;
-  });
-  return claims.filter((claim) => claim !== total);
 }
 
 /** Beside an amount in "R$", as in a bank's notice, a plain number is a card, a code or a phone. */
@@ -120,7 +102,7 @@ function withoutStrayNumbers(claims: Claim[], clauses: Clause[]): Claim[] {
 /** Leaves one claim for each movement, where a message gives several figures for it. */
 export function reconcile(claims: Claim[], clauses: Clause[]): Claim[] {
   const kept: Claim[] = [];
-  for (const claim of withoutTotal(withoutStrayNumbers(claims, clauses))) {
+  for (const claim of withoutTotal(withoutStrayNumbers(claims, clauses), clauses)) {
     const earlier = kept.at(-1);
     const merged =
       earlier && claim.clause.index - earlier.clause.index < 12

@@ -1,17 +1,20 @@
 import type { Day } from '@foiquanto/domain/calendar';
-import { hasCue, type Piece } from '../pieces/piece.ts';
-import type { Claim, Story } from './claim.ts';
+import { hasCue, isLabel, type Piece } from '../pieces/piece.ts';
+import type { Story, Telling } from './claim.ts';
 import { findWhen } from './when.ts';
-
-interface Telling {
-  story: Story;
-  claim: Claim | null;
-}
 
 export interface Told extends Telling {
   when: Piece | undefined;
   /** The pieces that say how it was paid, and from which account. */
   how: Piece[];
+  /** The story that says what it was for: its own or, for "e 15 na volta", the one before. */
+  purpose: Story;
+}
+
+function namesPurpose(piece: Piece): boolean {
+  return (
+    piece.term !== undefined || (isLabel(piece) && !/^(ida|volta|voltar|resto)$/.test(piece.key))
+  );
 }
 
 function comesFirst(piece: Piece | undefined, { claim }: Telling): boolean {
@@ -24,15 +27,19 @@ function inOneSentence(one: Telling, other: Telling): boolean {
 
 /** A date or a way of paying said once covers a list: "ontem uber 20 e bar 50, tudo no crédito". */
 export function shareDetails(tellings: Telling[], today: Day): Told[] {
-  const all = tellings.map((telling) => ({
-    ...telling,
-    when: findWhen(telling.story, today),
-    how: telling.story.pieces.filter((piece) => piece.method ?? piece.accountIds),
+  const all = tellings.map(({ story, claim, maybeUnpaid }) => ({
+    story,
+    claim,
+    maybeUnpaid,
+    purpose: story,
+    when: findWhen(story, today),
+    how: story.pieces.filter((piece) => piece.method ?? piece.accountIds),
   }));
 
   all.forEach((told, index) => {
     const previous = all[index - 1];
     if (!previous) return;
+    if (!told.story.pieces.some(namesPurpose)) told.purpose = previous.purpose;
     if (comesFirst(previous.when, previous) || inOneSentence(previous, told))
       told.when ??= previous.when;
     if (told.how.length === 0 && comesFirst(previous.how[0], previous)) told.how = previous.how;

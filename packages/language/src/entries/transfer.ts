@@ -26,6 +26,19 @@ function namesCardBill({ pieces }: Story): boolean {
   return pieces.some((piece) => {
     if (/^fatura( d[oe]( meu)? cartao| cartao)?$/.test(piece.key)) return true;
     const isCard = piece.method === 'credit' || piece.accountIds !== undefined;
+    const isAllThatIsNamed =
+      !pieces.some(isLabel) &&
+      piece.key.startsWith('cartao') &&
+      !isLedBy(piece, AT_WORDS) &&
+      !hasCue(pieces, 'outflow', 'did') &&
+      leadIn(piece)?.key !== 'com';
+    if (
+      isAllThatIsNamed ||
+      (isCard &&
+        piece.previous?.key === 'do' &&
+        (piece.previous.previous?.amount ?? piece.previous.previous?.key === 'pagamento'))
+    )
+      return !hasCue(pieces, 'did', 'withdrew', 'redeemed');
     return (
       isCard &&
       /^(o|meu|o meu)$/.test(piece.previous?.key ?? '') &&

@@ -8,17 +8,19 @@ import { emptyBook, longestPhrase, pageFor, type PhraseMatch } from './phrase-bo
 const CUES = { ...MOVEMENT_CUES, ...NO_MOVEMENT_CUES, ...STRUCTURE_CUES };
 
 /** The part that a word or phrase plays in a sentence about money. */
-export type Cue = keyof typeof CUES | 'plain';
+export type Cue = keyof typeof CUES | 'happened' | 'plain';
 
 const book = emptyBook<Cue>();
 for (const phrase of PLAIN_WORDS) pageFor(book, phrase.split(' ')).meaning = 'plain';
 for (const [phrase, cue] of headingsOf(CUES)) pageFor(book, phrase.split(' ')).meaning = cue;
 
+/** A verb that no list has still shows by its ending who acted: "cortei", "atrasou", "saindo". */
+export function cueByEnding(key: string): Cue | undefined {
+  if (/...ei$/.test(key)) return 'did';
+  if (/...(ou|iu|[aei]ram)$/.test(key)) return 'happened';
+  return /..[aei]ndo$/.test(key) ? 'plain' : undefined;
+}
+
 export function cueAt(keys: string[], from: number): PhraseMatch<Cue> | undefined {
-  const listed = longestPhrase(book, keys, from);
-  if (listed) return listed;
-  // Nearly every longer word in -ei is something that the sender did: "cortei", "levei".
-  return /(?<=...)(?<!vol|joqu|hoqu|spr|whe)ei$/.test(keys[from] ?? '')
-    ? { meaning: 'did', to: from + 1 }
-    : undefined;
+  return longestPhrase(book, keys, from);
 }

@@ -6,6 +6,7 @@ import { ADDRESS_WORDS, MODEL_NAMES } from '../vocabulary/units.ts';
 import { isCue, isLabel, leadIn, type Piece } from './piece.ts';
 
 const RIDE_APP: Term = { spelling: '99', expense: { category: 'transport', rank: 'place' } };
+const THIRTEENTH: Term = { spelling: '13º', income: { category: 'salary', rank: 'thing' } };
 const BEFORE_RIDE_APP = setOf('um, uma, o, a, no, na, do, da, pelo, pela, app, aplicativo');
 const BEFORE_PRICE = setOf('por, de, a, :, -, =');
 
@@ -52,11 +53,17 @@ function isCount(piece: Piece, hasRival: boolean): boolean {
   return hasRival || piece.previous?.kind === 'word';
 }
 
+/** Large sums are round or have their dots; long runs of digits are phones and documents. */
+function isCode(piece: Piece): boolean {
+  return /^\d{6,}$/.test(piece.text) && !piece.text.endsWith('00') && !followsVerbOfMoney(piece);
+}
+
 function isYear(piece: Piece, hasRival: boolean, today: Day): boolean {
   if (!/^(199\d|20[0-3]\d)$/.test(piece.text) || piece.text === '2000') return false;
   if (followsVerbOfMoney(piece) || piece.previous?.key === 'por') return false;
   const isAboutNow = Math.abs(Number(piece.text) - partsOf(today).year) <= 1;
-  return isAboutNow || (hasRival && !piece.text.endsWith('0'));
+  const followsVehicle = piece.previous?.term?.expense?.category === 'transport';
+  return isAboutNow || ((hasRival || followsVehicle) && !piece.text.endsWith('0'));
 }
 
 /** "iPhone 15", or the size in "tênis 42 por 300". */
@@ -83,6 +90,7 @@ function isHeadcount(piece: Piece): boolean {
   if (/^duas$/i.test(piece.text)) return true;
   const isSmall = Number(piece.key) <= (/\d/.test(piece.text) ? 6 : 9);
   if (!isSmall || piece.previous?.term) return false;
+  if (/^(divid|rach)/.test(piece.previous?.previous?.key ?? '')) return true;
   const isPriced =
     isCue(piece.previous, 'paid', 'cost', 'received') ||
     (piece.next?.term ?? piece.next?.next?.term) !== undefined;
@@ -98,8 +106,12 @@ export function settleBareNumbers(pieces: Piece[], today: Day): void {
   const numbers = pieces.filter((piece) => piece.amount);
   const hasRival = numbers.length > 1;
   for (const piece of numbers) {
-    if (piece.amount?.marked) continue;
-    if (isRideApp(piece, hasRival)) {
+    if (piece.amount?.marked || piece.amount?.otherCents) continue;
+    if (isCode(piece)) {
+      piece.amount = undefined;
+    } else if (piece.key === '13' && /^(o|do|meu|o meu)$/.test(piece.previous?.key ?? '')) {
+      Object.assign(piece, { amount: undefined, kind: 'word', term: THIRTEENTH, misspelt: true });
+    } else if (isRideApp(piece, hasRival)) {
       Object.assign(piece, { amount: undefined, kind: 'word', term: RIDE_APP });
     } else if (
       isYear(piece, hasRival, today) ||

@@ -6,7 +6,12 @@ const MOST_GUESSES = 4;
 
 /** Where no word is a known thing or place, takes an unknown one for the term that it resembles. */
 export function guessMisspelt(pieces: Piece[]): void {
-  if (pieces.some(({ term }) => term && (term.expense ?? term.income)?.rank !== 'hint')) return;
+  if (
+    pieces.some(({ term }) =>
+      [term?.expense, term?.income].some((sense) => sense && sense.rank !== 'hint'),
+    )
+  )
+    return;
   const unknown = pieces.filter((piece) => isLabel(piece) && !piece.term && !piece.cue);
   if (unknown.length > MOST_GUESSES) return;
   const hasLowerCase = pieces.some((piece) => /\p{Ll}/u.test(piece.text));

@@ -55,6 +55,10 @@ export function isLabel(piece: Piece | undefined): boolean {
   return piece.cue === undefined || NOUN_CUES.has(piece.cue);
 }
 
+export function isKnownLabel(piece: Piece): boolean {
+  return piece.term !== undefined && isLabel(piece);
+}
+
 /** The word that introduces a piece, past any article: "pro" in "pro meu gato". */
 export function leadIn(piece: Piece): Piece | undefined {
   const { previous } = piece;

@@ -9,7 +9,7 @@ const THEN = String.raw`(?= $| [^a-z\d]| (?!\S{3,}s )| (?:${MONEY_WORD}|mais|dep
 /** Reads "1.234,56", "1234.56", "1,234.56", "1.500" and "12,5". */
 function parseAmount(text: string): Amount | null {
   const [, whole, decimals] =
-    /^([1-9]\d{0,2}(?:[.,]\d{3})+|0?\d|[1-9]\d{1,8})(?:[.,](\d\d?))?$/.exec(text) ?? [];
+    /^([1-9]\d{0,2}(?:[.,]\d{3})+|0?\d|[1-9]\d{1,12})(?:[.,](\d\d?))?$/.exec(text) ?? [];
   if (whole === undefined) return null;
   const cents = Number(whole.replace(/\D/g, '')) * 100 + Number((decimals ?? '').padEnd(2, '0'));
   // "1,500" is English for 1.500, or a slip for 1,50.
@@ -22,12 +22,24 @@ function marked([reais = '', centavos = '']: string[]): Span | null {
   return amount && { amount: { ...amount, cents: amount.cents + Number(centavos), marked: true } };
 }
 
+function either([one = '', other = '']: string[]): Span | null {
+  const amount = parseAmount(one);
+  return amount && { amount: { ...amount, otherCents: parseAmount(other)?.cents } };
+}
+
 export const AMOUNT_RULES: Rule[] = [
+  rule(`${CURRENCY}?(${NUMBER}) ou ${CURRENCY}?(${NUMBER})(?: ${MONEY_WORD})?`, either),
+  rule(`entre ${CURRENCY}?(${NUMBER}) e ${CURRENCY}?(${NUMBER})(?: ${MONEY_WORD})?`, either),
+
   // Thousands set off by a space: "R$ 1 260,00", "12 000".
   rule(String.raw`${CURRENCY}(\d{1,3}(?: \d{3}){1,2}(?:,\d\d)?)`, marked),
   rule(
     String.raw`(\d{1,3} 0\d\d(?:,\d\d)?|\d \d{3},\d\d|(?<=ei |recebi |de |por )\d\d? \d{3}(?:,\d\d)?)(?: ${MONEY_WORD})?`,
     marked,
+  ),
+
+  rule(String.raw`(\d) (\d{3})(?: ${MONEY_WORD})?`, (digits) =>
+    either([digits.join(''), digits[1] ?? '']),
   ),
 
   rule(

@@ -54,7 +54,11 @@ export const PAYMENT_RULES: Rule[] = [
     () => idsOf([]),
   ),
   rule('(?<=^ cartao )[a-z]+(?= : )', () => idsOf([])),
-  rule(`(${anyOf(PAYMENT_METHODS.keys())})`, ([name = '']) => ({
-    method: PAYMENT_METHODS.get(name),
-  })),
+  // "O dinheiro" is just money, in whatever form.
+  rule(
+    `(?!(?<= (?:o|um|meu|do|sem|de) )dinheiro )(${anyOf(PAYMENT_METHODS.keys())})`,
+    ([name = '']) => ({
+      method: PAYMENT_METHODS.get(name),
+    }),
+  ),
 ];

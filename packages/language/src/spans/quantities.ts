@@ -15,10 +15,7 @@ const FIGURE = `${NOT_AFTER_CURRENCY}(${NUMBER})`;
 export const QUANTITY_RULES: Rule[] = [
   // A bank's authentication code mixes letters, digits and stops.
   ignore(String.raw`autenticacao(?: (?:\S*\d\S*|\S{1,2})){1,20}`),
-  rule(
-    String.raw`${NUMBER} (?:${anyOf(FOREIGN_MONEY)}|€)|(?:us \$|u \$|usd|eur|€|£) ${NUMBER}`,
-    () => ({ foreign: true }),
-  ),
+  ignore(String.raw`${NUMBER} (?:${anyOf(FOREIGN_MONEY)}|€)|(?:us \$|u \$|usd|eur|€|£) ${NUMBER}`),
   rule(`${FIGURE} ${anyOf(SELLING_UNITS)}( e mei[oa])?`, ([count = '', half]) => ({
     count: Number(count.replace(',', '.')) + (half ? 0.5 : 0),
   })),

@@ -22,8 +22,6 @@ export interface Span {
   method?: PaymentMethod;
   /** A bank or an account. Empty when the sender has none by that name. */
   accountIds?: string[];
-  /** An amount in another currency. */
-  foreign?: boolean;
 }
 
 export interface Setting extends Sender {

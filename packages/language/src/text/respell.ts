@@ -32,6 +32,7 @@ export function respell(tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
     if (token.kind !== 'word') return token;
     const month = SHORT_MONTHS.get(token.key);
-    return { ...token, key: month && followsDay(tokens, index) ? month : respellWord(token.key) };
+    const key = month && followsDay(tokens, index) ? month : respellWord(token.key);
+    return key === token.key ? token : { ...token, key };
   });
 }

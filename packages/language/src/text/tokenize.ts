@@ -19,14 +19,17 @@ const WORD = String.raw`${LINK}|${MODEL}|\p{L}+(?:&\p{L}+)?`;
 const NUMBER = String.raw`\d{1,2}h\d\d(?!\d)|\d+(?:[.,:/-]\d+)*`;
 const TOKEN = new RegExp(String.raw`(r ?\$|r(?=\d))|(${WORD})|(${NUMBER})|\n|\S`, 'giu');
 
+function tokenOf(match: RegExpExecArray): Token {
+  const [typed, currency, word, number] = match;
+  const start = match.index;
+  const end = start + typed.length;
+  if (word) return { kind: 'word', key: fold(word), start, end };
+  if (number) return { kind: 'number', key: number.toLowerCase(), start, end };
+  return { kind: 'mark', key: currency ? '$' : typed, start, end };
+}
+
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const match of text.matchAll(TOKEN)) {
-    const [typed, currency, word, number] = match;
-    const place = { start: match.index, end: match.index + typed.length };
-    if (word) tokens.push({ kind: 'word', key: fold(word), ...place });
-    else if (number) tokens.push({ kind: 'number', key: number.toLowerCase(), ...place });
-    else tokens.push({ kind: 'mark', key: currency ? '$' : typed, ...place });
-  }
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) tokens.push(tokenOf(match));
   return tokens;
 }

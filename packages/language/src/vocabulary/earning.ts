@@ -25,3 +25,5 @@ export const WORKING_VERBS = setOf(`
 export const CUSTOMERS = setOf(
   'cliente, clientes, fregues, freguesa, freguesia, passageiro, passageira, paciente, aluno, aluna',
 );
+
+export const PARTNERS = setOf('marido, esposa, esposo, mulher, companheiro, companheira, maridao');

@@ -34,5 +34,6 @@ export const PLAIN_WORDS = setOf(`
   nao tem como, nao tem jeito, nao teve jeito, nao aguentei, nao resisti, nao deu outra, ainda bem,
   ainda bem que, pelo menos, sem querer, sao, com sucesso, efetuado, efetuada, realizado, realizada,
   confirmado, confirmada, concluido, concluida, informa, por causa, trem bao, esse trem, um trem,
-  to, teve, houve, rolou,
+  to, teve, houve, rolou, dinheiro, se eu nao me engano, se nao me falha a memoria, se possivel,
+  se puder, se deus quiser,
 `);

@@ -16,7 +16,8 @@ export const MOVEMENT_CUES = {
     voce fez, voce realizou, recebemos seu pagamento, recebemos o seu pagamento,
     recebemos o pagamento, recebeu de mim, me roubaram, me assaltaram, me multaram, me vendeu,
     me venderam, me fez por, me tiraram, me tirou, me descontaram, me descontou, me mordeu,
-    me depenou, ressarci, restitui, indenizei, cobri,
+    me depenou, ressarci, restitui, indenizei, cobri, pagamento de fatura recebido,
+    pagamento da fatura recebido,
   `,
   /** The same, but a number right after may count the goods. */
   bought: `
@@ -48,7 +49,9 @@ export const MOVEMENT_CUES = {
     caiu na conta, caiu na minha conta, entrou na conta, entrou na minha conta, ta na conta,
     ta na minha conta, voce recebeu, voce ganhou, a gente recebeu, a gente ganhou, peguei de volta,
     consegui de volta, descolei, estao na sua conta, ta na sua conta, ta disponivel na sua conta,
-    nos pagou, nos pagaram, nos mandou, nos devolveu, nos deu,
+    nos pagou, nos pagaram, nos mandou, nos devolveu, nos deu, peguei emprestado,
+    peguei um emprestimo, peguei emprestimo, tomei um emprestimo, tomei emprestado,
+    pegamos um emprestimo, tirei um emprestimo,
   `,
   sold: 'vendi, vendemos, revendi, a gente vendeu, desapeguei, cobrei, fechei o caixa, fechamos o caixa, voce vendeu',
   /** Money came in only if it is money that "fell": a phone falls too. */

@@ -23,9 +23,10 @@ export const NO_MOVEMENT_CUES = {
   `,
   /** Bills still open. */
   owing: `
-    vence, vencem, vencendo, vencimento, a vencer, a pagar, a receber, devo, devendo, me deve, fiquei devendo, falta, faltam, faltando,
-    pendente, em aberto, agendado, agendada, foi agendado, agendei, programado, programada, previsto, prevista, fatura fechou, fatura fechada,
-    pre aprovado, pre - aprovado
+    vence, vencem, vencendo, vencimento, a vencer, a pagar, a receber, devo, devendo, me deve,
+    fiquei devendo, falta, faltam, faltando, pendente, em aberto, agendado, agendada, foi agendado,
+    agendei, programado, programada, previsto, prevista, fatura fechou, fatura fechada,
+    pre aprovado, pre - aprovado, fatura deu, fatura ficou, fatura atual, fatura aberta,
   `,
   /** A price or a state, with no sale. */
   quoting: `
@@ -48,7 +49,7 @@ export const NO_MOVEMENT_CUES = {
   aside: `
     saldo, limite, disponivel, restam, resta, restante, restou, sobrou, sobraram, sobrando, troco,
     desconto, cupom, off, economizei, economia, economizou, nota de, notas de, cedula de, acumulou,
-    acumulado, parcial, proposta de, orcamento de, oferta de emprego, lance de,
+    acumulado, parcial, proposta de, orcamento de, oferta de emprego, lance de, a partir de,
   `,
   /** Takes back all that the message says. */
   denied: `
@@ -57,7 +58,8 @@ export const NO_MOVEMENT_CUES = {
     nao foi realizado, nao concluido, nao foi concluido, nao efetuado, bloqueada,
     tentativa de compra, nem anota, nao anota, nao anote, nao precisa anotar, nao registra,
     nao lanca, era zoeira, zoeira, mentira, to brincando, so que nao, sqn, era brincadeira,
-    e brincadeira, de brincadeira, pegadinha,
+    e brincadeira, de brincadeira, pegadinha, aproveite, compre agora, compre ja, clique aqui,
+    nao perca, garanta ja, contrate,
   `,
   /** The purchase fell through, unless the sender says that they paid. */
   calledOff: `
@@ -66,7 +68,8 @@ export const NO_MOVEMENT_CUES = {
     fica pra proxima, nao passou, nao deu certo, nao rolou, nao comprei, nao peguei,
     nao tive coragem, devolvi pra prateleira, deixei na loja, fui embora, vim embora,
     ficou pra depois, deixei no carrinho, no carrinho, nao finalizei, nao conclui, nao fui,
-    nao pedi, deixei quieto, passei reto, resisti, me segurei,
+    nao pedi, deixei quieto, passei reto, resisti, me segurei, cancelaram, compra cancelada,
+    foi cancelada, pagamento cancelado, pix cancelado,
   `,
   /** Something asked of the assistant, other than recording. */
   request: `
@@ -96,7 +99,8 @@ export const NO_MOVEMENT_CUES = {
   `,
   /** Subjects whose numbers are not money. */
   smallTalk: `
-    teste, testando, nota, redacao, placar, gol, gols, pressao, glicose, glicemia, colesterol, febre, temperatura, termometro, balanca,
-    peso, pesando, idade, altura, feliz, parabens, sorte, recorde, ranking, score, fila, sensacao
+    teste, testando, nota, redacao, placar, gol, gols, pressao, glicose, glicemia, colesterol,
+    febre, temperatura, termometro, balanca, peso, pesando, idade, altura, feliz, parabens, sorte,
+    recorde, ranking, score, fila, sensacao, prova, simulado, enem,
   `,
 } as const;

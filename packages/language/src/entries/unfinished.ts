@@ -1,0 +1,48 @@
+import type { Clause } from '../clauses/read-clauses.ts';
+import { hasCue, isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+import { PARTNERS } from '../vocabulary/earning.ts';
+import type { Claim } from './claim.ts';
+
+function fitsInName(piece: Piece): boolean {
+  if (piece.kind === 'mark' || isSmallWord(piece) || isCue(piece, 'outflow', 'settled'))
+    return true;
+  return (
+    Boolean(isLabel(piece) ? piece.term : piece.method) || /^(hoje|ontem|\d{4})$/.test(piece.key)
+  );
+}
+
+function hasPurpose({ pieces }: Clause): boolean {
+  return pieces.some(({ method, term }) => method ?? (term && term.expense?.rank !== 'hint'));
+}
+
+function spendsTime({ verb }: Clause): boolean {
+  return /(horas?|minutos|dias|tempo|mico)$/.test(verb?.next?.key ?? '');
+}
+
+/** The clause that tells of a payment and leaves out how much: "paguei a luz", "farmácia". */
+export function findPaymentWithoutAmount(clauses: Clause[], pieces: Piece[]): Clause | undefined {
+  if (clauses[0]?.asked || hasCue(pieces, 'request', 'denied')) return undefined;
+  const told = clauses.filter((clause) => !clause.asked);
+  const isBareName = pieces.every(fitsInName) && pieces.some((piece) => piece.term);
+  return (
+    told.find(
+      (clause) => (clause.stance === 'out' || clause.verb?.cue === 'sold') && !spendsTime(clause),
+    ) ??
+    told.find(
+      (clause) => (clause.stance === 'in' || clause.stance === 'did') && hasPurpose(clause),
+    ) ??
+    (isBareName ? told[0] : undefined)
+  );
+}
+
+/** "A luz veio 180" and "meu marido pagou o gás, 120" may be meant for the books, or not. */
+export function mayHaveBeenPaid({ clause, governor }: Claim, pieces: Piece[]): boolean {
+  if (clause.asked || hasCue(pieces, 'request', 'owing', 'intending', 'not', 'denied'))
+    return false;
+  const isByPartner =
+    isCue(governor.verb, 'theyPaid', 'theirMoney') &&
+    pieces.some((piece) => PARTNERS.has(piece.key));
+  const isUndecided =
+    isByPartner || governor.verb?.cue === 'billed' || governor.stance === 'silent';
+  return isUndecided && pieces.some((piece) => piece.term?.expense);
+}
