@@ -1,0 +1,1 @@
+export { NewAccountScreen as default } from '../../../src/features/accounts/AccountFormScreen.tsx';
