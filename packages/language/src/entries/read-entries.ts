@@ -11,7 +11,7 @@ import { multiply } from './multiply.ts';
 import { reconcile } from './reconcile.ts';
 import { shareDetails } from './shared-details.ts';
 import { storyOf, tellStories } from './stories.ts';
-import { findPaymentWithoutAmount, mayHaveBeenPaid } from './unfinished.ts';
+import { findOtherPayment, findPaymentWithoutAmount, mayHaveBeenPaid } from './unfinished.ts';
 import { isAhead } from './when.ts';
 
 function findMovements(claims: Claim[], clauses: Clause[]): Telling[] {
@@ -25,6 +25,11 @@ function findMovements(claims: Claim[], clauses: Clause[]): Telling[] {
   }
   // The clauses of a number that proved to be no money go back to its neighbours.
   return believed.length === candidates.length ? candidates : tellStories(believed, clauses);
+}
+
+function withOtherPayment(movements: Telling[]): Telling[] {
+  const other = movements.map(({ story }) => findOtherPayment(story)).find(Boolean);
+  return other ? [...movements, { story: storyOf(other, other, [other]), claim: null }] : movements;
 }
 
 /** What is worth a question in a message that gives nothing to save. */
@@ -44,7 +49,8 @@ export function readEntries(text: string, sender: Sender): Entry[] {
   const clauses = readClauses(pieces);
   const claims = findClaims(clauses);
   const movements = findMovements(claims, clauses);
-  const tellings = movements.length > 0 ? movements : findUnfinished(claims, clauses, pieces);
+  const tellings =
+    movements.length > 0 ? withOtherPayment(movements) : findUnfinished(claims, clauses, pieces);
 
   return (
     shareDetails(tellings, sender.today)

@@ -87,12 +87,13 @@ function withoutStrayNumbers(claims: Claim[], clauses: Clause[]): Claim[] {
     (piece) => isCue(piece, 'settled', 'inflow') || /^(compra|voce .*)$/.test(piece.key),
   );
   const hasCentavos = (claim: Claim): boolean => /,\d\d$/.test(claim.piece.key);
+  const isItemised = claims.some(hasCentavos);
   const isFormal = claims.some((claim) => claim.piece.key.startsWith('$') && hasCentavos(claim));
   return claims.filter(({ marked, piece, clause }) => {
     if (marked || isCue(piece.previous, 'paid', 'received', 'cost')) return true;
     if (isFormal) return !isNotice && clause.pieces.some((other) => other.term);
     return !(
-      claims.some(hasCentavos) &&
+      isItemised &&
       /^\d{4,}$/.test(piece.text) &&
       (piece.previous?.method ?? piece.previous?.accountIds)
     );

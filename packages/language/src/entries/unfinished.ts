@@ -1,7 +1,8 @@
 import type { Clause } from '../clauses/read-clauses.ts';
-import { hasCue, isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+import { isDecisive } from '../lexicon/terms.ts';
+import { hasCue, isCue, isKnownLabel, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
 import { PARTNERS } from '../vocabulary/earning.ts';
-import type { Claim } from './claim.ts';
+import type { Claim, Story } from './claim.ts';
 
 function fitsInName(piece: Piece): boolean {
   if (piece.kind === 'mark' || isSmallWord(piece) || isCue(piece, 'outflow', 'settled'))
@@ -12,7 +13,7 @@ function fitsInName(piece: Piece): boolean {
 }
 
 function hasPurpose({ pieces }: Clause): boolean {
-  return pieces.some(({ method, term }) => method ?? (term && term.expense?.rank !== 'hint'));
+  return pieces.some(({ method, term }) => method ?? isDecisive(term)) || hasCue(pieces, 'savings');
 }
 
 function spendsTime({ verb }: Clause): boolean {
@@ -33,6 +34,23 @@ export function findPaymentWithoutAmount(clauses: Clause[], pieces: Piece[]): Cl
     ) ??
     (isBareName ? told[0] : undefined)
   );
+}
+
+/** In "uber 20 e paguei a luz", the light bill is a second payment. */
+export function findOtherPayment({ main, clauses }: Story): Clause | undefined {
+  const categoryIn = ({ pieces }: Clause): string | undefined =>
+    pieces.find(isKnownLabel)?.term?.expense?.category;
+  if (!categoryIn(main)) return undefined;
+  return clauses.find((clause) => {
+    const isJoined = isCue((clause.index > main.index ? clause : main).pieces[0], 'and');
+    return (
+      isJoined &&
+      clause.verb?.key === 'paguei' &&
+      clause.stance === 'out' &&
+      !clause.amount &&
+      ![undefined, categoryIn(main)].includes(categoryIn(clause))
+    );
+  });
 }
 
 /** "A luz veio 180" and "meu marido pagou o gás, 120" may be meant for the books, or not. */

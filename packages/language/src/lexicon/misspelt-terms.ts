@@ -1,6 +1,6 @@
 import { COMMON_WORDS } from '../vocabulary/common-words.ts';
 import { isOneSlipApart } from '../text/respell.ts';
-import { oneWordTerms, stemOf, type Term } from './terms.ts';
+import { isDecisive, oneWordTerms, stemOf, type Term } from './terms.ts';
 
 /** Spellings that a Brazilian would read aloud alike get one form: "asougue" and "açougue". */
 function soundOf(stem: string): string {
@@ -23,7 +23,7 @@ for (const [stem, term] of byStem) {
   if (!bySound.has(soundOf(stem))) bySound.set(soundOf(stem), term);
   const stems = byFirstLetter.get(stem.charAt(0)) ?? [];
   byFirstLetter.set(stem.charAt(0), stems);
-  if (stem.length >= 4 && (term.expense ?? term.income)?.rank !== 'hint') stems.push(stem);
+  if (stem.length >= 4 && isDecisive(term)) stems.push(stem);
 }
 
 /** "Lanchinho" is a lanche, "pizzazinha" a pizza and "mercadão" a mercado. */

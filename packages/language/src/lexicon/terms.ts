@@ -20,6 +20,11 @@ export interface Term {
   income?: Sense;
 }
 
+/** More than a hint. */
+export function isDecisive(term: Term | undefined): boolean {
+  return (term?.expense?.rank ?? 'hint') !== 'hint' || (term?.income?.rank ?? 'hint') !== 'hint';
+}
+
 /** "Conta luz", "conta de luz" and "conta da minha luz" are one term. */
 const LINKS = new Set([...OF_WORDS, ...POSSESSIVES, 'pra', 'pro', 'o', 'a', '-']);
 

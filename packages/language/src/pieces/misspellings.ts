@@ -1,4 +1,5 @@
 import { guessTerm } from '../lexicon/misspelt-terms.ts';
+import { isDecisive } from '../lexicon/terms.ts';
 import { isLabel, type Piece } from './piece.ts';
 
 /** Past this many unknown words a text is prose, where a near match is mostly chance. */
@@ -6,12 +7,7 @@ const MOST_GUESSES = 4;
 
 /** Where no word is a known thing or place, takes an unknown one for the term that it resembles. */
 export function guessMisspelt(pieces: Piece[]): void {
-  if (
-    pieces.some(({ term }) =>
-      [term?.expense, term?.income].some((sense) => sense && sense.rank !== 'hint'),
-    )
-  )
-    return;
+  if (pieces.some(({ term }) => isDecisive(term))) return;
   const unknown = pieces.filter((piece) => isLabel(piece) && !piece.term && !piece.cue);
   if (unknown.length > MOST_GUESSES) return;
   const hasLowerCase = pieces.some((piece) => /\p{Ll}/u.test(piece.text));

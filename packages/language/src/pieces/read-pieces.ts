@@ -1,5 +1,5 @@
 import { cueAt, cueByEnding } from '../lexicon/cues.ts';
-import { stemOf, termAt } from '../lexicon/terms.ts';
+import { isDecisive, stemOf, termAt } from '../lexicon/terms.ts';
 import { findSpans, type SpanMatch } from '../spans/find-spans.ts';
 import type { Setting } from '../spans/span.ts';
 import { normalize } from '../text/normalize.ts';
@@ -54,7 +54,7 @@ export function readPieces(message: string, setting: Setting): Piece[] {
       key: to === from + 1 ? token.key : keys.slice(from, to).join(' '),
       text: text.slice(token.start, tokens[to - 1]?.end),
       start: token.start,
-      cue: cue ?? (term || span ? undefined : cueByEnding(token.key)),
+      cue: cue ?? (span || isDecisive(term) ? undefined : cueByEnding(token.key)),
       term,
       misspelt: false,
       previous,

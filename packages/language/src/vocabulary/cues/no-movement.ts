@@ -83,7 +83,7 @@ export const NO_MOVEMENT_CUES = {
     cenario, previsao, relatorio, extrato, resumo, exporta, exportar, planilha, grafico, mostra,
     mostre, mostrar, me diz, me diga, me fala, me manda, me mande, me passa, me ajuda, calcula,
     confere, lista, guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai,
-    cria pra,
+    cria pra, tira,
   `,
   asking: `
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,
