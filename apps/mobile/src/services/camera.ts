@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+import type { MediaFile, Permission } from './media.ts';
+
+export interface Shutter {
+  takePhoto: () => Promise<MediaFile>;
+}
+
+export interface ViewfinderProps {
+  onReady: (shutter: Shutter) => void;
+}
+
+export interface Camera {
+  permission: Permission;
+  /** The live picture, which fills its parent. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+  /** Needs no permission. Null when the user picks nothing. */
+  pickFromGallery: () => Promise<MediaFile | null>;
+}
