@@ -1,0 +1,1 @@
+export { AppointmentForm as default } from '../../../src/features/calendar/AppointmentForm.tsx';

@@ -1,0 +1,1 @@
+export { BudgetForm as default } from '../../../src/features/budgets/BudgetForm.tsx';

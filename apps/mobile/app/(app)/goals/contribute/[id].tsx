@@ -1,0 +1,1 @@
+export { ContributionScreen as default } from '../../../../src/features/goals/ContributionScreen.tsx';

@@ -1,0 +1,1 @@
+export { GoalForm as default } from '../../../src/features/goals/GoalForm.tsx';

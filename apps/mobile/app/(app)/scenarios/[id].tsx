@@ -1,0 +1,1 @@
+export { EditScenarioScreen as default } from '../../../src/features/forecast/ScenarioForm.tsx';

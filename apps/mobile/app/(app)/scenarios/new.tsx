@@ -1,0 +1,1 @@
+export { ScenarioForm as default } from '../../../src/features/forecast/ScenarioForm.tsx';

@@ -1,0 +1,18 @@
+import { MAX_AMOUNT_CENTS } from '@foiquanto/domain/money';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { moneyAxis } from './axes.ts';
+
+test('any amounts fit between two to six ticks of whole reais', () => {
+  const amount = fc.integer({ min: -MAX_AMOUNT_CENTS, max: MAX_AMOUNT_CENTS });
+  const fits = fc.property(fc.array(amount, { minLength: 1 }), (amounts) => {
+    const { ticks } = moneyAxis(amounts);
+
+    expect(ticks[0]).toBeGreaterThanOrEqual(Math.max(...amounts));
+    expect(ticks.at(-1)).toBeLessThanOrEqual(Math.min(...amounts));
+    expect([2, 3, 4, 5, 6]).toContain(ticks.length);
+    expect(ticks.filter((cents) => cents % 100 !== 0)).toEqual([]);
+  });
+
+  fc.assert(fits, { seed: 1 });
+});
