@@ -38,7 +38,7 @@ export function createFakeBank(clock: Clock): FakeBank {
   const secret = randomBytes(32);
   const consents = new Map<string, ConsentStatus>();
   const balances = new Map<string, number>();
-  let lines: (BankTransaction & { account: string })[] = [];
+  let lines: (BankTransaction & { account: string; day: string })[] = [];
   let newestConsentId = '';
   let isDown = false;
 
@@ -64,10 +64,9 @@ export function createFakeBank(clock: Clock): FakeBank {
     getBalance: ({ externalId }) => answer(() => balances.get(externalId) ?? 0),
     listTransactions: ({ externalId }, { from, to }, cursor) =>
       answer(() => {
-        const statement = lines.filter(({ account, occurredAt }) => {
-          const day = dayAt(new Date(occurredAt), DEFAULT_TIME_ZONE);
-          return account === externalId && day >= from && day <= to;
-        });
+        const statement = lines.filter(
+          ({ account, day }) => account === externalId && day >= from && day <= to,
+        );
         const start = Number(cursor ?? 0);
         const end = start + PAGE_SIZE;
         const nextCursor = end < statement.length ? String(end) : null;
@@ -82,12 +81,13 @@ export function createFakeBank(clock: Clock): FakeBank {
     setBalance(account, cents) {
       balances.set(account, cents);
     },
-    addLine(account, fields) {
+    addLine(account, { occurredAt = clock.now().toISOString(), ...fields } = {}) {
       lines.push({
         account,
         externalId: randomUUID(),
         amountCents: -5000,
-        occurredAt: clock.now().toISOString(),
+        occurredAt,
+        day: dayAt(new Date(occurredAt), DEFAULT_TIME_ZONE),
         description: 'PAG*IFOOD',
         kind: 'ordinary',
         pending: false,

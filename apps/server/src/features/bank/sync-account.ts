@@ -11,7 +11,7 @@ import { periodToRead, readStatement } from './statement.ts';
 import type { ConnectionRow } from './tables.ts';
 
 /** Few enough that chat keeps answering during a first sync. */
-const LINES_PER_COMMIT = 25;
+const LINES_PER_COMMIT = 10;
 
 /** Brings in one account's balance and statement. Running it again adds nothing twice. */
 export async function syncAccount(

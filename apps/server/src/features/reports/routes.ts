@@ -5,6 +5,7 @@ import {
   reportFormatSchema,
 } from '@foiquanto/contracts/reports';
 import { Hono } from 'hono';
+import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import { readQuery } from '../../http/request.ts';
 import { createTurns } from '../../turns.ts';
@@ -15,9 +16,12 @@ import { summarize } from './summary.ts';
 import { writeXlsx } from './xlsx.ts';
 
 const WRITERS = { xlsx: writeXlsx, pdf: writePdf };
+/** Each holds its whole report in memory. */
+const EXPORTS_AT_ONCE = 2;
 
 export function reportRoutes(ctx: Context): Hono<SignedIn> {
-  // A user's exports take turns, so that nobody can fill the memory with them.
+  const whenFree = pLimit(EXPORTS_AT_ONCE);
+  // A user's exports take turns, so that nobody can take every place.
   const inTurn = createTurns();
 
   return new Hono<SignedIn>()
@@ -28,8 +32,9 @@ export function reportRoutes(ctx: Context): Hono<SignedIn> {
       const { user } = c.var;
       const { format } = readQuery(c.req, reportFormatSchema);
       const filter = readQuery(c.req, reportFilterSchema);
-      const write = WRITERS[format];
-      const file = await inTurn(user.id, async () => write(await buildReport(ctx, user, filter)));
+      const file = await inTurn(user.id, () =>
+        whenFree(() => buildReport(ctx, user, filter).then(WRITERS[format])),
+      );
       return c.body(file, 200, {
         'content-type': REPORT_MEDIA_TYPES[format],
         'content-disposition': `attachment; filename="${reportFileName(filter, format)}"`,

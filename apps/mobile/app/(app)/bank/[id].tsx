@@ -1,0 +1,1 @@
+export { ConnectionScreen as default } from '../../../src/features/bank/ConnectionScreen.tsx';

@@ -1,0 +1,1 @@
+export { InstitutionsScreen as default } from '../../../src/features/bank/InstitutionsScreen.tsx';
