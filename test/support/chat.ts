@@ -11,8 +11,9 @@ import {
 } from '@foiquanto/server/features/assistant/message';
 import { listTransactions } from '@foiquanto/server/features/transactions/list';
 import { getUser } from '@foiquanto/server/features/users/users';
-import type { Sandbox } from './sandbox.ts';
-import { startTestServer } from './server.ts';
+import { beforeAll } from 'vitest';
+import { TEST_NOW } from '../fakes/clock.ts';
+import { startSandbox, type Sandbox } from './sandbox.ts';
 import type { TestUser, UserOptions } from './user.ts';
 
 /** Beside "Corrente", which every test user has. */
@@ -90,10 +91,19 @@ interface ChatOptions extends UserOptions {
   threadId?: string;
 }
 
-/** A new user's chat, on a server of the running test's own. */
-export async function startChat({ accounts = [], threadId, ...options }: ChatOptions = {}) {
-  const server = await startTestServer();
-  const user = server.addUser({ plan: 'trial', ...options });
-  for (const account of accounts) createAccount(server.ctx, getUser(server.ctx, user.id), account);
-  return chatOf(server, user, threadId);
+/** For a test file: one server, on which each call starts a new user's chat at the usual noon. */
+export function chatsOnOneServer() {
+  let server: Sandbox;
+  beforeAll(async () => {
+    server = await startSandbox();
+    return () => server.stop();
+  });
+
+  return function startChat({ accounts = [], threadId, ...options }: ChatOptions = {}) {
+    server.clock.set(TEST_NOW);
+    const user = server.addUser({ plan: 'trial', ...options });
+    for (const account of accounts)
+      createAccount(server.ctx, getUser(server.ctx, user.id), account);
+    return chatOf(server, user, threadId);
+  };
 }

@@ -1,12 +1,20 @@
+import { LIMITS } from '@foiquanto/domain/limits';
 import { z } from 'zod';
 import { appointmentSchema } from './calendar.ts';
 import { instantSchema } from './common.ts';
 import { transactionSchema } from './transactions.ts';
 
+export const MESSAGE_TOO_LONG =
+  'A mensagem passa de 4.096 caracteres, então não anotei nada. Mande em partes.';
+
 export const chatMessageInputSchema = z.object({
   /** Chosen by the client, so that sending the message again never saves it twice. */
   id: z.string('Identificador inválido.').min(1).max(128).optional(),
-  text: z.string('Escreva uma mensagem.').trim().min(1, 'Escreva uma mensagem.'),
+  text: z
+    .string('Escreva uma mensagem.')
+    .trim()
+    .min(1, 'Escreva uma mensagem.')
+    .max(LIMITS.messageCharacters, MESSAGE_TOO_LONG),
 });
 export type ChatMessageInput = z.infer<typeof chatMessageInputSchema>;
 
@@ -21,6 +29,8 @@ export const chatExchangeSchema = z.object({
   /** The records that the reply confirms, as they are now. An undone one has `deletedAt`. */
   transactions: z.array(transactionSchema),
   appointment: appointmentSchema.nullable(),
+  /** It confirmed something, and none of that is left. */
+  undone: z.boolean(),
   /** Turned away because the day's conversations are used up. It is not kept in the history. */
   overLimit: z.boolean(),
 });

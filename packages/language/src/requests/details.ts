@@ -5,9 +5,12 @@ import { findMentions } from '../mentions.ts';
 import { readPieces } from '../pieces/read-pieces.ts';
 import type { Entry, Mentions, Sender } from '../reading.ts';
 import { FIELDS, NAME_FIELD, ORDINALS } from './phrases/amendments.ts';
+import { EARLY } from './phrases/appointments.ts';
 import { GLUE, IN_ONE_PAYMENT, POINTERS, SAYS_EXPENSE, SAYS_INCOME } from './phrases/common.ts';
 import type { Details, Subject } from './request.ts';
 import { has, splitWords, textOf, without, type Word } from './words.ts';
+
+const EARLIEST_USUAL_HOUR = 6;
 
 /** Lends a fragment the verb that it lacks, so that "3x de 50" reads as it does in any entry. */
 export function readAsPayment(words: Word[], sender: Sender): Entry[] {
@@ -27,6 +30,13 @@ function directionIn(words: Word[]): CategoryType | null {
   return isIncome ? 'income' : 'expense';
 }
 
+/** Nobody means the dentist "às 3" in the morning without saying so. */
+export function inWakingHours(time: Mentions['time'], words: Word[]): Mentions['time'] {
+  if (time === null || time.hour === 0 || time.hour >= EARLIEST_USUAL_HOUR) return time;
+  const isPadded = words.some(({ key }) => /^0\d(?:[:h]|$)/.test(key));
+  return isPadded || has(words, EARLY) ? time : { ...time, hour: time.hour + 12 };
+}
+
 export function namedCategory(mentions: Mentions): string | null {
   return mentions.ownCategoryId ?? (mentions.namesCategory ? mentions.categoryKey : null);
 }
@@ -35,17 +45,19 @@ export function readDetails(words: Word[], sender: Sender): Details {
   const rest = without(words, SAYS_EXPENSE, SAYS_INCOME, IN_ONE_PAYMENT);
   const mentions = findMentions(textOf(rest), sender, 'past');
   const { date, time, installments, method, accountIds, keyword } = mentions;
+  const amountCents = amountIn(rest, sender);
   return {
-    amountCents: amountIn(rest, sender),
+    amountCents,
     date,
     comingDate: date && findMentions(textOf(rest), sender, 'future').date,
-    time,
+    time: inWakingHours(time, words),
     installments: has(words, IN_ONE_PAYMENT) ? 1 : installments,
     method,
     accountIds,
     type: directionIn(words),
     categoryId: namedCategory(mentions),
-    topic: keyword,
+    // A lone "2026" or "99" is the amount here, not a year or the ride app.
+    topic: rest.length === 1 && amountCents !== null ? null : keyword,
   };
 }
 

@@ -7,10 +7,7 @@ import { BUDGET } from './phrases/budgets.ts';
 import { ASKING, COURTESIES } from './phrases/common.ts';
 import type { Amendment } from './request.ts';
 import { readStatement } from './statements.ts';
-import { after, has, opensWith, splitWords, trim, without } from './words.ts';
-
-/** Anything longer is a story, whatever it opens with. */
-const MAX_WORDS = 20;
+import { after, has, MAX_REPLY_WORDS, opensWith, splitWords, trim, without } from './words.ts';
 
 /** How people fix a typo in a chat: "*45". */
 const STARRED = /^(?:\*[^*\s]+|[^*\s]+\*)$/;
@@ -18,7 +15,7 @@ const STARRED = /^(?:\*[^*\s]+|[^*\s]+\*)$/;
 /** Reads a message as undoing or correcting an earlier one. Quoting one makes that far likelier. */
 export function readAmendment(text: string, sender: Sender, isQuoting: boolean): Amendment | null {
   const words = trim(splitWords(text), COURTESIES);
-  if (words.length === 0 || words.length > MAX_WORDS || opensWith(words, ASKING)) return null;
+  if (words.length === 0 || words.length > MAX_REPLY_WORDS || opensWith(words, ASKING)) return null;
 
   const said = trim(without(words, REGRETS), COURTESIES);
   const order = trim(said, NOT);

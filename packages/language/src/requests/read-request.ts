@@ -23,6 +23,7 @@ function readElsewhere(words: Word[]): Request | null {
 /** What a message asks of the assistant, other than recording money or amending a record. */
 export function readRequest(text: string, sender: Sender): Request | null {
   const all = splitWords(text);
+  if (all.length === 0) return /\p{Emoji}/u.test(text) ? { kind: 'remark', about: 'thanks' } : null;
   if (has(all, ADVICE)) return { kind: 'remark', about: 'advice' };
 
   const words = trim(all, COURTESIES);

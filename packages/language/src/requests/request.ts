@@ -1,7 +1,7 @@
 import type { Day, Period } from '@foiquanto/domain/calendar';
 import type { Side } from '@foiquanto/domain/accounts';
 import type { CategoryType } from '@foiquanto/domain/categories';
-import type { Mentions } from '../reading.ts';
+import type { Mentions, TransferKind } from '../reading.ts';
 
 /** What a few words say about a record: "45 ontem no crédito". */
 export interface Details extends Pick<
@@ -49,6 +49,8 @@ export type Amendment = Correction | (AboutRecord & { kind: 'undo' | 'unclear' }
 /** A message read as the answer to a follow-up question. */
 export interface Answer {
   agrees: boolean;
+  /** Set when it tells of a transfer of its own: "guardei 100". */
+  transferKind: TransferKind | null;
   details: Details;
   subject: Subject;
 }
@@ -69,6 +71,10 @@ export interface AppointmentRequest {
   title: string;
   date: Day | null;
   time: Mentions['time'];
+  /** "Daqui a 2 horas", which takes the place of a day and a time. */
+  inMinutes?: number;
+  /** It was asked for "todo dia 5" or "toda segunda". */
+  repeats?: boolean;
 }
 
 /** Subjects that get a fixed reply. */

@@ -2,8 +2,22 @@ import { findMentions } from '../mentions.ts';
 import type { Sender } from '../reading.ts';
 import { correctionOf, saysSomething } from './correction.ts';
 import { labelOf, looseWords, readAsPayment, readDetails, readSubject } from './details.ts';
-import { CORRECTING, FIELDS, LINKING, NAME_FIELD, NOT } from './phrases/amendments.ts';
-import { GLUE, IN_ONE_PAYMENT, POINTERS, SAYS_EXPENSE, SAYS_INCOME } from './phrases/common.ts';
+import {
+  CORRECTING,
+  FIELDS,
+  LEAD_INS,
+  LINKING,
+  NAME_FIELD,
+  NOT,
+  PLACING,
+} from './phrases/amendments.ts';
+import {
+  IN_ONE_PAYMENT,
+  MOVING_VERBS,
+  POINTERS,
+  SAYS_EXPENSE,
+  SAYS_INCOME,
+} from './phrases/common.ts';
 import type { Amendment, Details, Subject } from './request.ts';
 import { around, has, textOf, without, type Word } from './words.ts';
 
@@ -45,7 +59,9 @@ function withWords(subject: Subject, words: string[]): Subject {
 function renaming(subject: Subject, { words, details }: Value, sender: Sender): Amendment | null {
   const canStandAlone = subject.amountCents !== null;
   if (details.categoryId !== null) return correctionOf({ subject, details, canStandAlone });
-  if (findMentions(textOf(words), sender, 'past').categoryKey === null) return null;
+  const isKnownThing = findMentions(textOf(words), sender, 'past').categoryKey !== null;
+  // With a time it is an appointment of its own: "é barbeiro amanhã às 16h".
+  if (!isKnownThing || details.time !== null) return null;
   const [entry] = readAsPayment(words, sender);
   return correctionOf({ subject, details, description: entry?.description || null, canStandAlone });
 }
@@ -77,22 +93,23 @@ function readFragment(words: Word[], sender: Sender, isMeant: boolean): Amendmen
   return correctionOf({ subject, details: added, canStandAlone: true });
 }
 
-/** "Era 45", "o uber foi ontem". `isMeant` says that something else marks it as a correction. */
-export function readStatement(words: Word[], sender: Sender, isMeant: boolean): Amendment | null {
-  const sides = around(words, LINKING);
-  if (!sides) return readFragment(words, sender, isMeant);
+/** "É, gastei 50", "coloca no mercado 30" and "o mercado foi 50 ontem" each tell of a purchase. */
+function readsAsEntry(words: Word[], subject: Subject, { details }: Value): boolean {
+  const isAnotherDays = subject.words.length > 0 && details.date !== null;
+  const isTold = isAnotherDays || has(words, MOVING_VERBS) || has(words, PLACING);
+  return details.amountCents !== null && isTold;
+}
 
-  const lead = without(sides.before, NOT);
-  const subject = readSubject(lead, sender);
-  if (has(lead, NAME_FIELD)) {
-    return correctionOf({ subject, description: labelOf(sides.after) || null });
-  }
-  // "Hoje foi 50" and "no Pix foi 50" speak of no record.
-  if (!namesRecord(subject) && without(lead, POINTERS, FIELDS, GLUE).length > 0) return null;
+interface Signs {
+  isMeant: boolean;
+  /** Its words are never those of a new entry. */
+  isOnlyCorrection: boolean;
+}
 
-  const value = readValue(affirmed(sides.after, has(sides.before, NOT)), sender);
+/** The less a statement is marked as a correction, the less it is allowed to overwrite. */
+function weigh(subject: Subject, value: Value, signs: Signs, sender: Sender): Amendment | null {
   const { details, loose } = value;
-  const isOnlyCorrection = isMeant || has(words, CORRECTING);
+  const { isMeant, isOnlyCorrection } = signs;
   const canStandAlone = !isOnlyCorrection && subject.position === null && namesRecord(subject);
 
   if (hasRivalAmounts(value, sender)) {
@@ -109,4 +126,23 @@ export function readStatement(words: Word[], sender: Sender, isMeant: boolean): 
   const replacesIt = isMeant || (isOnlyCorrection && details.categoryId !== null);
   if (!replacesIt) return repricing(subject, value);
   return renaming(subject, value, sender) ?? correctionOf({ subject, details });
+}
+
+/** "Era 45", "o uber foi ontem". `isMeant` says that something else marks it as a correction. */
+export function readStatement(words: Word[], sender: Sender, isMeant: boolean): Amendment | null {
+  const sides = around(words, LINKING);
+  if (!sides) return readFragment(words, sender, isMeant);
+
+  const lead = without(sides.before, NOT);
+  const subject = readSubject(lead, sender);
+  if (has(lead, NAME_FIELD)) {
+    return correctionOf({ subject, description: labelOf(sides.after) || null });
+  }
+  // "Hoje foi 50" and "a conta foi 120" speak of no record.
+  if (!namesRecord(subject) && without(lead, POINTERS, FIELDS, LEAD_INS).length > 0) return null;
+
+  const value = readValue(affirmed(sides.after, has(sides.before, NOT)), sender);
+  const isOnlyCorrection = isMeant || has(words, CORRECTING);
+  if (!isOnlyCorrection && readsAsEntry(words, subject, value)) return null;
+  return weigh(subject, value, { isMeant, isOnlyCorrection }, sender);
 }

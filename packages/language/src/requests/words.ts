@@ -14,6 +14,9 @@ export interface Word {
 
 export type Phrases = PhraseBook<true>;
 
+/** A longer message is no answer or correction, whatever it opens with. */
+export const MAX_REPLY_WORDS = 25;
+
 const LINKS = new Set([...ARTICLES, ...OF_WORDS, ...AT_WORDS, ...TO_WORDS, 'e', 'com']);
 
 export function splitWords(message: string): Word[] {

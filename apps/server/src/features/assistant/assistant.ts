@@ -1,3 +1,4 @@
+import { MESSAGE_TOO_LONG } from '@foiquanto/contracts/chat';
 import { LIMITS } from '@foiquanto/domain/limits';
 import { ALLOWANCES } from '@foiquanto/domain/plans';
 import type { Context } from '../../context.ts';
@@ -9,10 +10,6 @@ import type { OpenQuestion } from './follow-up/question.ts';
 import type { IncomingMessage, Reply } from './message.ts';
 import { respond } from './respond.ts';
 import { startTurn, type Outcome, type Turn } from './turn.ts';
-
-const TOO_LONG: Reply = {
-  text: `A mensagem passa de ${LIMITS.messageCharacters.toLocaleString('pt-BR')} caracteres, então não anotei nada. Mande em partes.`,
-};
 
 const OVER_LIMIT: Reply = {
   text:
@@ -38,7 +35,7 @@ export function handleMessage(ctx: Context, user: UserRow, message: IncomingMess
     if (handled) return handled.reply;
 
     const turn = startTurn(ctx, user, message);
-    if (turn.text.length > LIMITS.messageCharacters) return TOO_LONG;
+    if (turn.text.length > LIMITS.messageCharacters) return { text: MESSAGE_TOO_LONG };
 
     // A tap never begins a conversation, so a slip can be fixed with none left.
     const isTap = message.content.kind === 'button';

@@ -18,13 +18,16 @@ type Exchange = Pick<ExchangeRow, 'messageId' | 'sentAt' | 'text' | 'reply'>;
 export function presentExchange(ctx: Context, user: UserRow, exchange: Exchange): ChatExchange {
   const { text, transactionIds = [], appointmentId, overLimit = false } = exchange.reply;
   const appointment = appointmentId ? findAppointment(ctx, user, appointmentId) : undefined;
+  const transactions = transactionIds.flatMap((id) => findTransaction(ctx, user, id) ?? []);
+  const confirmedSomething = transactionIds.length > 0 || appointmentId !== undefined;
   return {
     id: exchange.messageId,
     sentAt: exchange.sentAt.toISOString(),
     message: exchange.text,
     text,
-    transactions: transactionIds.flatMap((id) => findTransaction(ctx, user, id) ?? []),
+    transactions,
     appointment: appointment ?? null,
+    undone: confirmedSomething && !appointment && transactions.every(({ deletedAt }) => deletedAt),
     overLimit,
   };
 }

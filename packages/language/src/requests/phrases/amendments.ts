@@ -11,11 +11,13 @@ export const UNDO = phrases(`
 export const CHANGE = phrases(`
   muda, mudar, mude, troca, trocar, troque, altera, alterar, altere, corrige, corrigir, corrija, corrigi, ajusta,
   ajustar, arruma, edita, editar, atualiza, atualizar, move, mover, mova, remarca, remarcar, remarque, renomeia,
-  renomear, renomeie, reclassifica, classifica, categoriza
+  renomear, renomeie, reclassifica, classifica, categoriza, categoria
 `);
 export const INTO = phrases('pra, pro, pras, por, como');
 
-export const FIELDS = phrases('valor, preço, data, horário, hora, categoria, certo, correto');
+export const FIELDS = phrases(
+  'valor, preço, total, data, horário, hora, categoria, certo, correto',
+);
 export const NAME_FIELD = phrases('descrição, nome, título, renomeia, renomear, renomeie');
 
 /** The sender owns up to a slip, so what follows is a correction. */
@@ -34,11 +36,20 @@ export const ONE_MORE = phrases(
 const CORRECTING_VERBS = 'era, eram, era pra ser, devia ser, deveria ser';
 export const CORRECTING = phrases(CORRECTING_VERBS);
 
+/** With an amount these ask for a new record: "coloca no mercado 30". */
+const PLACING_VERBS = `
+  passa pra, passa pro, joga pra, joga pro, joga em, joga no, joga na, coloca em, coloca no, coloca na, coloca como,
+  põe em, põe no, põe na, bota em, bota no, bota na
+`;
+export const PLACING = phrases(PLACING_VERBS);
+
 /** Verbs that join a record to what is said of it: "o uber foi 32". */
-export const LINKING = phrases(`
-  ${CORRECTING_VERBS}, foi, foram, é, são, deu, custou, ficou, saiu, passa pra, passa pro, joga pra, joga pro, joga em,
-  joga no, joga na, coloca em, coloca no, coloca na, coloca como, põe em, põe no, põe na, bota em, bota no, bota na
-`);
+export const LINKING = phrases(
+  `${CORRECTING_VERBS}, ${PLACING_VERBS}, foi, foram, é, são, deu, custou, ficou, saiu por`,
+);
+
+/** All that may stand before the verb of a correction that names no record. */
+export const LEAD_INS = phrases('o, a, os, as, e, mas, aliás, só que, acho que');
 
 export const NOT = phrases('não');
 

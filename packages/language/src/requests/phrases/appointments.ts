@@ -8,7 +8,7 @@ export const REMIND = phrases(`
 `);
 
 /** These do only as the first word, since "marca" and "agenda" are nouns too. */
-export const SCHEDULE = phrases('marca, marcar, marque, marquei, agenda, agende, agendei');
+export const SCHEDULE = phrases('marca, é marca, marcar, marque, marquei, agenda, agende, agendei');
 
 export const AGENDA = phrases('agenda, compromisso, compromissos, lembretes, agendamentos');
 
@@ -28,6 +28,13 @@ export const NOT_A_PLAN = phrases(`
   fui, foi, fomos, fiz, tive, teve, tava, era, deu, saí, comi, pedi, recebi, vendi, caiu, ontem, anteontem, passado,
   passada, até, não
 `);
+
+export const EVERY = phrases('todo, toda, todo mês, toda semana, todos os dias, todos os meses');
+
+export const EARLY = phrases('manhã, madrugada, cedo');
+
+/** With one of these, a day or a time is enough: "tenho dentista dia 20", "reunião às 15h". */
+export const PLANNED = phrases('tenho, vou ter, às');
 
 /** The hour that each stands for when no other is given. */
 export const PARTS_OF_DAY = [

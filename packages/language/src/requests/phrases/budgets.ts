@@ -10,6 +10,9 @@ export const NOT_A_BUDGET = phrases(`
   cartão, cheque especial, alerta, pedi, fiz, fez, passou, mandou, deu, ficou, recebi, cobrou, veio
 `);
 
+/** "Orçamento do pedreiro" is a quote, unless what follows is a category's own name. */
+export const MAYBE_A_QUOTE = phrases('orçamento do, orçamento da');
+
 export const BUDGET_LEFT = phrases(`
   posso gastar, podemos gastar, dá pra gastar, tenho pra gastar, ainda tenho pra, ainda tenho de, quanto resta,
   quanto sobra, quanto ainda resta, quanto ainda sobra, estourei

@@ -19,7 +19,7 @@ export const POINTERS = phrases(`
 export const GLUE = phrases(`
   o, a, os, as, um, uma, uns, umas, de, do, da, dos, das, em, no, na, nos, nas, pra, pro, por, pelo, pela, via, com,
   e, que, eu, meu, minha, meus, minhas, mesmo, só, conta, categoria, dia, reais, total, foi, era, é,
-  parcelei, parcelado, parcelada, dividi, sem juros
+  acho, mas, aliás, parcelei, parcelado, parcelada, dividi, sem juros
 `);
 
 /** A message that opens with one of these is a question even with no question mark. */
@@ -29,13 +29,13 @@ export const ASKING = phrases(`
   me manda, me dá, ver, saber, lista, listar, liste, consultar
 `);
 
-export const SAYS_EXPENSE = phrases(`
-  paguei, pagamos, gastei, gastamos, comprei, mandei, enviei, eu que paguei, despesa, saída, um gasto
-`);
+const PAYING = 'paguei, pagamos, gastei, gastamos, comprei, mandei, enviei, eu que paguei';
+const RECEIVING = `
+  recebi, recebemos, ganhei, vendi, entrou, caiu, me pagou, me pagaram, me mandou, me mandaram
+`;
 
-export const SAYS_INCOME = phrases(`
-  recebi, recebemos, recebido, ganhei, vendi, entrou, caiu, me pagou, me pagaram, me mandou, me mandaram,
-  receita, entrada, ganho, recebimento
-`);
+export const MOVING_VERBS = phrases(`${PAYING}, ${RECEIVING}`);
+export const SAYS_EXPENSE = phrases(`${PAYING}, despesa, saída, um gasto`);
+export const SAYS_INCOME = phrases(`${RECEIVING}, receita, uma entrada, recebido, recebimento`);
 
 export const IN_ONE_PAYMENT = phrases('à vista, sem parcelar, sem parcelas');

@@ -41,5 +41,5 @@ export const SO_FAR = phrases('até agora, até hoje');
 /** What is left of a question once its subject is taken out. */
 export const QUESTION_PADDING = phrases(`
   já, ainda, até agora, até hoje, ao todo, no total, tô, tá, tão, estão, anda, foi, foram, são, é, muito, demais, tudo,
-  dinheiro, atual, geral, disponível, nas contas, das contas, registros, do mês, no mês
+  dinheiro, atual, geral, disponível, da conta, na conta, registros, do mês, no mês
 `);

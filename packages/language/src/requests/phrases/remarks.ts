@@ -21,7 +21,7 @@ export const WHOLE_REMARKS: [Remark, Phrases][] = [
     'thanks',
     phrases(`
       obrigado, muito obrigado, valeu, ok, beleza, show, top, boa, legal, perfeito, ótimo, certo, isso, tá bom, joia,
-      entendi, tchau, até mais, até amanhã, só isso, era só isso, deixa pra lá
+      entendi, tchau, até mais, até amanhã, só isso, era só isso, por hoje é só
     `),
   ],
 ];

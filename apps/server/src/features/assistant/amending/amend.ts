@@ -13,7 +13,9 @@ import { undo } from './undo.ts';
 const AMEND_WINDOW_MS = 10 * MINUTE_MS;
 const LOOKBACK = 50;
 
-const NOTHING_CHANGED: Reply = {
+const NOTHING_TO_CHANGE: Reply = { text: 'Isso não muda o que anotei, então ficou como estava.' };
+
+const UNCLEAR: Reply = {
   text: 'Não mudei nada. Diga como deve ficar, um registro por vez: "era 45", "foi ontem" ou "muda pra lazer".',
 };
 
@@ -53,11 +55,11 @@ function apply(ctx: Context, turn: Turn, saved: Saved[], amendment: Amendment): 
     case 'undo':
       return undo(ctx, turn, saved);
     case 'unclear':
-      return NOTHING_CHANGED;
+      return UNCLEAR;
     case 'correction': {
       // Words that change nothing may be a purchase of their own: a second "o café foi 5".
-      const otherwise = amendment.canStandAlone ? null : NOTHING_CHANGED;
-      return correct(ctx, turn, saved, amendment) ?? otherwise;
+      const mayBeAnother = amendment.canStandAlone && amendment.details.amountCents !== null;
+      return correct(ctx, turn, saved, amendment) ?? (mayBeAnother ? null : NOTHING_TO_CHANGE);
     }
   }
 }

@@ -50,7 +50,10 @@ function accountChanges(
 
   // "Foi no crédito" keeps to the bank that the record is at, where that bank has a card.
   const wanted = end.candidates[0]?.type;
-  const sibling = accounts.find((one) => one.name === current?.name && one.type === wanted);
+  if (current?.type === wanted) return {};
+  const sibling = accounts.find(
+    (one) => one.type === wanted && sharesWord(one.name, current?.name ?? ''),
+  );
   return { accountId: sibling?.id ?? accountIdAt(ctx, user, end) };
 }
 
@@ -68,15 +71,15 @@ function purposeChanges(
   correction: Correction,
 ): TransactionChanges {
   const renamed = newDescription(before, correction);
-  const description = renamed ?? before.description;
+  // Left empty, a description follows its category's name.
+  const description = renamed ?? (isUnnamed(before) ? '' : before.description);
   if (before.type === 'transfer') return { description };
 
   const type = correction.details.type ?? before.type;
   const named = correction.details.categoryId;
   if (named !== null) {
     const categoryId = named === FALLBACK_CATEGORY.expense ? FALLBACK_CATEGORY[type] : named;
-    // Left empty, the description follows the new category's name.
-    return { type, categoryId, description: isUnnamed(before) ? (renamed ?? '') : description };
+    return { type, categoryId, description };
   }
   if (renamed === null && type === before.type) return {};
 

@@ -27,7 +27,9 @@ export function giveUp({ about }: Question): Reply {
 export function noteAbandoned(question: Question): string {
   if (question.about === 'record') return 'Não fiz a correção de antes.';
   if (question.about === 'appointment') return `Não marquei ${question.title}.`;
-  return `Ficou sem anotar: ${nameEntry(question.reported.entry)}.`;
+  const { entry } = question.reported;
+  const saidNothing = entry.description === '' && entry.amountCents === null;
+  return saidNothing ? '' : `Ficou sem anotar: ${nameEntry(entry)}.`;
 }
 
 /** Whether asking the next question would be asking about the same entry again. */

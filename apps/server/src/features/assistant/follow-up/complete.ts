@@ -22,25 +22,24 @@ export function withDetails(ctx: Context, entry: Entry, details: Details): Entry
     installments: details.installments ?? entry.installments,
     method: details.method ?? entry.method,
     ownCategoryId: details.categoryId ?? entry.ownCategoryId,
-    ...namedEnds(entry, details.accountIds),
+    ...namedEnd(entry, details.accountIds),
   };
 }
 
-/** Each end of a transfer takes only accounts of its own type, so a name is offered to both. */
-function namedEnds({ accountIds, transfer }: Entry, ids: string[]): Partial<Entry> {
+/** In a transfer the name is the card's or the savings account's, or where cash was drawn. */
+function namedEnd({ transfer }: Entry, ids: string[]): Partial<Entry> {
   if (ids.length === 0) return {};
-  if (!transfer) return { accountIds: ids };
-  return {
-    accountIds: accountIds.length > 0 ? accountIds : ids,
-    transfer: transfer.toAccountIds.length > 0 ? transfer : { ...transfer, toAccountIds: ids },
-  };
+  const isSource = !transfer || transfer.kind === 'fromSavings' || transfer.kind === 'toCash';
+  return isSource ? { accountIds: ids } : { transfer: { ...transfer, toAccountIds: ids } };
 }
 
 function withChosenAccount(turn: Turn, gap: GapAbout<'account'>, answer: Answer): Entry | null {
   const { options, end, reported } = gap;
   const { position } = answer.subject;
+  const spelledOut = options.find(({ name }) => fold(name) === fold(turn.text));
+  if (!spelledOut && changesSubject(gap, answer)) return null;
   const chosen =
-    options.find(({ name }) => fold(name) === fold(turn.text)) ??
+    spelledOut ??
     options.find(({ id }) => answer.details.accountIds.includes(id)) ??
     (position === null ? undefined : options.at(position));
   const { entry } = reported;
@@ -59,21 +58,20 @@ function chosenAmount({ optionsCents }: GapAbout<'amount'>, answer: Answer): num
 }
 
 /** "Uber 20" or "recebi 200" is no answer about the electricity bill. */
-function changesSubject({ about, reported }: Gap, { details }: Answer): boolean {
-  const { description, type, doubt, amountCents } = reported.entry;
+function changesSubject({ about, reported }: Gap, { details, transferKind }: Answer): boolean {
+  const { description, type, doubt, amountCents, transfer } = reported.entry;
   const isDirectionOpen = doubt?.about === 'direction' || type === 'transfer';
   const otherTopic = details.topic !== null && !sharesWord(details.topic, description);
   const otherDirection = details.type !== null && details.type !== type && !isDirectionOpen;
   const otherAmount = about !== 'amount' && (details.amountCents ?? amountCents) !== amountCents;
-  return otherTopic || otherDirection || otherAmount;
+  const otherTransfer = transferKind !== null && transferKind !== transfer?.kind;
+  return otherTopic || otherDirection || otherAmount || otherTransfer;
 }
 
 /** The entry as the answer completes it, or null when the message does not answer the question. */
 export function completeEntry(ctx: Context, turn: Turn, gap: Gap, answer: Answer): Entry | null {
   const { details, agrees } = answer;
-  if (gap.about === 'account') {
-    return details.amountCents === null ? withChosenAccount(turn, gap, answer) : null;
-  }
+  if (gap.about === 'account') return withChosenAccount(turn, gap, answer);
   if (changesSubject(gap, answer)) return null;
 
   const entry = withDetails(ctx, gap.reported.entry, details);

@@ -1,10 +1,11 @@
 import type { Appointment } from '@foiquanto/contracts/calendar';
 import { whenLabel } from '@foiquanto/domain/appointments';
 import { addDays, type Period } from '@foiquanto/domain/calendar';
-import { instantAt, wallTimeAt } from '@foiquanto/domain/time';
+import { instantAt, MINUTE_MS, wallTimeAt } from '@foiquanto/domain/time';
 import type { AppointmentRequest, Correction } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { emit } from '../../../realtime.ts';
+import { Refusal } from '../../../refusal.ts';
 import {
   changeAppointment,
   createAppointment,
@@ -13,12 +14,13 @@ import {
 import { ask } from '../follow-up/question.ts';
 import type { Reply } from '../message.ts';
 import { showsCards, type Outcome, type Turn } from '../turn.ts';
-import { bullets, inPeriod } from '../wording.ts';
+import { bullets, inPeriod, sentences } from '../wording.ts';
 
 const USUAL_HOUR = 9;
-const LAST_HOUR = 23;
 const DAYS_AHEAD = 7;
 const MAX_LISTED = 15;
+
+const ONLY_ONCE = 'Vale só para essa vez, pois não repito compromissos.';
 
 function describe({ user, today }: Turn, { title, startsAt }: Appointment): string {
   return `${title}, ${whenLabel(startsAt, user.timezone, today)}`;
@@ -31,10 +33,14 @@ function confirm(ctx: Context, turn: Turn, opening: string, appointment: Appoint
 }
 
 /** Whichever of day and time was left out is filled in so that the appointment is still ahead. */
-function startOf({ user, message, today }: Turn, { date, time }: AppointmentRequest): Date {
+function startOf(
+  { user, message, today }: Turn,
+  { date, time, inMinutes }: AppointmentRequest,
+): Date {
+  if (inMinutes) return new Date(message.sentAt.getTime() + inMinutes * MINUTE_MS);
   const day = date ?? today;
   if (time === null) {
-    const nextHour = Math.min(wallTimeAt(message.sentAt, user.timezone).hour + 1, LAST_HOUR);
+    const nextHour = wallTimeAt(message.sentAt, user.timezone).hour + 1;
     const hour = day === today ? Math.max(USUAL_HOUR, nextHour) : USUAL_HOUR;
     return instantAt({ day, hour, minute: 0 }, user.timezone);
   }
@@ -48,13 +54,16 @@ export function scheduleAppointment(
   turn: Turn,
   request: AppointmentRequest,
 ): Outcome {
-  const { title, date, time } = request;
-  if (date === null && time === null) {
+  const { title, date, time, inMinutes, repeats } = request;
+  if (date === null && time === null && !inMinutes) {
     return ask(turn, { about: 'appointment', title }, `${title}: para quando?`, ['Hoje', 'Amanhã']);
   }
-  const startsAt = startOf(turn, request).toISOString();
+  const start = startOf(turn, request);
+  if (start < turn.message.sentAt) throw new Refusal('invalid', 'Esse horário já passou.');
+  const startsAt = start.toISOString();
   const appointment = createAppointment(ctx, turn.user, { title, startsAt }, turn.message.channel);
-  return confirm(ctx, turn, 'Marcado', appointment);
+  const reply = confirm(ctx, turn, 'Marcado', appointment);
+  return repeats ? { ...reply, text: sentences(reply.text, ONLY_ONCE) } : reply;
 }
 
 /** Null when the correction gives no other day, time or title. */

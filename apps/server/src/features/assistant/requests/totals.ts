@@ -1,12 +1,13 @@
 import type { TransactionFilter } from '@foiquanto/contracts/transactions';
 import { monthOf, monthPeriod, type Period } from '@foiquanto/domain/calendar';
-import type { CategoryType } from '@foiquanto/domain/categories';
+import { FALLBACK_CATEGORY, type CategoryType } from '@foiquanto/domain/categories';
 import { formatMoney, sumCents } from '@foiquanto/domain/money';
 import { sharesWord, type Scope } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { getCategory } from '../../categories/categories.ts';
 import { spendByCategory, totalsByDescription, totalsOf } from '../../transactions/totals.ts';
 import type { UserRow } from '../../users/tables.ts';
+import { categoryFor } from '../learning.ts';
 import type { Reply } from '../message.ts';
 import type { Turn } from '../turn.ts';
 import { bullets, inPeriod, sentences } from '../wording.ts';
@@ -49,14 +50,24 @@ export function answerTotal(ctx: Context, turn: Turn, type: CategoryType, scope:
   const { user, today } = turn;
   const period = periodOf(turn, scope);
   const { filters, label } = coverageOf(ctx, user, scope);
-  const asked = { ...period, type, categoryId: scope.categoryId ?? undefined };
-  const cents = sumCents(filters.map((one) => total(ctx, user, { ...one, ...asked }, scope.topic)));
+  const sum = (categoryId: string | undefined, topic: string | null): number =>
+    sumCents(
+      filters.map((one) => total(ctx, user, { ...one, ...period, type, categoryId }, topic)),
+    );
+  const cents = sum(scope.categoryId ?? undefined, scope.topic);
 
   const { verb, noun, preposition } = WORDS[type];
   const purpose = purposeOf(ctx, user, scope);
   const result = cents > 0 ? `Você ${verb} ${formatMoney(cents)}` : `Não há ${noun}`;
   const about = purpose && `${preposition} ${purpose}`;
-  return { text: `${sentences(result, about, inPeriod(period, today), label)}.` };
+  const answer = `${sentences(result, about, inPeriod(period, today), label)}.`;
+  if (scope.topic === null) return { text: answer };
+
+  // "Comida" is in few descriptions, so its category may be the better answer.
+  const category = getCategory(ctx, user, categoryFor(ctx, user, scope.topic, type));
+  const wider = category.key === FALLBACK_CATEGORY[type] ? 0 : sum(category.id, null);
+  const aside = wider > cents ? `Em ${category.name}, ao todo, foram ${formatMoney(wider)}.` : '';
+  return { text: sentences(answer, aside) };
 }
 
 function topCategories(ctx: Context, user: UserRow, filters: TransactionFilter[]): string[] {

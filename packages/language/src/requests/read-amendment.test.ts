@@ -1,0 +1,75 @@
+import { expect, test } from 'vitest';
+import { readAmendment } from './read-amendment.ts';
+
+const read = (text: string) => readAmendment(text, { today: '2027-01-14' }, false);
+
+test.each([
+  'era 45',
+  'foi 45',
+  'ops, era R$ 45,00',
+  'não, foi 45',
+  'não era 40, era 45',
+  'era 45 e não 40',
+  'acho que foi quarenta e cinco',
+  'errei, 45',
+  'o valor certo é 45',
+  'corrige pra 45',
+  'corrige: era 45',
+  'muda o valor p/ 45',
+  'era 3x de 15',
+  '*45',
+])('"%s" corrects the amount to 45', (text) => {
+  expect(read(text)).toMatchObject({
+    kind: 'correction',
+    subject: { words: [] },
+    details: { amountCents: 4500 },
+    sign: null,
+    canStandAlone: false,
+  });
+});
+
+test.each([
+  ['não foi hoje, foi ontem', { date: '2027-01-13' }],
+  ['foi no débito, não no crédito', { method: 'debit' }],
+  ['parcelei em 3x', { installments: 3 }],
+  ['foi à vista', { installments: 1 }],
+  ['coloca em lazer', { categoryId: 'leisure' }],
+  ['categoria saúde', { categoryId: 'health' }],
+  ['muda pra farmácia', { categoryId: 'health' }],
+  ['na verdade recebi', { type: 'income' }],
+])('"%s" gives %j', (text, details) => {
+  expect(read(text)).toMatchObject({ kind: 'correction', details });
+});
+
+test.each([
+  'Desfazer!',
+  'apaga isso aí por favor',
+  'pode apagar o último?',
+  'não, cancela',
+  'errei, desfaz',
+])('"%s" undoes the latest', (text) => {
+  expect(read(text)).toMatchObject({ kind: 'undo', subject: { words: [] } });
+});
+
+test.each(['errei', 'tá errado', 'muda a categoria'])('"%s" does not say what is right', (text) => {
+  expect(read(text)).toMatchObject({ kind: 'unclear' });
+});
+
+test.each([
+  '45',
+  'uber 20',
+  'pão e leite 12',
+  'não apaga',
+  'foi 45?',
+  'até amanhã',
+  'era brincadeira',
+  'o almoço foi ótimo',
+  'hoje foi 50',
+  'saiu 80 no pix',
+  'coloca no mercado 30',
+  'troca de pneu por 300',
+  'na verdade também gastei 20',
+  'muda o limite de mercado pra 600',
+])('"%s" amends nothing', (text) => {
+  expect(read(text)).toBeNull();
+});
