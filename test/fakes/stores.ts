@@ -23,7 +23,7 @@ export function createFakeStores(): FakeStores {
   };
 
   return {
-    apple: null,
+    apple: store,
     google: store,
     sell(buyerId, paidUntil) {
       const purchaseToken = randomUUID();
