@@ -21,14 +21,14 @@ function isStorageFault(error: unknown): boolean {
 }
 
 /** Frees the sender's later messages. A full or locked disk is waited out instead. */
-function giveUp(ctx: Context, message: InboxRow, error: unknown): void {
+function giveUp(ctx: Context, message: InboxRow, error: unknown): Promise<void> {
   if (isStorageFault(error)) throw error;
   ctx.log.error({ err: error }, 'WhatsApp message could not be answered');
-  turnAway(ctx, message, COULD_NOT_ANSWER);
+  return turnAway(ctx, message, COULD_NOT_ANSWER);
 }
 
 /** Answers a number's oldest message. What throws here is tried again. */
-export function answerNext(ctx: Context, numberId: string, retries: number): Turn {
+export async function answerNext(ctx: Context, numberId: string, retries: number): Promise<Turn> {
   const message = nextInInbox(ctx, numberId);
   if (!message) return 'rest';
   if (isMedia(message.content)) {
@@ -37,10 +37,10 @@ export function answerNext(ctx: Context, numberId: string, retries: number): Tur
   }
 
   try {
-    respond(ctx, message, message.content);
+    await respond(ctx, message, message.content);
   } catch (error) {
     if (retries < TEXT_RETRIES) throw error;
-    giveUp(ctx, message, error);
+    await giveUp(ctx, message, error);
   }
   return 'next';
 }
@@ -56,11 +56,11 @@ export async function answerNextMedia(
   if (!message || !isMedia(message.content)) return 'rest';
 
   try {
-    respond(ctx, message, await readMedia(ctx, gateway, message, message.content));
+    await respond(ctx, message, await readMedia(ctx, gateway, message, message.content));
   } catch (error) {
     const isFileGone = failureOf(codeOf(error)) === 'rejected';
-    if (error instanceof Refusal) turnAway(ctx, message, error.message);
-    else if (isFileGone || retries >= MEDIA_RETRIES) giveUp(ctx, message, error);
+    if (error instanceof Refusal) await turnAway(ctx, message, error.message);
+    else if (isFileGone || retries >= MEDIA_RETRIES) await giveUp(ctx, message, error);
     else throw error;
   }
   wake(ctx, 'inbox', numberId);

@@ -6,6 +6,7 @@ import { updateNumber } from './numbers.ts';
 import { discard, markSent, nextInOutbox, updateUnsent, windowEnd } from './outbox.ts';
 import { planRetry } from './retries.ts';
 import { linkedById } from './senders.ts';
+import { shareCommit } from './shared-commit.ts';
 import type { NumberRow, OutboxRow } from './tables.ts';
 
 const MAX_FAULTS = 10;
@@ -68,9 +69,9 @@ export function createDeliveryStep(
   // While the disk is full, only this keeps a message that has left from leaving again and again.
   const unsavedSentIds = new Map<number, string>();
 
-  function noteSent(message: OutboxRow, sentId: string): Turn {
+  async function noteSent(message: OutboxRow, sentId: string): Promise<Turn> {
     unsavedSentIds.set(message.seq, sentId);
-    markSent(ctx, message, sentId);
+    await shareCommit(ctx, () => markSent(ctx, message, sentId));
     unsavedSentIds.delete(message.seq);
     return 'next';
   }

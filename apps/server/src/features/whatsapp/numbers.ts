@@ -1,6 +1,6 @@
 import type { WhatsAppNumber } from '@foiquanto/contracts/whatsapp';
 import { ALLOWANCES } from '@foiquanto/domain/plans';
-import { countOf } from '@foiquanto/domain/text';
+import { findNumberLimit } from '@foiquanto/domain/whatsapp';
 import { eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { prepared } from '../../database/prepared.ts';
@@ -39,13 +39,10 @@ export function getNumber(ctx: Context, user: UserRow, id: string): HeldNumber {
 
 export function requireRoomForNumber(ctx: Context, user: UserRow): void {
   const plan = planOf(ctx, user);
-  const limit = ALLOWANCES[plan].whatsAppNumbers;
   const linked = listNumbers(ctx, user).filter((number) => number.verifiedAt !== null);
-  if (linked.length < limit) return;
-
-  const allowed = `${countOf(limit, 'número', 'números')} de WhatsApp`;
-  if (plan === 'free') throw new Refusal('planLimit', `O plano grátis tem ${allowed}.`);
-  throw new Refusal('conflict', `O Premium tem até ${allowed}. Remova um para conectar outro.`);
+  const limit = findNumberLimit(linked.length, plan);
+  // Only a limit that Premium lifts may open the paywall.
+  if (limit) throw new Refusal(plan === 'free' ? 'planLimit' : 'conflict', limit);
 }
 
 export function updateNumber(ctx: Context, number: NumberRow, changes: Partial<NumberRow>): void {

@@ -27,7 +27,7 @@ export function whatsAppWebhookRoutes(ctx: Context): Hono {
       if (!isSameSecret(signature, signatureOf(body, appSecret))) {
         throw new Refusal('unauthorized', 'Assinatura inválida.');
       }
-      receive(ctx, readNotification(body.toString(), phoneNumberId, ctx.clock.now()));
+      await receive(ctx, readNotification(body.toString(), phoneNumberId, ctx.clock.now()));
       return c.body(null, 200);
     });
 }

@@ -5,6 +5,7 @@ import type { Notification, ReceivedMessage } from './incoming.ts';
 import { handleLateFailure } from './late-failures.ts';
 import { enqueue, windowEnd } from './outbox.ts';
 import { askToVerifyAgain, findLinkedNumber, noteMessageFrom } from './senders.ts';
+import { shareCommit } from './shared-commit.ts';
 import { takeFromQuota, type Quota } from './tallies.ts';
 import { HOW_TO_LINK } from './texts.ts';
 
@@ -35,11 +36,11 @@ function takeMessage(ctx: Context, message: ReceivedMessage): void {
   addToInbox(ctx, number, message);
 }
 
-/** Stores a whole notification in one commit. Once this returns, Meta can be told that we have it. */
-export function receive(ctx: Context, notification: Notification): void {
+/** Stores a whole notification in one commit. Once this resolves, Meta can be told that we have it. */
+export function receive(ctx: Context, notification: Notification): Promise<void> {
   const isNew = (id: string): boolean => takeFromQuota(ctx, SIGHTINGS, id);
 
-  ctx.commit(() => {
+  return shareCommit(ctx, () => {
     for (const message of notification.messages) {
       if (isNew(message.id)) takeMessage(ctx, message);
     }

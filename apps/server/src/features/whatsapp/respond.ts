@@ -9,6 +9,7 @@ import type { PlainContent } from './incoming.ts';
 import { dropNoticesSaidIn } from './notices.ts';
 import { getNumber, setNoticeConsent } from './numbers.ts';
 import { enqueue, findSent } from './outbox.ts';
+import { shareCommit } from './shared-commit.ts';
 import type { InboxRow } from './tables.ts';
 import { NOTICES_STOPPED, NUMBER_LOCKED, UNREADABLE_HINTS } from './texts.ts';
 
@@ -47,8 +48,8 @@ function actOn(ctx: Context, message: InboxRow, content: Content | PlainContent)
 }
 
 /** One commit takes the message, carries it out and queues its reply: hence exactly once. */
-function settle(ctx: Context, message: InboxRow, makeReply: () => Reply): void {
-  ctx.commit(() => {
+function settle(ctx: Context, message: InboxRow, makeReply: () => Reply): Promise<void> {
+  return shareCommit(ctx, () => {
     if (!takeFromInbox(ctx, message)) return;
     const { text, buttons = [] } = makeReply();
     enqueue(ctx, {
@@ -65,11 +66,15 @@ function settle(ctx: Context, message: InboxRow, makeReply: () => Reply): void {
   });
 }
 
-export function respond(ctx: Context, message: InboxRow, content: Content | PlainContent): void {
-  settle(ctx, message, () => actOn(ctx, message, content));
+export function respond(
+  ctx: Context,
+  message: InboxRow,
+  content: Content | PlainContent,
+): Promise<void> {
+  return settle(ctx, message, () => actOn(ctx, message, content));
 }
 
 /** Answers with the reason why nothing was done. */
-export function turnAway(ctx: Context, message: InboxRow, reason: string): void {
-  settle(ctx, message, () => ({ text: reason }));
+export function turnAway(ctx: Context, message: InboxRow, reason: string): Promise<void> {
+  return settle(ctx, message, () => ({ text: reason }));
 }
