@@ -1,0 +1,1 @@
+export { NewNumberScreen as default } from '../../../src/features/whatsapp/NewNumberScreen.tsx';
