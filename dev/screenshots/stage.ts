@@ -1,0 +1,41 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Page } from 'playwright-core';
+import type { Client } from '../../test/support/client.ts';
+import type { Stage } from './scene.ts';
+
+const QUIET_MS = 400;
+
+/** Gives the function that waits until the page has stopped making requests. */
+export function watchRequests(page: Page): () => Promise<void> {
+  let started = 0;
+  let ended = 0;
+  page.on('request', () => started++);
+  page.on('requestfinished', () => ended++);
+  page.on('requestfailed', () => ended++);
+
+  return async () => {
+    let before;
+    do {
+      before = ended;
+      await page.evaluate('new Promise(requestIdleCallback)');
+      await sleep(QUIET_MS);
+    } while (started > before);
+  };
+}
+
+export function createStage(page: Page, api: Client): Stage {
+  const exact = { exact: true };
+  return {
+    page,
+    api,
+    // The last match is the topmost, in a sheet or on the screen in front.
+    tap: (name) =>
+      page
+        .getByLabel(name, exact)
+        .or(page.getByText(name, exact))
+        .filter({ visible: true })
+        .last()
+        .click(),
+    fill: (label, text) => page.getByLabel(label, exact).last().fill(text),
+  };
+}

@@ -1,0 +1,31 @@
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import 'expo-router/testing-library';
+import { stopServers } from './server.ts';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// The router's testing library brings Reanimated's own mock, which lacks this hook.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
+
+// The preset stubs fetch, and Expo keeps Node's own under this name.
+globalThis.fetch = Reflect.get(globalThis, 'originalfetch');
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  // A real server answers in its own time, so updates cannot all happen inside act().
+  Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  await stopServers();
+});
