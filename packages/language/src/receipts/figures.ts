@@ -24,17 +24,17 @@ export interface Figure {
 
 /** The whole label, bar a speck before it, since "Creme dental Total" is an item. */
 const TOTAL_LABEL =
-  /^(\S\S? )?\W*((valor|vlr?\.?) ?total|total|valor)( d[ao] (compra|venda|nota|conta|pedido|pix|pagamento|trans\w+))?\W*$/;
+  /^(\S\S? )?\W*((valor|vlr?\.?) ?total|total|valor)( geral| d[ao] (compra|venda|nota|conta|pedido|pix|pagamento|trans\w+))?\W*$/;
 
 /** The first that fits decides, so "valor total dos tributos" never gets as far as `total`. */
 const ROLE_LABELS: [Role, RegExp][] = [
   ['aside', /\btrib|impost|ibpt|icms|aprox|federal|estadual|\blei\b|saldo|limite|tarifa/],
   ['aside', /economi|parcela\b|parcelas de|\dx de\b|por pessoa|unitario/],
   ['change', /\btro[cg]o/],
-  ['payable', /(a ?pagar|(total|valor) (geral|liquido|final|cobrado|com ))\D*$/],
+  ['payable', /(a ?pagar|(total|valor) (liquido|final|cobrado|com ))\D*$/],
   ['subtotal', /sub.?total|total (bruto|sem |d\w+ (produtos|itens))|valor (original|do doc)/],
   ['discount', /\bdesc(ontos?)?\b|abatimento/],
-  ['surcharge', /acresc|\b(taxa|servico|gorjeta|frete|entrega|juros|multa)\b/],
+  ['surcharge', /acresc|\b(taxa|servico|gorjeta|couvert|frete|entrega|juros|multa)\b/],
   ['tendered', /(valor|total) (pago|recebido)/],
   ['total', TOTAL_LABEL],
   ['cash', /dinheiro/],
@@ -53,7 +53,7 @@ function roleOf(label: string): Role | null {
 
 export function readFigures(lines: Line[]): Figure[] {
   return lines.filter(isPriced).map(({ label, amountCents }) => ({
-    // A quantity marks an item, whatever it is called: "CARTAO DE MEMORIA 1 UN".
+    // A quantity marks an item, whatever it is called: "SERVICO DE TOSA 1 UN".
     role: QUANTITY.test(label) ? null : roleOf(label),
     label,
     amountCents,
@@ -69,10 +69,12 @@ export function amountsOf(figures: Figure[], ...roles: (Role | null)[]): number[
   return figures.filter(({ role }) => roles.includes(role)).map((figure) => figure.amountCents);
 }
 
-/** The items are what stands above the first sum. */
+export function isSum({ role }: Figure): boolean {
+  return role === 'subtotal' || role === 'total' || role === 'payable';
+}
+
+/** The items stand above the first sum, where "Cartão de memória" cannot yet be a payment. */
 export function itemFigures(figures: Figure[]): Figure[] {
-  const firstSum = figures.findIndex(
-    ({ role }) => role === 'subtotal' || role === 'total' || role === 'payable',
-  );
-  return figures.filter(({ role }, index) => index < firstSum && role === null);
+  const above = figures.slice(0, Math.max(figures.findIndex(isSum), 0));
+  return above.filter(({ role }) => role === null || role === 'payment');
 }

@@ -5,9 +5,10 @@ import type { PaymentMethod } from '../reading.ts';
 export type Kind = 'bill' | 'cardSlip' | 'transfer';
 
 const KIND_MARKS: [Kind, RegExp][] = [
-  ['bill', /nfc-?e|nota fiscal|cupom|danfe|\btroco|subtotal|\bitens\b|dinheiro/],
+  ['bill', /nfc-?e|nota fiscal|cupom|danfe|\btroco|subtotal|\bitens\b/],
+  ['transfer', /transferencia|comprovante (d[eo] )?pix|\bpix ?(enviado|recebido|realizado)/],
   ['cardSlip', /\bvia\W+(d[ao] )?(cliente|loja|estab)|\bnsu\b/],
-  ['transfer', /comprovante|transferencia|\bpix ?(enviado|recebido|realizado)/],
+  ['transfer', /comprovante|voce (enviou|pagou|recebeu)/],
 ];
 
 const METHOD_MARKS: [PaymentMethod, RegExp][] = [

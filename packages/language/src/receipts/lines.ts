@@ -17,11 +17,16 @@ export interface PricedLine extends Line {
 /** No till prints more than this, and it bounds the work that a page of noise can cause. */
 const MAX_LINE_LENGTH = 160;
 
-/** OCR confuses the comma with the full stop, and now and then adds a space beside it. */
-const AMOUNT = /(?<![\d.,/R])(\d{1,3}([.,] ?\d{3})+|\d+) ?[.,] ?\d\d(?![\d%/-]|[.,]\d|\p{L}{2})/gu;
+/**
+ * OCR confuses the comma with the full stop, and now and then adds a space beside it.
+ * Digits that touch letters, a slash or a percent sign are part of a code, a date or a rate.
+ */
+const AMOUNT = /(?<![\p{L}\d.,/])(\d{1,3}([.,] ?\d{3})+|\d+) ?[.,] ?\d\d(?![\p{L}\d%/-]|[.,]\w)/gu;
 /** "R$ 1 234,56" has lost its full stop, and must not read as 234,56. */
 const LOST_SEPARATOR = /(?<=\$ ?\d{1,3}) (?=\d{3}[.,])/g;
-const CURRENCY_SIGN = /\bR[$S](?!\p{L})/gu;
+const CURRENCY_SIGN = 'R$';
+const MISREAD_SIGN = /\bRS(?=\d)|\bR[S5§8](?= )/g;
+const GAP = /(\s|\.{2,}|_)+/g;
 const WORD = /\p{L}{3}/u;
 
 export function hasWord(text: string): boolean {
@@ -29,7 +34,12 @@ export function hasWord(text: string): boolean {
 }
 
 function cleanLine(line: string): string {
-  return line.replace(/\s+/g, ' ').trim().slice(0, MAX_LINE_LENGTH).replace(LOST_SEPARATOR, '.');
+  return line
+    .slice(0, MAX_LINE_LENGTH)
+    .replace(GAP, ' ')
+    .replace(MISREAD_SIGN, CURRENCY_SIGN)
+    .replace(LOST_SEPARATOR, '.')
+    .trim();
 }
 
 function readLine(text: string): Line {
@@ -38,7 +48,7 @@ function readLine(text: string): Line {
   return {
     text,
     folded: fold(text),
-    label: text.slice(0, amounts[0]?.index).replace(CURRENCY_SIGN, '').trim(),
+    label: text.slice(0, amounts[0]?.index).replaceAll(CURRENCY_SIGN, '').trim(),
     amountCents: lastAmount ? Number(lastAmount.replace(/\D/g, '')) : null,
   };
 }

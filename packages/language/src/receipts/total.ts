@@ -1,5 +1,12 @@
 import { MAX_AMOUNT_CENTS, sumCents } from '@foiquanto/domain/money';
-import { amountsOf, hasIllegibleSum, itemFigures, readFigures, type Figure } from './figures.ts';
+import {
+  amountsOf,
+  hasIllegibleSum,
+  isSum,
+  itemFigures,
+  readFigures,
+  type Figure,
+} from './figures.ts';
 import type { Kind } from './kind.ts';
 import type { Line } from './lines.ts';
 
@@ -37,17 +44,20 @@ function statedTotal(lines: Line[], kind: Kind): number | null {
 }
 
 function paidLessChange(figures: Figure[]): number | null {
-  const payments = sumCents(amountsOf(figures, 'cash', 'payment'));
-  const handedOver = amountsOf(figures, 'tendered').at(-1) ?? payments;
-  return handedOver > 0 ? handedOver - sumCents(amountsOf(figures, 'change')) : null;
+  // With no sum above it, a payment's line may be the total's own and cannot vouch for itself.
+  if (!figures.some(isSum)) return null;
+  const below = figures.slice(figures.findIndex(isSum));
+  const payments = sumCents(amountsOf(below, 'cash', 'payment'));
+  const handedOver = amountsOf(below, 'tendered').at(-1) ?? payments;
+  return handedOver - sumCents(amountsOf(below, 'change'));
 }
 
 /** The total as the lines above it give it: from the items, and from the first of several sums. */
 function addedUp(figures: Figure[]): (number | null)[] {
   const items = sumCents(itemFigures(figures).map((item) => item.amountCents));
-  const sums = amountsOf(figures, 'subtotal', 'total', 'payable');
-  const firstSum = figures.findIndex(({ role }) => role === 'subtotal' || role === 'total');
-  return [adjust(items, figures), sums.length > 1 ? carriedDown(figures, firstSum) : null];
+  const hasSubtotal = figures.filter(isSum).length > 1;
+  const fromSubtotal = hasSubtotal ? carriedDown(figures, figures.findIndex(isSum)) : null;
+  return [adjust(items, figures), fromSubtotal];
 }
 
 function isAmount(cents: number | null): cents is number {
@@ -61,13 +71,14 @@ function isAmount(cents: number | null): cents is number {
 export function judgeTotal(passes: Line[][], kind: Kind): Verdict {
   const stated = passes.map((lines) => statedTotal(lines, kind));
   const figures = passes.map(readFigures);
-  // Elsewhere the payment's line may be the total's own, and cannot vouch for itself.
-  const paid = kind === 'bill' ? figures.map(paidLessChange).filter(isAmount) : [];
+  const paid = figures.map(paidLessChange).filter(isAmount);
   const sums = figures.flatMap(addedUp).filter(isAmount);
 
   function isWitnessed(cents: number): boolean {
     if (paid.length > 0) return paid.includes(cents);
-    return sums.includes(cents) || stated.every((other) => other === cents);
+    if (sums.includes(cents)) return true;
+    const isPrinted = figures.flat().some((figure) => figure.amountCents === cents);
+    return isPrinted && stated.every((other) => other === cents);
   }
 
   const optionsCents = [...new Set(stated.filter(isAmount))];

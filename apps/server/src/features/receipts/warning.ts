@@ -11,7 +11,7 @@ export function warningFor({ amountCents, doubt }: Entry): string | null {
     case 'direction':
       return 'Você pagou ou recebeu? Escolha entre Despesa e Receita.';
     case 'date':
-      return 'Não consegui ler a data com certeza, então deixei a de hoje.';
+      return 'Não consegui ler a data com certeza. Confira o dia.';
     case undefined:
       return amountCents === null ? 'Não consegui ler o total com certeza. Digite o valor.' : null;
   }
