@@ -6,7 +6,7 @@ import type { Option } from '../../ui/options.ts';
 export const TYPE_LABELS: Record<AccountType, { label: string; icon: IconName }> = {
   checking: { label: 'Conta corrente', icon: 'wallet' },
   savings: { label: 'Poupança', icon: 'leaf' },
-  card: { label: 'Cartão de crédito', icon: 'card' },
+  card: { label: 'Cartão', icon: 'card' },
   investment: { label: 'Investimentos', icon: 'trending-up' },
   cash: { label: 'Dinheiro', icon: 'cash' },
 };

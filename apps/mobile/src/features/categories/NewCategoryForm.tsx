@@ -69,7 +69,7 @@ interface LookPickerProps {
 function LookPicker({ value, onChange }: LookPickerProps): ReactNode {
   const { brandText } = useColors();
   return (
-    <Inline wrap gap="xs" role="radiogroup" aria-label="Ícone e cor" style={styles.looks}>
+    <Inline wrap role="radiogroup" aria-label="Ícone e cor" style={styles.looks}>
       {CATEGORY_KEYS.map((look) => (
         <Tap
           key={look}
@@ -86,7 +86,9 @@ function LookPicker({ value, onChange }: LookPickerProps): ReactNode {
   );
 }
 
+const SIX_LOOKS_WIDE = 328;
+
 const styles = StyleSheet.create({
-  looks: { justifyContent: 'center' },
-  ring: { padding: 4, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.tile + 6 },
+  looks: { alignSelf: 'center', justifyContent: 'center', maxWidth: SIX_LOOKS_WIDE },
+  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.tile + 4 },
 });

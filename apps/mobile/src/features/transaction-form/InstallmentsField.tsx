@@ -12,10 +12,11 @@ import { useToday } from '../../services/signed-in.ts';
 import { Chip } from '../../ui/Chip.tsx';
 import { FieldError } from '../../ui/forms/Errors.tsx';
 import type { FormControl } from '../../ui/forms/form.ts';
-import { Column, Inline } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { OptionSheet } from '../../ui/sheets/OptionSheet.tsx';
 import { useSheet } from '../../ui/sheets/use-sheet.ts';
 import { Text } from '../../ui/Text.tsx';
+import { ChipRow } from '../transactions/ChipRow.tsx';
 
 const USUAL_COUNTS = [1, 2, 3, 6, 12];
 
@@ -48,7 +49,7 @@ export function InstallmentsField({ control }: { control: FormControl<Draft> }):
       <Text variant="label" weight="600" role="heading">
         Parcelas
       </Text>
-      <Inline wrap gap="xs">
+      <ChipRow>
         {USUAL_COUNTS.map((count) => (
           <Chip
             key={count}
@@ -62,7 +63,7 @@ export function InstallmentsField({ control }: { control: FormControl<Draft> }):
           chosen={!isUsual}
           onPress={sheet.open}
         />
-      </Inline>
+      </ChipRow>
       {installments > 1 && amountCents > 0 && (
         <Text variant="note">{describePlan({ amountCents, date, installments }, today)}</Text>
       )}

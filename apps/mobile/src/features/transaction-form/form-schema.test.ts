@@ -33,3 +33,7 @@ test('a transfer that lost an account can be saved without it', () => {
 
   expect(check(orphan, orphan).success).toBe(true);
 });
+
+test('a category that the phone has not fetched yet is kept', () => {
+  expect(check({ categoryId: 'pets' }).data.categoryId).toBe('pets');
+});

@@ -19,11 +19,13 @@ function withoutHiddenFields(draft: Draft, categories: Category[]): Draft {
   const shown = type === 'expense' ? draft : { ...draft, installments: 1 };
   if (type === 'transfer') return asTransfer(shown);
 
+  const chosen = categories.find((category) => category.id === categoryId);
+  if (chosen?.type === type) return inCategory(shown, chosen);
+  // A category that this phone has yet to fetch is for the server to judge.
+  if (categoryId !== null && !chosen) return shown;
+
   const fallback = FALLBACK_CATEGORY[type];
-  const chosen = categories.find(
-    (category) => category.id === categoryId && category.type === type,
-  );
-  return inCategory(shown, chosen ?? { id: fallback, ...SYSTEM_CATEGORIES[fallback] });
+  return inCategory(shown, { id: fallback, ...SYSTEM_CATEGORIES[fallback] });
 }
 
 /** The server's own rules, so that an entry made offline is not refused later. */

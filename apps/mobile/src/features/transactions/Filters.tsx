@@ -1,11 +1,11 @@
 import { TRANSACTION_SOURCES } from '@foiquanto/domain/transactions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Inline } from '../../ui/Layout.tsx';
 import { AccountFilter } from '../accounts/AccountFilter.tsx';
 import { SideSegment } from '../accounts/SideSegment.tsx';
 import { categoryOption } from '../categories/labels.ts';
 import { useCategories } from '../categories/queries.ts';
+import { ChipRow } from './ChipRow.tsx';
 import { FilterChip } from './FilterChip.tsx';
 import { SOURCE_LABELS } from './labels.ts';
 import type { ListFilter } from './list-filter.ts';
@@ -21,7 +21,7 @@ export function Filters({ filter }: { filter: ListFilter }): ReactNode {
   return (
     <>
       {filter.accountId === undefined && <SideSegment />}
-      <Inline wrap>
+      <ChipRow>
         <PeriodFilter
           offersAllTime
           value={filter}
@@ -43,7 +43,7 @@ export function Filters({ filter }: { filter: ListFilter }): ReactNode {
           value={filter.source}
           onChange={(source) => router.setParams({ source })}
         />
-      </Inline>
+      </ChipRow>
     </>
   );
 }

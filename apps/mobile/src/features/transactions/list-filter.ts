@@ -2,6 +2,7 @@ import { transactionFilterSchema, type TransactionFilter } from '@foiquanto/cont
 import { monthOf, monthPeriod, type Period } from '@foiquanto/domain/calendar';
 import { useLocalSearchParams, type Href } from 'expo-router';
 import { useToday } from '../../services/signed-in.ts';
+import { useAccounts } from '../accounts/queries.ts';
 import { useSide } from '../accounts/side.ts';
 
 export const ALL_TIME: Period = { from: '1900-01-01', to: '9999-12-31' };
@@ -26,11 +27,14 @@ export function useListFilter(): ListFilter {
   const chosen = transactionFilterSchema.catch({}).parse(useLocalSearchParams());
   const month = monthPeriod(monthOf(useToday()));
   const side = useSide();
+  // The account may have been deleted since it was chosen.
+  const account = useAccounts().data?.find(({ id }) => id === chosen.accountId);
   return {
     ...chosen,
+    accountId: account?.id,
     from: chosen.from ?? month.from,
     to: chosen.to ?? month.to,
     // An account is on one side already.
-    side: chosen.accountId ? 'all' : side,
+    side: account ? 'all' : side,
   };
 }

@@ -1,5 +1,5 @@
 import type { Totals, TransactionFilter } from '@foiquanto/contracts/transactions';
-import { upToToday, type Day, type Period } from '@foiquanto/domain/calendar';
+import { upToToday, type Period } from '@foiquanto/domain/calendar';
 import type { TransactionType } from '@foiquanto/domain/transactions';
 import { and, between, desc, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
@@ -20,10 +20,6 @@ export interface DescriptionTotal {
   amountCents: number;
 }
 
-export interface DayTotals extends Totals {
-  date: Day;
-}
-
 function sumOf(type: TransactionType): SQL<number> {
   return sql`coalesce(sum(${transactions.amountCents}) filter (where ${transactions.type} = ${type}), 0)`;
 }
@@ -41,21 +37,6 @@ export function totalsOf(ctx: Context, user: UserRow, filter: TransactionFilter)
     .where(counted(ctx, user, filter))
     .get();
   return totals ?? { incomeCents: 0, expenseCents: 0 };
-}
-
-/** Oldest first. A day with no transaction is left out. */
-export function totalsByDay(ctx: Context, user: UserRow, filter: TransactionFilter): DayTotals[] {
-  return ctx.db
-    .select({
-      date: transactions.date,
-      incomeCents: sumOf('income'),
-      expenseCents: sumOf('expense'),
-    })
-    .from(transactions)
-    .where(counted(ctx, user, filter))
-    .groupBy(transactions.date)
-    .orderBy(transactions.date)
-    .all();
 }
 
 /** Largest first. */
