@@ -1,5 +1,6 @@
 import { startBankCustomer } from '@foiquanto/test/support/bank';
 import { expect, test } from 'vitest';
+import { consents } from '../privacy/tables.ts';
 import { getUser } from '../users/users.ts';
 import { disconnectBanks } from './disconnect.ts';
 
@@ -56,4 +57,16 @@ test("a bank that is down cannot stop all of a user's banks from being disconnec
   disconnectBanks(server.ctx, getUser(server.ctx, user.id));
 
   expect((await user.get('/connections')).items).toEqual([]);
+});
+
+test('a consent is recorded as given and withdrawn, and an abandoned request is not', async () => {
+  const { server, user, startConsent, connect } = await startBankCustomer();
+
+  await user.delete(`/connections/${(await startConsent()).id}`);
+  await user.delete(`/connections/${(await connect()).id}`);
+
+  expect(server.ctx.db.select().from(consents).all()).toMatchObject([
+    { purpose: 'openFinance', given: true },
+    { purpose: 'openFinance', given: false },
+  ]);
 });

@@ -11,11 +11,14 @@ async function revoke(ctx: Context, { externalId }: ConnectionRow): Promise<void
   if (ctx.bank !== null) await askBank(ctx, (bank) => bank.revokeConsent(externalId));
 }
 
-function forget(ctx: Context, user: UserRow, { id, institutionName }: ConnectionRow): void {
+function forget(ctx: Context, user: UserRow, { id, institutionName, stage }: ConnectionRow): void {
+  const wasGiven = stage !== 'awaitingConsent' && stage !== 'consentRefused';
   ctx.commit(() => {
     releaseAccounts(ctx, user, id);
     ctx.db.delete(connections).where(eq(connections.id, id)).run();
-    recordConsent(ctx, user, { purpose: 'openFinance', subject: institutionName, given: false });
+    if (wasGiven) {
+      recordConsent(ctx, user, { purpose: 'openFinance', subject: institutionName, given: false });
+    }
   });
 }
 

@@ -37,13 +37,12 @@ function likeliest(candidates: HeldAccount[], own: HeldAccount): HeldAccount | u
 /** A bank names only its own end of a transfer, so the other is the user's likeliest account. */
 function guessOtherAccount(ctx: Context, user: UserRow, line: Line): HeldAccount | undefined {
   const own = getAccount(ctx, user, line.accountId);
-  const ofType = (...types: AccountType[]): HeldAccount | undefined => {
-    const candidates = listAccounts(ctx, user).filter(({ type }) => types.includes(type));
-    return likeliest(
-      candidates.filter(({ id }) => id !== own.id),
-      own,
-    );
-  };
+  const others = listAccounts(ctx, user).filter(({ id }) => id !== own.id);
+
+  function ofType(...types: AccountType[]): HeldAccount | undefined {
+    const candidates = others.filter(({ type }) => types.includes(type));
+    return likeliest(candidates, own);
+  }
 
   if (line.kind === 'cardBill' && own.type !== 'card') return ofType('card');
   if (own.type !== 'checking') return ofType('checking') ?? createAccount(ctx, user, CHECKING);
