@@ -13,6 +13,7 @@ import {
   TITLE_EDGES,
   WHAT_IS_ON,
 } from './phrases/appointments.ts';
+import { MOVING_VERBS } from './phrases/common.ts';
 import { THIS_WEEK } from './phrases/questions.ts';
 import { periodIn } from './questions.ts';
 import type { AppointmentRequest, Request } from './request.ts';
@@ -36,6 +37,13 @@ function isPlan(words: Word[], { date, time, amountsCents }: Mentions, today: Da
   if (date !== null && time !== null) return true;
   const isAhead = time !== null || (date !== null && date > today);
   return isAhead && amountsCents.length === 0 && has(words, PLANNED);
+}
+
+function whatIsAskedFor(words: Word[]): Word[] | null {
+  if (has(words, REMIND)) return without(words, REMIND);
+  const rest = after(words, SCHEDULE);
+  // "Marca aí que eu paguei a luz" asks for a record.
+  return rest && !has(rest, MOVING_VERBS) ? rest : null;
 }
 
 function titleOf(text: string): string {
@@ -65,7 +73,7 @@ function withNotice(request: AppointmentRequest): AppointmentRequest {
 
 /** "Me lembra de pagar o IPVA dia 20", "dentista sexta às 15h". */
 export function readAppointment(words: Word[], sender: Sender): AppointmentRequest | null {
-  const asked = has(words, REMIND) ? without(words, REMIND) : after(words, SCHEDULE);
+  const asked = whatIsAskedFor(words);
   const soon = asked && readSoon(asked);
   if (soon) return soon;
 

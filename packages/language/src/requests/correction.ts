@@ -1,4 +1,6 @@
-import type { Amendment, Correction, Details } from './request.ts';
+import type { Amendment, Correction, Details, Subject } from './request.ts';
+
+export const LATEST: Subject = { words: [], amountCents: null, date: null, position: null };
 
 export const NO_DETAILS: Details = {
   amountCents: null,

@@ -1,7 +1,7 @@
 import { findMentions } from '../mentions.ts';
 import type { Sender } from '../reading.ts';
 import { OF_WORDS } from '../vocabulary/grammar.ts';
-import { correctionOf, NO_DETAILS } from './correction.ts';
+import { correctionOf, LATEST, NO_DETAILS } from './correction.ts';
 import { labelOf, looseWords, readDetails, readSubject } from './details.ts';
 import {
   ADD,
@@ -30,7 +30,7 @@ export function readAdjustment(words: Word[], sender: Sender): Amendment | null 
   if (amountCents === null || isOtherMoney || (addedIfBare && named.length > 0)) return null;
 
   return correctionOf({
-    subject: { words: named, amountCents: null, date: null, position: null },
+    subject: { ...LATEST, words: named },
     details: { ...NO_DETAILS, amountCents },
     sign: taken ? -1 : 1,
     canStandAlone: named.length > 0,
@@ -51,14 +51,9 @@ export function readOrder(words: Word[], sender: Sender): Amendment | null {
   const details = readDetails(sides.after, sender);
   // "Troca de óleo 200" and "muda de roseira por 15" open with nouns.
   const opensWithNoun = OF_WORDS.has(rest[0]?.key ?? '') && subject.words.length > 0;
-  const isPurchase = opensWithNoun || (details.topic !== null && details.categoryId === null);
-  if (
-    isPurchase &&
-    readDetails(rest, sender).amountCents !== null &&
-    subject.amountCents === null
-  ) {
-    return null;
-  }
+  const namesThing = opensWithNoun || (details.topic !== null && details.categoryId === null);
+  const hasPrice = details.amountCents !== null || (opensWithNoun && subject.amountCents !== null);
+  if (namesThing && hasPrice) return null;
 
   // "Muda pra farmácia" means the category that a pharmacy is in.
   const categoryId =

@@ -62,6 +62,8 @@ test.each([
   'coloquei saldo no celular',
   'fui no dentista hoje às 10h',
   'orçamento do pedreiro 3000',
+  'o dentista apresentou um orçamento de 2800',
+  'marca aí que eu paguei a luz',
   'meu limite do cartão é 5000',
   'meu neto nasceu!!! 3,450 kg',
 ])('"%s" asks for nothing', (text) => {

@@ -11,6 +11,13 @@ import { learnedCategories } from './tables.ts';
 
 const { userId, keyword, type } = learnedCategories;
 
+const anyLesson = prepared((db) =>
+  db
+    .select()
+    .from(learnedCategories)
+    .where(eq(userId, sql.placeholder('userId'))),
+);
+
 const lessonFor = prepared((db) =>
   db
     .select()
@@ -64,6 +71,8 @@ function taught(
   label: string,
   direction: CategoryType,
 ): string | undefined {
+  // Reading the label costs far more than learning that the user has taught nothing.
+  if (!anyLesson(ctx.db).get({ userId: user.id })) return undefined;
   const word = keywordOf(ctx, user, label);
   const lesson = lessonFor(ctx.db).get({ userId: user.id, keyword: word, type: direction });
   return ifUsable(ctx, user, lesson?.categoryId, direction);

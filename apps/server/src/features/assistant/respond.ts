@@ -27,7 +27,9 @@ function isSure({ amountCents, doubt }: Entry): boolean {
 }
 
 function amendmentIn(ctx: Context, turn: Turn, entries: Entry[]): Amendment | null {
-  const isQuoting = turn.message.quotedId !== undefined;
+  const { quotedId } = turn.message;
+  const quoted = quotedId === undefined ? undefined : findExchange(ctx, turn.user, quotedId);
+  const isQuoting = savedBy(ctx, turn.user, quoted?.reply ?? {}).length > 0;
   const amendment = ctx.reader.readAmendment(turn.text, turn.sender, isQuoting);
   if (!amendment || !entries.some(isSure)) return amendment;
   // The first message of a thread has nothing to amend.

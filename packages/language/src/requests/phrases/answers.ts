@@ -1,19 +1,20 @@
 import { phrases } from '../words.ts';
 
 export const YES = phrases(`
-  sim, s, ss, isso, isso mesmo, exato, certo, claro, ok, beleza, pode, pode ser, quero, bora, uhum, aham, positivo,
-  confirmo, confirma, já, anota, anotar, cria, criar, crie, por favor, favor
+  sim, s, ss, isso, isso mesmo, exato, certo, claro, ok, beleza, pode, pode ser, quero, bora, uhum,
+  aham, positivo, confirmo, confirma, já, anota, anotar, cria, criar, crie, por favor, favor
 `);
 
 /** The money has not moved, so an amount beside these is no answer. */
 export const NOT_YET = phrases(`
-  ainda não, não paguei, nem paguei, não gastei, não comprei, não recebi, não caiu, não foi, não era, não quero,
-  não precisa, não cria, não pode, não anota, claro que não, agora não, vou, vai, vamos, vence, tenho que, quero pagar,
-  se eu, mais de, menos de
+  ainda não, não paguei, nem paguei, não gastei, não comprei, não recebi, não caiu, não foi,
+  não era, não quero, não precisa, não cria, não pode, não anota, claro que não, agora não, vou,
+  vai, vamos, vence, tenho que, quero pagar, se eu, mais de, menos de
 `);
 
 /** Hedges and echoes of the question. */
 export const PADDING = phrases(`
-  acho que, acho, não sei, não lembro, sei lá, mais ou menos, por volta de, em torno de, cerca de, quase, talvez,
-  foi, foram, era, deu, veio, custou, ficou, saiu, a conta, a compra, o valor, o total, no total, na verdade
+  acho que, acho, não sei, não lembro, sei lá, mais ou menos, por volta de, em torno de, cerca de,
+  quase, talvez, foi, foram, era, deu, veio, custou, ficou, saiu, a conta, a compra, o valor,
+  o total, no total, na verdade
 `);

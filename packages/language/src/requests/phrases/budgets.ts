@@ -1,8 +1,9 @@
 import { phrases } from '../words.ts';
 
 export const BUDGET = phrases(`
-  limite, limites, orçamento, orçamentos, teto, limitar, limita, gastar no máximo, gastar até, gastar só, meta de gasto,
-  meta de gastos, não quero gastar mais de, não quero gastar mais que, não quero passar de
+  limite, limites, orçamento, orçamentos, teto, limitar, limita, gastar no máximo, gastar até,
+  gastar só, meta de gasto, meta de gastos, não quero gastar mais de, não quero gastar mais que,
+  não quero passar de
 `);
 
 /** A card's limit and a tradesman's quote go by the same words. */
@@ -11,14 +12,15 @@ export const NOT_A_BUDGET = phrases(`
 `);
 
 /** "Orçamento do pedreiro" is a quote, unless what follows is a category's own name. */
-export const MAYBE_A_QUOTE = phrases('orçamento do, orçamento da');
+export const MAYBE_A_QUOTE = phrases('orçamento do, orçamento da, um orçamento de');
 
 export const BUDGET_LEFT = phrases(`
-  posso gastar, podemos gastar, dá pra gastar, tenho pra gastar, ainda tenho pra, ainda tenho de, quanto resta,
-  quanto sobra, quanto ainda resta, quanto ainda sobra, estourei
+  posso gastar, podemos gastar, dá pra gastar, tenho pra gastar, ainda tenho pra, ainda tenho de,
+  quanto resta, quanto sobra, quanto ainda resta, quanto ainda sobra, estourei
 `);
 
 export const BUDGET_PADDING = phrases(`
-  cria, criar, crie, define, definir, defina, coloca, colocar, põe, bota, muda, mudar, altera, aumenta, aumentar,
-  diminui, baixa, novo, meu, meus, mensal, por mês, ao mês, no mês, gasto, gastos, ainda, tá, estão
+  cria, criar, crie, define, definir, defina, coloca, colocar, põe, bota, muda, mudar, altera,
+  aumenta, aumentar, diminui, baixa, novo, meu, meus, mensal, por mês, ao mês, no mês, gasto,
+  gastos, ainda, tá, estão
 `);

@@ -2,31 +2,34 @@ import { phrases } from '../words.ts';
 
 /** Said before or after anything, without changing it. */
 export const COURTESIES = phrases(`
-  oi, olá, oie, opa, ops, ei, ah, ih, eita, putz, hum, olha, então, aí, e aí, bom dia, boa tarde, boa noite, tudo bem,
-  por favor, favor, por gentileza, pf, pra mim, valeu, obrigado, desculpa, foi mal, kk, viu, tá bom, ok, beleza,
-  pode, você pode, consegue, dá pra, tem como, quero, eu quero, queria, gostaria de, preciso
+  oi, olá, oie, opa, ops, ei, ah, ih, eita, putz, hum, olha, então, aí, e aí, bom dia, boa tarde,
+  boa noite, tudo bem, por favor, favor, por gentileza, pf, pra mim, valeu, obrigado, desculpa,
+  foi mal, kk, viu, tá bom, ok, beleza, pode, você pode, consegue, dá pra, tem como, quero,
+  eu quero, queria, gostaria de, preciso
 `);
 
 /** Words that stand for the record being spoken of. */
 export const POINTERS = phrases(`
-  esse, essa, este, isso, isto, esses, essas, aquele, aquela, ele, ela, nesse, nessa, neste, nisso, nele, nela,
-  desse, dessa, deste, disso, dele, dela, aí, aqui, anterior, de cima, tudo, todos, todas, os dois, as duas, ambos,
-  gasto, gastos, lançamento, lançamentos, registro, registros, transação, anotação, item, mensagem,
-  que mandei, que eu mandei, que anotei, que você anotou, que acabei de mandar, que eu acabei de mandar
+  esse, essa, este, isso, isto, esses, essas, aquele, aquela, ele, ela, nesse, nessa, neste, nisso,
+  nele, nela, desse, dessa, deste, disso, dele, dela, aí, aqui, anterior, de cima, tudo, todos,
+  todas, os dois, as duas, ambos, gasto, gastos, lançamento, lançamentos, registro, registros,
+  transação, anotação, item, mensagem, que mandei, que eu mandei, que anotei, que você anotou,
+  que acabei de mandar, que eu acabei de mandar
 `);
 
 /** Words that hold a phrase together and name nothing. */
 export const GLUE = phrases(`
-  o, a, os, as, um, uma, uns, umas, de, do, da, dos, das, em, no, na, nos, nas, pra, pro, por, pelo, pela, via, com,
-  e, que, eu, meu, minha, meus, minhas, mesmo, só, conta, categoria, dia, reais, total, foi, era, é,
-  acho, mas, aliás, parcelei, parcelado, parcelada, dividi, sem juros
+  o, a, os, as, um, uma, uns, umas, de, do, da, dos, das, em, no, na, nos, nas, pra, pro, por, pelo,
+  pela, via, com, e, que, eu, meu, minha, meus, minhas, mesmo, só, conta, categoria, dia, reais,
+  total, foi, era, é, acho, mas, aliás, parcelei, parcelado, parcelada, dividi, sem juros
 `);
 
 /** A message that opens with one of these is a question even with no question mark. */
 export const ASKING = phrases(`
-  quanto, quantos, quanta, quantas, qual, quais, como, o que, oq, oque, com o que, com que, em que, no que, onde, cadê,
-  quando, que horas, e quanto, e qual, mostra, mostre, mostrar, me mostra, me mostre, me diz, me diga, me fala, me passa,
-  me manda, me dá, ver, saber, lista, listar, liste, consultar
+  quanto, quantos, quanta, quantas, qual, quais, como, o que, oq, oque, com o que, com que, em que,
+  no que, onde, cadê, quando, que horas, e quanto, e qual, mostra, mostre, mostrar, me mostra,
+  me mostre, me diz, me diga, me fala, me passa, me manda, me dá, ver, saber, lista, listar, liste,
+  consultar
 `);
 
 const PAYING = 'paguei, pagamos, gastei, gastamos, comprei, mandei, enviei, eu que paguei';

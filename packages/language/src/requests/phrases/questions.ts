@@ -1,25 +1,28 @@
 import { phrases } from '../words.ts';
 
 export const BALANCE = phrases(`
-  saldo, saldos, quanto tenho, quanto eu tenho, quanto ainda tenho, quanto tem, quanto de dinheiro, quanto dinheiro,
-  quanto devo, quanto eu devo, quanto tô devendo
+  saldo, saldos, quanto tenho, quanto eu tenho, quanto ainda tenho, quanto tem, quanto de dinheiro,
+  quanto dinheiro, quanto devo, quanto eu devo, quanto tô devendo
 `);
 export const CARD_BILL = phrases('fatura, faturas');
 
 export const LATEST = phrases(`
-  extrato, histórico, lançamentos, transações, movimentações, gastos recentes, último gasto, última compra,
-  último lançamento, o que gastei, o que eu gastei, o que comprei, o que eu comprei, o que anotei, o que eu anotei
+  extrato, histórico, lançamentos, transações, movimentações, gastos recentes, último gasto,
+  última compra, último lançamento, o que gastei, o que eu gastei, o que comprei, o que eu comprei,
+  o que anotei, o que eu anotei
 `);
 export const LAST = phrases('últimos, últimas');
 
 export const OVERVIEW = phrases(`
-  resumo, balanço, por categoria, mais gasto, mais gastei, gasto mais, gastei mais, gastando mais, maiores gastos,
-  maior gasto, maiores despesas, meu dinheiro, como tô, como eu tô, minhas finanças, meu mês, quanto sobrou
+  resumo, balanço, por categoria, mais gasto, mais gastei, gasto mais, gastei mais, gastando mais,
+  maiores gastos, maior gasto, maiores despesas, meu dinheiro, como tô, como eu tô, minhas finanças,
+  meu mês, quanto sobrou
 `);
 
 export const SPEND_NOUNS = phrases('gastos, despesas, total, total de gastos, total gasto, saídas');
 export const SPEND_VERBS = phrases(`
-  gastei, gastamos, gastou, gasto, gastando, paguei, pagamos, torrei, saiu, foi de, foi com, foi em, foi no, foi na, deu
+  gastei, gastamos, gastou, gasto, gastando, paguei, pagamos, torrei, saiu, foi de, foi com, foi em,
+  foi no, foi na, deu
 `);
 
 export const INCOME_NOUNS = phrases('receitas, entradas, ganhos, recebimentos, faturamento');
@@ -40,6 +43,7 @@ export const SO_FAR = phrases('até agora, até hoje');
 
 /** What is left of a question once its subject is taken out. */
 export const QUESTION_PADDING = phrases(`
-  já, ainda, até agora, até hoje, ao todo, no total, tô, tá, tão, estão, anda, foi, foram, são, é, muito, demais, tudo,
-  dinheiro, atual, geral, disponível, da conta, na conta, registros, do mês, no mês
+  já, ainda, até agora, até hoje, ao todo, no total, tô, tá, tão, estão, anda, foi, foram, são, é,
+  muito, demais, tudo, dinheiro, atual, geral, disponível, da conta, na conta, registros, do mês,
+  no mês
 `);

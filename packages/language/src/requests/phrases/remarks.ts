@@ -6,9 +6,10 @@ export const WHOLE_REMARKS: [Remark, Phrases][] = [
   [
     'help',
     phrases(`
-      ajuda, me ajuda, me ajude, me ajudar, de ajuda, help, menu, comandos, opções, exemplos, tutorial, começar, início,
-      como funciona, como você funciona, como usa, como usar, como uso, como te uso, o que você faz, o que você sabe fazer,
-      o que você pode fazer, o que posso fazer, o que eu posso fazer, o que posso mandar, quem é você, não entendi
+      ajuda, me ajuda, me ajude, me ajudar, de ajuda, help, menu, comandos, opções, exemplos,
+      tutorial, começar, início, como funciona, como você funciona, como usa, como usar, como uso,
+      como te uso, o que você faz, o que você sabe fazer, o que você pode fazer, o que posso fazer,
+      o que eu posso fazer, o que posso mandar, quem é você, não entendi
     `),
   ],
   [
@@ -20,15 +21,16 @@ export const WHOLE_REMARKS: [Remark, Phrases][] = [
   [
     'thanks',
     phrases(`
-      obrigado, muito obrigado, valeu, ok, beleza, show, top, boa, legal, perfeito, ótimo, certo, isso, tá bom, joia,
-      entendi, tchau, até mais, até amanhã, só isso, era só isso, por hoje é só
+      obrigado, muito obrigado, valeu, ok, beleza, show, top, boa, legal, perfeito, ótimo, certo,
+      isso, tá bom, joia, entendi, tchau, até mais, até amanhã, só isso, era só isso, por hoje é só
     `),
   ],
 ];
 
 export const ADVICE = phrases(`
-  onde investir, como investir, devo investir, onde aplicar, em que investir, no que investir, melhor investimento,
-  dica de investimento, dicas de investimento, quanto rende, rende mais, vale a pena, compensa, devo comprar, devo vender
+  onde investir, como investir, devo investir, onde aplicar, em que investir, no que investir,
+  melhor investimento, dica de investimento, dicas de investimento, quanto rende, rende mais,
+  vale a pena, compensa, devo comprar, devo vender
 `);
 
 /** What only the app's other screens do. */

@@ -142,3 +142,9 @@ test('quoting a confirmation corrects that record, however old', () => {
 
   expect(records()).toMatchObject([{ amountCents: 4500 }, { amountCents: 3000 }]);
 });
+
+test('an entry that quotes anything but a confirmation is a new record', () => {
+  const { write, quote } = startChat();
+
+  expect(quote(write('oi'), 'gastei 50')).toMatch(/^Anotado/);
+});

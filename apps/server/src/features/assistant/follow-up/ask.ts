@@ -1,4 +1,5 @@
 import { formatMoney } from '@foiquanto/domain/money';
+import { capitalize } from '@foiquanto/domain/text';
 import type { Entry } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import type { UserRow } from '../../users/tables.ts';
@@ -7,7 +8,6 @@ import type { Reported } from '../recording/save.ts';
 import type { Outcome, Turn } from '../turn.ts';
 import { choiceOf } from '../wording.ts';
 import { ask, type Gap } from './question.ts';
-import { capitalize } from '@foiquanto/domain/text';
 
 function gapAt(reported: Reported, end: 'from' | 'to', { candidates, missing }: End): Gap | null {
   if (candidates.length > 1) {

@@ -51,11 +51,13 @@ function confirmInWords(ctx: Context, turn: Turn, transaction: Transaction, note
 }
 
 function confirmSeveral(ctx: Context, turn: Turn, saved: Transaction[], notes: string): Reply {
-  const opening = `Anotei ${saved.length} registros`;
-  if (showsCards(turn)) return { text: sentences(`${opening}.`, notes) };
+  if (showsCards(turn)) return { text: sentences('Anotado!', notes) };
   const lines = saved.map((transaction) => capitalize(inFull(ctx, turn, transaction)));
   return {
-    text: paragraphs(bullets(`${opening}:`, lines), sentences(notes, HOW_TO_UNDO)),
+    text: paragraphs(
+      bullets(`Anotei ${saved.length} registros:`, lines),
+      sentences(notes, HOW_TO_UNDO),
+    ),
     buttons: [undoButton(turn.message, 'Desfazer tudo')],
   };
 }

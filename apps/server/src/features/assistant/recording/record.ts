@@ -3,6 +3,7 @@ import type { TransactionSource } from '@foiquanto/domain/transactions';
 import type { Entry } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { Refusal } from '../../../refusal.ts';
+import type { Recorded } from '../../transactions/record.ts';
 import { askAbout, gapIn } from '../follow-up/ask.ts';
 import { withDetails } from '../follow-up/complete.ts';
 import type { Gap } from '../follow-up/question.ts';
@@ -11,7 +12,6 @@ import type { Outcome, Turn } from '../turn.ts';
 import { listOf, nameEntry, paragraphs } from '../wording.ts';
 import { confirmSaved } from './confirmation.ts';
 import { saveEntry, type Reported } from './save.ts';
-import type { Recorded } from '../../transactions/record.ts';
 
 function sourceOf({ channel, content }: IncomingMessage): TransactionSource {
   if (channel === 'app') return 'app';

@@ -14,7 +14,7 @@ type Limit = Pick<Budget, 'categoryId' | 'limitCents'>;
 
 const HOW_TO_SET = 'Para criar um, mande algo como "limite de 500 pra mercado".';
 
-/** "Delivery: R$ 252,00 de R$ 300,00, restam R$ 48,00". */
+/** "Delivery: restam R$ 48,00 (R$ 252,00 de R$ 300,00)". */
 function describe(ctx: Context, { user }: Turn, budget: Budget): string {
   const { name } = getCategory(ctx, user, budget.categoryId);
   const used = `${formatMoney(budget.spentCents)} de ${formatMoney(budget.limitCents)}`;

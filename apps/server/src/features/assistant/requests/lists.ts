@@ -6,12 +6,12 @@ import { formatMoney, sumCents } from '@foiquanto/domain/money';
 import type { Request, Scope } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { withBalance } from '../../accounts/balances.ts';
+import { getCategory } from '../../categories/categories.ts';
 import { listTransactions } from '../../transactions/list.ts';
 import type { Reply } from '../message.ts';
 import type { Turn } from '../turn.ts';
 import { bullets, inPeriod, sentences } from '../wording.ts';
 import { coverageOf } from './coverage.ts';
-import { getCategory } from '../../categories/categories.ts';
 
 const USUAL_COUNT = 5;
 const MAX_COUNT = 15;
