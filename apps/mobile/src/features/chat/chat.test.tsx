@@ -1,0 +1,103 @@
+import {
+  fill,
+  launch,
+  openApp,
+  see,
+  seeNo,
+  startServer,
+  tap,
+  untilKept,
+} from '@foiquanto/test/app';
+import { screen } from '@testing-library/react-native';
+
+async function openChat(path = '/chat') {
+  const server = await startServer();
+  const user = await server.addUser();
+  const phone = await openApp(server, user, path);
+  const saved = async () => (await user.get('/transactions')).items;
+  return { phone, saved };
+}
+
+async function say(text: string) {
+  await fill('Mensagem', text);
+  await tap('Enviar');
+}
+
+test('an example fills the composer, and sending it gives a card and a row in the list', async () => {
+  await openChat('/transactions');
+  await tap('Conversa');
+
+  await tap('paguei 150 de luz');
+  await tap('Enviar');
+
+  await see('Despesa anotada');
+  await see('Luz · Hoje · Corrente');
+  await see('Restam 4 conversas hoje');
+  await tap('Voltar');
+  await see('Contas da casa · Corrente');
+});
+
+test('a card shows its record as the category picker and the form leave it', async () => {
+  await openChat();
+  await say('Zuzuca 30');
+
+  await tap('Escolher categoria');
+  await tap('Pets');
+  await tap('Editar Zuzuca');
+  await fill('Descrição', 'Banho');
+  await tap(/^Salvar/);
+
+  await see('Banho · Hoje · Corrente');
+  await screen.findByLabelText('Categoria: Pets');
+});
+
+test('Desfazer tudo removes every record of the card and leaves a line for each', async () => {
+  const { saved } = await openChat();
+  await say('uber 23 e almoço 40');
+
+  await tap('Desfazer tudo');
+
+  await see('Desfeito · Uber, R$ 23,00');
+  await see('Desfeito · Almoço, R$ 40,00');
+  expect(await saved()).toEqual([]);
+});
+
+test('a quick reply answers the question and takes the choices away', async () => {
+  await openChat();
+  await say('pix 80 Ana');
+
+  await tap('Recebi');
+
+  await see('Receita anotada');
+  await seeNo('Deixa pra lá');
+});
+
+test('the history and an unsent message outlast a restart, and the retry saves it once', async () => {
+  const { phone, saved } = await openChat();
+  await say('dentista sexta às 15h');
+  await untilKept(phone, 'Dentista');
+  phone.network.setOnline(false);
+  await say('uber 20');
+  await see('Anotar pelo formulário');
+  await untilKept(phone, 'uber 20');
+
+  await launch(phone, '/chat');
+  await see('Amanhã, às 15h');
+  await see(/Não enviada/);
+  phone.network.setOnline(true);
+  await tap('Tentar de novo');
+
+  await see('Despesa anotada');
+  expect(await saved()).toHaveLength(1);
+});
+
+test('the draft is still there after leaving the chat', async () => {
+  await openChat('/more');
+  await tap('Anotar pela conversa');
+  await fill('Mensagem', 'mercado 8');
+
+  await tap('Voltar');
+  await tap('Anotar pela conversa');
+
+  await screen.findByDisplayValue('mercado 8');
+});

@@ -1,0 +1,27 @@
+import type { ChatAnswer } from '@foiquanto/contracts/chat';
+import { TIMEOUT_MS } from '../../services/exchange.ts';
+import type { Socket } from '../../services/socket.ts';
+import type { Unanswered } from './thread.ts';
+
+/** Sends a message and waits for its reply. Its id makes it safe to send again after a reconnect. */
+export function deliver(socket: Socket, { id, message }: Unanswered): Promise<ChatAnswer> {
+  const stops: (() => void)[] = [];
+  const send = (): void => socket.emit('chat:message', { id, text: message });
+
+  const answer = new Promise<ChatAnswer>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No reply came in time.')), TIMEOUT_MS);
+    stops.push(
+      () => clearTimeout(timer),
+      socket.on('connect', send),
+      socket.on('chat:reply', (reply) => {
+        if (reply.id !== id) return;
+        if (reply.handled) resolve(reply);
+        else reject(new Error(reply.text));
+      }),
+    );
+    // A closed socket would hold it and send it later, when the user has been told that it failed.
+    if (socket.isConnected()) send();
+  });
+
+  return answer.finally(() => stops.forEach((stop) => stop()));
+}
