@@ -44,8 +44,12 @@ export function sampleOf(historyStart: Day, today: Day): Sample {
   };
 }
 
-export function monthlyAverage(totalCents: number, { fullMonths }: Sample): number {
-  return Math.round(totalCents / Math.max(1, fullMonths));
+export function monthsIn({ fullMonths }: Sample): number {
+  return Math.max(1, fullMonths);
+}
+
+export function monthlyAverage(totalCents: number, sample: Sample): number {
+  return Math.round(totalCents / monthsIn(sample));
 }
 
 interface Scenario {

@@ -30,13 +30,15 @@ export function BudgetRow({ budget }: { budget: Budget }): ReactNode {
     <Row
       {...categoryEmblem(category?.look ?? 'other')}
       title={category?.name ?? ''}
-      note={`${formatMoney(budget.spentCents)} de ${formatMoney(budget.limitCents)}`}
+      note={capitalize(describeRemainder(budget))}
       value={percent}
       accessory={null}
       onPress={() => router.navigate(`/budgets/${budget.id}`)}
     >
       <ProgressBar share={budget.spentCents / budget.limitCents} label="Limite usado" look={tone} />
-      <Text variant="note">{capitalize(describeRemainder(budget))}</Text>
+      <Text variant="note">
+        {formatMoney(budget.spentCents)} de {formatMoney(budget.limitCents)}
+      </Text>
     </Row>
   );
 }

@@ -5,9 +5,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../services/signed-in.ts';
 import { Group } from '../../ui/Group.tsx';
+import { Inline } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { NetAmount } from './NetAmount.tsx';
 import { useScenarios } from './queries.ts';
 
@@ -42,9 +44,12 @@ function ScenarioRow({ scenario }: { scenario: Scenario }): ReactNode {
       icon="git-branch"
       title={scenario.name}
       note={`${countOf(scenario.months, 'mês', 'meses')}, a partir de ${start}`}
-      value={<NetAmount cents={scenario.monthlyDeltaCents} />}
-      accessory={null}
       onPress={() => router.navigate(`/scenarios/${scenario.id}`)}
-    />
+    >
+      <Inline wrap gap="xs">
+        <NetAmount cents={scenario.monthlyDeltaCents} />
+        <Text color="inkMuted">por mês</Text>
+      </Inline>
+    </Row>
   );
 }

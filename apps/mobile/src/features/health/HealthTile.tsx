@@ -16,17 +16,17 @@ const PARTS: Record<HealthPart, Pick<RowProps, 'icon' | 'title' | 'note'>> = {
   saving: {
     icon: 'leaf',
     title: 'Sobra',
-    note: 'Vale tudo ao sobrar 20% da renda dos últimos 30 dias.',
+    note: 'Nota máxima se sobram 20% da renda dos últimos 30 dias.',
   },
   budgets: {
     icon: 'pie-chart',
     title: 'Orçamentos',
-    note: 'Vale tudo com todos dentro do limite.',
+    note: 'Nota máxima com todos dentro do limite.',
   },
   reserve: {
     icon: 'shield-checkmark',
     title: 'Reserva',
-    note: 'Vale tudo com saldo para 3 meses de gastos.',
+    note: 'Nota máxima com saldo para 3 meses de gastos.',
   },
 };
 

@@ -18,37 +18,30 @@ export function PlanningScreen(): ReactNode {
   const forecast = useForecast().data;
   const goals = useGoals().data;
   const appointments = useComingAppointments().data;
+  const nextAppointment = appointments && calendarNote(appointments, user.timezone, clock.now());
+
+  const rows = [
+    {
+      href: '/budgets',
+      icon: 'pie-chart',
+      title: 'Orçamentos',
+      note: budgets && budgetsNote(budgets),
+    },
+    {
+      href: '/forecast',
+      icon: 'trending-up',
+      title: 'Previsão',
+      note: forecast && forecastNote(forecast),
+    },
+    { href: '/goals', icon: 'flag', title: 'Metas', note: goals && goalsNote(goals) },
+    { href: '/calendar', icon: 'calendar', title: 'Agenda', note: nextAppointment },
+  ] as const;
   return (
     <Screen title="Planejar" onRefresh={refresh}>
       <Group>
-        <Row
-          icon="pie-chart"
-          look="brand"
-          title="Orçamentos"
-          note={budgets && budgetsNote(budgets)}
-          onPress={() => router.navigate('/budgets')}
-        />
-        <Row
-          icon="trending-up"
-          look="brand"
-          title="Previsão"
-          note={forecast && forecastNote(forecast)}
-          onPress={() => router.navigate('/forecast')}
-        />
-        <Row
-          icon="flag"
-          look="brand"
-          title="Metas"
-          note={goals && goalsNote(goals)}
-          onPress={() => router.navigate('/goals')}
-        />
-        <Row
-          icon="calendar"
-          look="brand"
-          title="Agenda"
-          note={appointments && calendarNote(appointments, user.timezone, clock.now())}
-          onPress={() => router.navigate('/calendar')}
-        />
+        {rows.map(({ href, ...row }) => (
+          <Row key={href} {...row} look="brand" onPress={() => router.navigate(href)} />
+        ))}
       </Group>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import * as Expo from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { Notifications, PhoneNotification, ScheduledNotification } from '../notifications.ts';
 
 const { DAILY, DATE } = Expo.SchedulableTriggerInputTypes;
@@ -15,9 +16,9 @@ Expo.setNotificationHandler({
     }),
 });
 
-/** Android asks for the permission only once a channel exists. On iOS this does nothing. */
-async function createChannel(): Promise<void> {
-  await Expo.setNotificationChannelAsync(channelId, {
+// Android asks for the permission only once a channel exists.
+if (Platform.OS === 'android') {
+  void Expo.setNotificationChannelAsync(channelId, {
     name: 'Alertas e lembretes',
     importance: Expo.AndroidImportance.HIGH,
   });
@@ -61,8 +62,8 @@ function onOpen(listener: (href: string) => void): () => void {
 }
 
 export const deviceNotifications: Notifications = {
-  getPermission: () => createChannel().then(Expo.getPermissionsAsync),
-  requestPermission: () => Expo.requestPermissionsAsync(),
+  getPermission: Expo.getPermissionsAsync,
+  requestPermission: Expo.requestPermissionsAsync,
   show: (notification) => post(notification, { channelId }),
   schedule: (notifications) =>
     inTurn(async () => {

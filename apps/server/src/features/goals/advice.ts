@@ -1,11 +1,11 @@
 import type { Goal } from '@foiquanto/contracts/goals';
-import { sampleOf } from '@foiquanto/domain/forecast';
+import { monthlyAverage, sampleOf } from '@foiquanto/domain/forecast';
 import { fittingDeadline, suggestedMonthly } from '@foiquanto/domain/goals';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { found } from '../../refusal.ts';
 import { historyStart } from '../forecast/history.ts';
-import { monthlyCashFlow } from '../health/cash-flow.ts';
+import { cashFlowOver } from '../health/cash-flow.ts';
 import type { UserRow } from '../users/tables.ts';
 import { todayOf } from '../users/users.ts';
 import { goals, type GoalRow } from './tables.ts';
@@ -13,8 +13,9 @@ import { goals, type GoalRow } from './tables.ts';
 /** What is left over in an average month; null while no income is known. */
 export function monthlySurplus(ctx: Context, user: UserRow): number | null {
   const sample = sampleOf(historyStart(ctx, user), todayOf(ctx, user));
-  const { incomeCents, refundCents, expenseCents } = monthlyCashFlow(ctx, user, sample);
-  return incomeCents === 0 ? null : incomeCents + refundCents - expenseCents;
+  const { incomeCents, refundCents, expenseCents } = cashFlowOver(ctx, user, sample);
+  if (incomeCents === 0) return null;
+  return monthlyAverage(incomeCents + refundCents - expenseCents, sample);
 }
 
 /** Nearest deadline first. */

@@ -45,6 +45,17 @@ test('recorded income replaces the stated one, leaving business accounts out', a
   expect(await user.get(path)).toMatchObject({ surplusCents: 250000, fittingDeadline: null });
 });
 
+test("the surplus agrees with the forecast's average to the centavo", async () => {
+  const { server, user, path } = await withGoal();
+  await user.record({ type: 'income', amountCents: 100000, date: '2027-02-01' });
+  await user.record({ amountCents: 20000, date: '2027-02-01' });
+
+  server.clock.set('2027-05-01T12:00:00-03:00');
+
+  expect((await user.get(path)).surplusCents).toBe(26667);
+  expect((await user.get('/forecast')).monthlyFlowCents).toBe(26667);
+});
+
 test('a goal reached twice alerts and earns XP once', async () => {
   const { user, path } = await withGoal();
 

@@ -1,5 +1,5 @@
 import type { Period } from '@foiquanto/domain/calendar';
-import { monthlyAverage, type Sample } from '@foiquanto/domain/forecast';
+import { monthsIn, type Sample } from '@foiquanto/domain/forecast';
 import type { Context } from '../../context.ts';
 import { totalsOf } from '../transactions/totals.ts';
 import type { UserRow } from '../users/tables.ts';
@@ -22,18 +22,14 @@ function recordedFlow(ctx: Context, user: UserRow, period: Partial<Period>): Cas
 }
 
 /** The income that the user stated, which stands in only until some has been recorded. */
-function statedIncome(ctx: Context, user: UserRow, { to }: Period): number {
+function statedIncome(ctx: Context, user: UserRow, sample: Sample): number {
   if (user.monthlyIncomeCents === null) return 0;
-  return recordedFlow(ctx, user, { to }).incomeCents > 0 ? 0 : user.monthlyIncomeCents;
+  const everRecorded = recordedFlow(ctx, user, { to: sample.to }).incomeCents > 0;
+  return everRecorded ? 0 : user.monthlyIncomeCents * monthsIn(sample);
 }
 
-/** An average month of the sample, business accounts left out. */
-export function monthlyCashFlow(ctx: Context, user: UserRow, sample: Sample): CashFlow {
-  const { incomeCents, refundCents, expenseCents } = recordedFlow(ctx, user, sample);
-  return {
-    incomeCents:
-      incomeCents > 0 ? monthlyAverage(incomeCents, sample) : statedIncome(ctx, user, sample),
-    refundCents: monthlyAverage(refundCents, sample),
-    expenseCents: monthlyAverage(expenseCents, sample),
-  };
+/** Business accounts are left out. */
+export function cashFlowOver(ctx: Context, user: UserRow, sample: Sample): CashFlow {
+  const flow = recordedFlow(ctx, user, sample);
+  return flow.incomeCents > 0 ? flow : { ...flow, incomeCents: statedIncome(ctx, user, sample) };
 }

@@ -7,12 +7,12 @@ import type { Context } from '../../context.ts';
 import { listBudgets } from '../budgets/status.ts';
 import type { UserRow } from '../users/tables.ts';
 import { todayOf } from '../users/users.ts';
-import { monthlyCashFlow } from './cash-flow.ts';
+import { cashFlowOver } from './cash-flow.ts';
 
 export function healthOf(ctx: Context, user: UserRow, accounts: Account[]): Health {
   const personal = accounts.filter((account) => isOnSide(account, 'personal'));
   return rateHealth({
-    ...monthlyCashFlow(ctx, user, lastThirtyDays(todayOf(ctx, user))),
+    ...cashFlowOver(ctx, user, lastThirtyDays(todayOf(ctx, user))),
     balanceCents: sumCents(personal.map((account) => account.balanceCents)),
     budgets: listBudgets(ctx, user),
   });
