@@ -113,6 +113,14 @@ test.each(['/transactions', '/transactions/totals', '/reports/summary', '/report
   },
 );
 
+test('a user’s data is marked as not to be cached', async () => {
+  const headers = { authorization: `Bearer ${owner.token}` };
+
+  const reply = await fetch(`${server.url}/transactions`, { headers });
+
+  expect(reply.headers.get('cache-control')).toBe('no-store');
+});
+
 test('a JSON body past 64 KB is refused, naming the limit', async () => {
   const reply = await owner.send('POST', '/support-tickets', { body: 'a'.repeat(65_536) });
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@foiquanto/domain/limits';
 import { sql } from 'drizzle-orm';
-import { Hono } from 'hono';
+import { Hono, type MiddlewareHandler } from 'hono';
 import type { Context } from './context.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
 import { alertRoutes } from './features/alerts/routes.ts';
@@ -63,10 +63,13 @@ const SIGNED_IN_ROUTES = [
 /** These take more than a JSON body, and set their own limits. */
 const LARGE_BODY_PATHS = new Set(['/webhooks/whatsapp', '/receipts', '/dictations']);
 
+const jsonLimit = sizeLimit(LIMITS.jsonBytes, 'O pedido passa do limite de 64 KB.');
+const limitBody: MiddlewareHandler = (c, next) =>
+  LARGE_BODY_PATHS.has(c.req.path) ? next() : jsonLimit(c, next);
+
 export function createApi(ctx: Context): Hono {
   const api = new Hono().onError(answerErrors(ctx));
-  const jsonLimit = sizeLimit(LIMITS.jsonBytes, 'O pedido passa do limite de 64 KB.');
-  api.use('*', (c, next) => (LARGE_BODY_PATHS.has(c.req.path) ? next() : jsonLimit(c, next)));
+  api.use(limitBody);
 
   api.get('/health', (c) => {
     ctx.db.get(sql`select count(*) from sqlite_schema`);

@@ -15,6 +15,8 @@ export function requireSession(ctx: Context): MiddlewareHandler<SignedIn> {
     if (!active) throw new Refusal('unauthorized', SESSION_ENDED);
     c.set('user', active.user);
     c.set('session', active.session);
+    // A phone's HTTP cache would keep the reply on disk, outside the app's sealed storage.
+    c.header('cache-control', 'no-store');
     await next();
     // Whatever one phone changes shows on the user's others, without each route saying so.
     if (c.req.method !== 'GET' && !c.error) emit(ctx, active.user.id, 'data:changed');

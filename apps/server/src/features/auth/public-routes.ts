@@ -5,7 +5,7 @@ import {
   signUpSchema,
   type Session,
 } from '@foiquanto/contracts/auth';
-import { Hono, type Context as RequestContext } from 'hono';
+import { Hono, type Context as RequestContext, type Next } from 'hono';
 import type { Context } from '../../context.ts';
 import { clientAddress } from '../../http/client-address.ts';
 import { readBody, readQuery } from '../../http/request.ts';
@@ -26,16 +26,18 @@ export function signInRoutes(ctx: Context): Hono {
   const guesses = createRateLimit(PASSWORD_GUESSES);
   const links = createRateLimit(LINKS_PER_EMAIL);
 
+  async function limitByAddress(c: RequestContext, next: Next): Promise<void> {
+    await calls.count(clientAddress(c, trustedProxies));
+    await next();
+  }
+
   function welcome(c: RequestContext, { user, token }: Admission): Session {
     recordAccess(ctx, user, clientAddress(c, trustedProxies));
     return { token, user: presentUser(ctx, user) };
   }
 
   return new Hono()
-    .use('/auth/*', async (c, next) => {
-      await calls.count(clientAddress(c, trustedProxies));
-      await next();
-    })
+    .use('/auth/*', limitByAddress)
     .post('/auth/signup', async (c) => {
       const admission = await signUp(ctx, await readBody(c.req, signUpSchema));
       return c.json(welcome(c, admission), 201);
