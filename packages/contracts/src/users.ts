@@ -2,24 +2,29 @@ import { PLANS } from '@foiquanto/domain/plans';
 import { z } from 'zod';
 import { amountCentsSchema, daySchema, idSchema, instantSchema } from './common.ts';
 
-function isTimeZone(timeZone: string): boolean {
+/** "america/manaus" becomes "America/Manaus". Null for a zone that does not exist. */
+function canonicalZone(timeZone: string): string | null {
   try {
-    new Intl.DateTimeFormat('pt-BR', { timeZone });
-    return true;
+    return new Intl.DateTimeFormat('pt-BR', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return null;
   }
 }
 
+const timeZoneSchema = z
+  .string()
+  .transform(canonicalZone)
+  .pipe(z.string('Fuso horário desconhecido.'));
+
 const preferencesSchema = z.object({
-  timezone: z.string().refine(isTimeZone, 'Fuso horário desconhecido.'),
+  timezone: z.string(),
   summaryHour: z.int().min(0).max(23),
   summaryEnabled: z.boolean(),
   alertsEnabled: z.boolean(),
   monthlyIncomeCents: amountCentsSchema.nullable(),
 });
 
-export const userChangesSchema = preferencesSchema.partial();
+export const userChangesSchema = preferencesSchema.extend({ timezone: timeZoneSchema }).partial();
 export type UserChanges = z.infer<typeof userChangesSchema>;
 
 export const userSchema = preferencesSchema.extend({
