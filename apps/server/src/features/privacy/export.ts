@@ -1,13 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 import type { Context } from '../../context.ts';
 import { readReceiptFile } from '../receipts/files.ts';
 import { receipts } from '../receipts/tables.ts';
 import { presentUser } from '../users/present.ts';
 import type { UserRow } from '../users/tables.ts';
-
-type StoredRow = { _position: number } & Record<string, unknown>;
 
 const ROWS_PER_SLICE = 500;
 const SECRET_COLUMN = /_hash$/;
@@ -22,26 +20,35 @@ function tablesOfUserData(ctx: Context): string[] {
   return tables.map((table) => table.name);
 }
 
-function presentRow({ _position, ...columns }: StoredRow): object {
-  const shown: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(columns)) {
-    if (SECRET_COLUMN.test(name)) continue;
-    const isInstant = INSTANT_COLUMN.test(name) && typeof value === 'number';
-    shown[toCamelCase(name)] = isInstant ? new Date(value) : value;
-  }
-  return shown;
+/** A table's columns as the export shows them: named as in the API, with times as text. */
+function shownColumns(ctx: Context, table: string): SQL {
+  const columns = ctx.db
+    .all<{ name: string }>(sql`select name from pragma_table_info(${table})`)
+    .filter(({ name }) => !SECRET_COLUMN.test(name))
+    .map(({ name }) => {
+      const column = sql.identifier(name);
+      const value = INSTANT_COLUMN.test(name)
+        ? sql`strftime('%FT%H:%M:%fZ', ${column} / 1000.0, 'unixepoch')`
+        : column;
+      return sql`${value} as ${sql.identifier(toCamelCase(name))}`;
+    });
+  return sql.join(columns, sql`, `);
 }
 
 async function* rowsOf(ctx: Context, user: UserRow, table: string): AsyncGenerator<object[]> {
-  let after: number | undefined = 0;
-  while (after !== undefined) {
-    const slice: StoredRow[] = ctx.db.all(sql`
-      select rowid as _position, * from ${sql.identifier(table)}
-      where user_id = ${user.id} and rowid > ${after}
-      order by rowid limit ${ROWS_PER_SLICE}`);
-    if (slice.length > 0) yield slice.map(presentRow);
-    after = slice[ROWS_PER_SLICE - 1]?._position;
+  const columns = shownColumns(ctx, table);
+  const source = sql.identifier(table);
+  const rowIds = ctx.db
+    .values<[number]>(sql`select rowid from ${source} where user_id = ${user.id} order by rowid`)
+    .flat();
+
+  for (let start = 0; start < rowIds.length; start += ROWS_PER_SLICE) {
     await setImmediate();
+    const slice = rowIds.slice(start, start + ROWS_PER_SLICE);
+    // Left to choose, SQLite would walk all of the user's index again for each slice.
+    yield ctx.db.all<object>(sql`
+      select ${columns} from ${source} not indexed
+      where rowid in ${slice} and user_id = ${user.id}`);
   }
 }
 
@@ -56,6 +63,7 @@ async function* jsonList(name: string, slices: AsyncIterable<object[]>): AsyncGe
   yield `,\n"${name}": [`;
   let separator = '\n';
   for await (const slice of slices) {
+    if (slice.length === 0) continue;
     yield separator + slice.map((item) => JSON.stringify(item)).join(',\n');
     separator = ',\n';
   }
