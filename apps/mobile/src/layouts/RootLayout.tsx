@@ -46,9 +46,8 @@ function RootStack(): ReactNode {
   if (!restored) return null;
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={session !== null}>
-        <Stack.Screen name="(app)" />
-      </Stack.Protected>
+      {/* A second copy would bring a second socket and a second offline queue. */}
+      <Stack.Screen name="(app)" dangerouslySingular />
       <Stack.Protected guard={session === null}>
         <Stack.Screen name="welcome" />
         <Stack.Screen name="sign-in" />

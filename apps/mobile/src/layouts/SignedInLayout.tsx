@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLatePurchases } from '../features/billing/use-late-purchases.ts';
 import { useNotifications } from '../features/notifications/use-notifications.ts';
@@ -12,7 +12,7 @@ import { SheetHost } from '../ui/sheets/SheetHost.tsx';
 
 export function SignedInLayout(): ReactNode {
   const { session } = useSession();
-  if (!session) return null;
+  if (!session) return <Redirect href="/welcome" />;
   return (
     <SignedInProvider key={session.token} session={session}>
       <QueueProvider>
@@ -30,9 +30,7 @@ function SignedInStack(): ReactNode {
   const { onboarding } = useSession();
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={!onboarding}>
-        <Stack.Screen name="(tabs)" />
-      </Stack.Protected>
+      <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={onboarding}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>

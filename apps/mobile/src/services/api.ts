@@ -1,7 +1,7 @@
 import { ERROR_STATUS, errorReplySchema } from '@foiquanto/contracts/errors';
 import type { z } from 'zod';
 import { ApiError } from './api-error.ts';
-import { exchange, type Reply } from './exchange.ts';
+import { exchange, FILE_TIMEOUT_MS, TIMEOUT_MS, type Reply } from './exchange.ts';
 import type { Fetch } from './network.ts';
 
 export type Query = Record<string, string | number | undefined>;
@@ -50,17 +50,12 @@ function read<Body>({ status, bytes }: Reply, schema: z.ZodType<Body>): Body {
 }
 
 export function createApi({ url, fetch, token, onUnauthorized, onWrite }: ApiOptions): Api {
-  const bearer: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
-
-  async function send(method: string, path: string, body?: unknown): Promise<Reply> {
-    const content =
-      body === undefined || body instanceof FormData
-        ? { headers: bearer, body }
-        : {
-            headers: { ...bearer, 'content-type': 'application/json' },
-            body: JSON.stringify(body),
-          };
-    const reply = await exchange(fetch, url + path, { method, ...content });
+  async function send(path: string, request: RequestInit, timeoutMs: number): Promise<Reply> {
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(typeof request.body === 'string' && { 'content-type': 'application/json' }),
+    };
+    const reply = await exchange(fetch, url + path, { ...request, headers }, timeoutMs);
     if (reply.status < 300) return reply;
     if (reply.status === ERROR_STATUS.unauthorized && token) onUnauthorized?.(token);
     throw new ApiError({ ...read(reply, errorReplySchema).error, status: reply.status });
@@ -68,17 +63,20 @@ export function createApi({ url, fetch, token, onUnauthorized, onWrite }: ApiOpt
 
   function writer(method: string): Write {
     return async <Body>(path: string, body?: unknown, schema?: z.ZodType<Body>) => {
-      const reply = await send(method, path, body);
+      const reply =
+        body instanceof FormData
+          ? await send(path, { method, body }, FILE_TIMEOUT_MS)
+          : await send(path, { method, body: JSON.stringify(body) }, TIMEOUT_MS);
       onWrite?.();
       return schema && read(reply, schema);
     };
   }
 
   return {
-    get: async (path, schema) => read(await send('GET', path), schema),
+    get: async (path, schema) => read(await send(path, { method: 'GET' }, TIMEOUT_MS), schema),
     post: writer('POST'),
     patch: writer('PATCH'),
     delete: writer('DELETE'),
-    download: async (path) => (await send('GET', path)).bytes,
+    download: async (path) => (await send(path, { method: 'GET' }, FILE_TIMEOUT_MS)).bytes,
   };
 }

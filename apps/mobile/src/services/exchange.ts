@@ -2,8 +2,8 @@ import { ApiError } from './api-error.ts';
 import type { Fetch } from './network.ts';
 
 export const TIMEOUT_MS = 15_000;
-/** A photo or a recording must be sent and then read. */
-const UPLOAD_TIMEOUT_MS = 90_000;
+/** A photo, a recording or an export takes a while both to work on and to cross a mobile link. */
+export const FILE_TIMEOUT_MS = 120_000;
 
 export interface Reply {
   status: number;
@@ -11,9 +11,13 @@ export interface Reply {
 }
 
 /** One request and its whole reply, within the time limit. */
-export async function exchange(fetch: Fetch, url: string, request: RequestInit): Promise<Reply> {
+export async function exchange(
+  fetch: Fetch,
+  url: string,
+  request: RequestInit,
+  timeoutMs: number,
+): Promise<Reply> {
   const limit = new AbortController();
-  const timeoutMs = request.body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
   const timer = setTimeout(() => limit.abort(), timeoutMs);
   try {
     const response = await fetch(url, { ...request, signal: limit.signal });

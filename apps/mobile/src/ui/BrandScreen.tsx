@@ -10,10 +10,12 @@ import { radius, space, useColors } from './theme.ts';
 
 interface BrandScreenProps extends BodyProps {
   header: ReactNode;
+  /** The header takes the height that the sections leave. */
+  tall?: boolean;
 }
 
 /** A screen whose turquoise header runs under the status bar and scrolls with its sections. */
-export function BrandScreen({ header, children, ...body }: BrandScreenProps): ReactNode {
+export function BrandScreen({ header, tall, children, ...body }: BrandScreenProps): ReactNode {
   const brand = { backgroundColor: useColors().brand };
   const { top } = useSafeAreaInsets();
   return (
@@ -22,7 +24,7 @@ export function BrandScreen({ header, children, ...body }: BrandScreenProps): Re
       <View style={[brand, { height: top }]} />
       <ScreenBody {...body}>
         <SurfaceContext value="brand">
-          <View style={[styles.header, brand]}>{header}</View>
+          <View style={[styles.header, tall && styles.tall, brand]}>{header}</View>
         </SurfaceContext>
         {children}
       </ScreenBody>
@@ -40,4 +42,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
+  tall: { flexGrow: 1 },
 });

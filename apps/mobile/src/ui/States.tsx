@@ -123,6 +123,12 @@ export function LoadingState(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xxl,
+    paddingHorizontal: space.s,
+  },
   block: { borderRadius: radius.card, justifyContent: 'center' },
 });

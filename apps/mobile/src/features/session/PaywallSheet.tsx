@@ -10,8 +10,6 @@ import { Text } from '../../ui/Text.tsx';
 import { Tile } from '../../ui/Tile.tsx';
 import { TrialButton } from './TrialButton.tsx';
 
-export { TrialButton };
-
 function openBilling(): void {
   closeAllSheets();
   router.navigate('/billing');

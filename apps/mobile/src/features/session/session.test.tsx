@@ -14,6 +14,7 @@ import {
 import { createFakeSocket } from '@foiquanto/test/fakes/app/socket';
 import { createClient } from '@foiquanto/test/support/client';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { LAST_DATA_KEY } from './session-store.ts';
 
@@ -125,6 +126,24 @@ describe('signing in', () => {
 
     await see('Vamos começar?');
     expect(await user.get('/me')).toMatchObject({ emailConfirmed: true });
+  });
+
+  test("another user's link, opened over a session, shows only that user's data", async () => {
+    const server = await startServer();
+    const other = await server.addUser();
+    await other.record({ amountCents: 1111 });
+    await server.anonymous.post('/auth/magic-link', { email: other.email });
+    const token = await server.fakes.mailer.lastLinkToken(other.email);
+    const user = await server.addUser();
+    await user.record({ amountCents: 7777 });
+    await openApp(server, user);
+    await see(/77,77/);
+
+    act(() => router.navigate(`/verify?token=${token}`));
+    await tap('Fechar');
+
+    await see(/11,11/);
+    await seeNo(/77,77/);
   });
 
   test('a spent link says so and leads to Welcome', async () => {

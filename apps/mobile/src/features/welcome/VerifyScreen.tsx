@@ -1,4 +1,5 @@
 import { sessionSchema } from '@foiquanto/contracts/auth';
+import type { User } from '@foiquanto/contracts/users';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ApiError } from '../../services/api-error.ts';
@@ -25,26 +26,26 @@ export function VerifyScreen(): ReactNode {
 
 function LinkCheck({ token, onRetry }: { token?: string; onRetry: () => void }): ReactNode {
   const api = useSessionApi();
-  const { begin, session } = useSession();
-  const [accepted, setAccepted] = useState(false);
+  const { begin } = useSession();
+  const [user, setUser] = useState<User | null>(null);
   const [error, setError] = useState<unknown>(null);
 
-  const verify = useEffectEvent(() =>
-    api.post('/auth/verify', { token }, sessionSchema).then(begin),
-  );
+  const verify = useEffectEvent(async () => {
+    const session = await api.post('/auth/verify', { token }, sessionSchema);
+    await begin(session);
+    return session.user;
+  });
+
   useEffect(() => {
-    verify().then(() => setAccepted(true), setError);
+    verify().then(setUser, setError);
   }, []);
 
-  const enter = useEffectEvent(() => {
-    toast(`Você entrou como ${session?.user.email}.`);
-    router.dismissTo('/');
-    if (!session?.user.hasPassword) router.push('/settings/password');
-  });
-  // The signed-in routes exist only from the render after the session begins.
+  // A new session rebuilds the signed-in screens, so this must come after that render.
   useEffect(() => {
-    if (accepted) enter();
-  }, [accepted]);
+    if (!user) return;
+    toast(`Você entrou como ${user.email}.`);
+    router.dismissTo(user.hasPassword ? '/' : '/settings/password');
+  }, [user]);
 
   if (error instanceof ApiError && error.code === 'invalid') {
     return (

@@ -14,6 +14,10 @@ import type { FieldProps } from './form.ts';
 
 interface ChoiceFieldProps<Values extends FieldValues, Value> extends FieldProps<Values, Value> {
   options: readonly Option<Value>[];
+  /** What the row says while no option is chosen. */
+  placeholder?: string;
+  /** Takes over from the form, for options that may be refused. */
+  onPick?: (value: Value) => void;
 }
 
 /** One of several options, picked in a sheet. */
@@ -24,6 +28,8 @@ export function ChoiceField<Values extends FieldValues, Value>({
   label,
   icon,
   look,
+  placeholder,
+  onPick,
 }: ChoiceFieldProps<Values, Value>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const sheet = useSheet();
@@ -34,7 +40,7 @@ export function ChoiceField<Values extends FieldValues, Value>({
         label={label}
         icon={chosen?.icon ?? icon}
         look={chosen?.look ?? look}
-        text={chosen?.label}
+        text={chosen?.label ?? placeholder}
         error={fieldState.error?.message}
         onPress={sheet.open}
       />
@@ -43,7 +49,7 @@ export function ChoiceField<Values extends FieldValues, Value>({
         title={label}
         options={options}
         value={chosen?.value}
-        onPick={field.onChange}
+        onPick={onPick ?? field.onChange}
       />
     </>
   );

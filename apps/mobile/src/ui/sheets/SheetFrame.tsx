@@ -13,6 +13,7 @@ import Animated, {
   Easing,
   FadeIn,
   FadeOut,
+  ReduceMotion,
   SlideInDown,
   SlideOutDown,
 } from 'react-native-reanimated';
@@ -25,8 +26,8 @@ import { Text } from '../Text.tsx';
 import { duration, radius, space, useColors } from '../theme.ts';
 import type { SheetContent } from './open-sheets.ts';
 
-const DARKEN = FadeIn.duration(duration.appear);
-const LIGHTEN = FadeOut.duration(duration.close);
+const DARKEN = FadeIn.duration(duration.appear).reduceMotion(ReduceMotion.Never);
+const LIGHTEN = FadeOut.duration(duration.close).reduceMotion(ReduceMotion.Never);
 const RISE = SlideInDown.duration(duration.open).easing(Easing.out(Easing.cubic));
 const SINK = SlideOutDown.duration(duration.close);
 
