@@ -1,4 +1,12 @@
-import { hasCue, isCue, isLabel, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
+import {
+  hasCue,
+  isCue,
+  isIncomeByItself,
+  isLabel,
+  isLedBy,
+  leadIn,
+  type Piece,
+} from '../pieces/piece.ts';
 import { TO_WORDS } from '../vocabulary/grammar.ts';
 import { isVerb } from './split.ts';
 
@@ -58,11 +66,7 @@ function stanceOfOthers(verb: Piece, pieces: Piece[]): Stance {
   if (isGoods(verb) && !hasCue(pieces, 'payer')) return 'unmoved';
   // "Me mandou comprar pão".
   if (verb.next?.cue === 'toPay') return 'remark';
-  if (
-    hasCue(pieces, 'toMe', 'payer') ||
-    pieces.some((piece) => piece.term?.income?.rank === 'thing')
-  )
-    return 'in';
+  if (hasCue(pieces, 'toMe', 'payer', 'downPayment') || pieces.some(isIncomeByItself)) return 'in';
   if (/^(mand|envi)/.test(verb.key) && !pieces.some(isMoney)) return 'silent';
   const namesReceiver = pieces.some((piece) => isLabel(piece) && isLedBy(piece, TO_WORDS));
   return verb.cue === 'theySent' && !namesReceiver ? 'in' : 'unmoved';
@@ -80,9 +84,10 @@ function stanceOfVerb(verb: Piece, pieces: Piece[]): Stance {
     case 'paid':
     case 'bought':
     case 'saved':
+      return 'out';
     case 'redeemed':
     case 'withdrew':
-      return 'out';
+      return pieces.some(isIncomeByItself) ? 'in' : 'out';
     case 'received':
       return isGoods(verb) ? 'remark' : 'in';
     case 'sold':
@@ -90,7 +95,7 @@ function stanceOfVerb(verb: Piece, pieces: Piece[]): Stance {
     case 'arrived':
       return pieces.some(isMoney) ? 'in' : 'silent';
     case 'billed':
-      return pieces.some((piece) => piece.method === 'pix' || piece.term?.income?.rank === 'thing')
+      return pieces.some((piece) => piece.method === 'pix' || isIncomeByItself(piece))
         ? 'in'
         : 'remark';
     case 'theySent':
@@ -123,7 +128,11 @@ function stanceOfVerb(verb: Piece, pieces: Piece[]): Stance {
 export function verbOf(pieces: Piece[], amount: Piece | undefined): Piece | undefined {
   const verb = pieces.find((piece) => isVerb(piece) && piece.cue !== 'note');
   const comesTooLate = verb?.cue === 'quoting' && amount !== undefined && verb.start > amount.start;
-  return comesTooLate ? undefined : verb;
+  // "Seu Pix agendado foi efetivado".
+  const isOvertaken =
+    verb?.cue === 'owing' &&
+    pieces.some((piece) => piece.cue === 'settled' && piece.start > verb.start);
+  return comesTooLate || isOvertaken ? undefined : verb;
 }
 
 export function stanceOf(pieces: Piece[], amount: Piece | undefined): Stance {

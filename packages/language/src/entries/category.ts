@@ -4,18 +4,18 @@ import {
   type CategoryType,
 } from '@foiquanto/domain/categories';
 import { hasCue, isLedBy, type Piece } from '../pieces/piece.ts';
-import { CONTEXT_RULES, SHARED_COSTS, type ContextRule } from '../vocabulary/context.ts';
+import { CONTEXT_RULES, INCOME_FOR, WORKPLACES, type ContextRule } from '../vocabulary/context.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import type { Story } from './claim.ts';
+
+const GOODS: CategoryKey[] = ['groceries', 'food', 'shopping', 'personalCare'];
 
 /** How many characters after a thing its owner may come. */
 const OWNER_REACH = 45;
 
 function ownsOrIsFor(piece: Piece, subject: Piece): boolean {
   const isNear = piece.start > subject.start && piece.start - subject.start <= OWNER_REACH;
-  return (
-    isNear && (isLedBy(piece, OF_WORDS) || isLedBy(piece, TO_WORDS) || /^pr[oa] /.test(piece.key))
-  );
+  return isNear && (isLedBy(piece, OF_WORDS) || isLedBy(piece, TO_WORDS));
 }
 
 function fits({ into, when }: ContextRule, piece: Piece, subject: Piece): boolean {
@@ -29,13 +29,21 @@ function fits({ into, when }: ContextRule, piece: Piece, subject: Piece): boolea
     case 'whoWasPaid':
       return sense.rank === 'place';
     case 'boughtThere':
-      return sense.rank === 'place' && isLedBy(piece, AT_WORDS);
+      return (
+        sense.rank === 'place' &&
+        isLedBy(piece, AT_WORDS) &&
+        subject.term?.expense?.rank !== 'place'
+      );
     case 'itsOwner':
       return sense.rank === 'hint' && ownsOrIsFor(piece, subject);
   }
 }
 
 function inContext(category: CategoryKey, subject: Piece, { pieces }: Story): CategoryKey {
+  const isForWork = (piece: Piece): boolean =>
+    WORKPLACES.has(piece.key) && piece.start > subject.start && isLedBy(piece, TO_WORDS);
+  if (GOODS.includes(category) && pieces.some(isForWork)) return 'businessCosts';
+
   const rule = CONTEXT_RULES.find(
     (rule) => rule.turns.includes(category) && pieces.some((piece) => fits(rule, piece, subject)),
   );
@@ -51,6 +59,11 @@ function isBottleOfWater({ key, previous }: Piece, { main }: Story): boolean {
   );
 }
 
+/** "Pelo site", "que fiz", "tocando num bar". */
+function tellsOfWork({ key, next }: Piece): boolean {
+  return /^(pel[oa]s?|fiz|fez|..+[aei]ndo)$/.test(key) && next?.kind === 'word';
+}
+
 /** For income that no word of the income vocabulary explains. */
 function inferIncome({ governor, pieces }: Story): CategoryKey {
   const sold = [...pieces, ...governor.pieces].find(
@@ -58,20 +71,15 @@ function inferIncome({ governor, pieces }: Story): CategoryKey {
   );
   // Selling one's own things is not a business.
   if (sold)
-    return /^((o )?meus?|minhas?|o|a|aquel[ea])$/.test(sold.next?.key ?? '')
+    return /^((o )?meus?|minhas?|noss[oa]|o|a|aquel[ea])$/.test(sold.next?.key ?? '')
       ? 'otherIncome'
       : 'business';
-
-  if (governor.verb?.key === 'ganhei') return 'otherIncome';
+  if (pieces.some(tellsOfWork)) return 'business';
 
   const forWhat = pieces.find(
-    (piece) => piece.term?.expense && piece.previous?.previous && !piece.key.startsWith('alugue'),
-  )?.term?.expense;
-  if (forWhat && SHARED_COSTS.includes(forWhat.category)) return 'refunds';
-  const isWork =
-    forWhat?.rank === 'thing' ||
-    pieces.some((piece) => /^(pel[oa]s?|fiz)$/.test(piece.key) && !piece.next?.method);
-  return isWork ? 'business' : 'otherIncome';
+    (piece) => piece.term?.expense && /^d[oa]s?$/.test(piece.previous?.key ?? ''),
+  );
+  return INCOME_FOR[forWhat?.term?.expense?.category ?? 'other'] ?? 'otherIncome';
 }
 
 export function categoryOf(

@@ -1,6 +1,14 @@
 import type { CategoryType } from '@foiquanto/domain/categories';
 import type { Clause } from '../clauses/read-clauses.ts';
-import { hasCue, isCue, isLabel, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
+import {
+  hasCue,
+  isCue,
+  isIncomeByItself,
+  isLabel,
+  isLedBy,
+  leadIn,
+  type Piece,
+} from '../pieces/piece.ts';
 import {
   CUSTOMERS,
   EARNING_VERBS,
@@ -30,7 +38,7 @@ function namesEmployee(pieces: Piece[]): boolean {
 
 function directionOfNouns(pieces: Piece[]): CategoryType | undefined {
   if (pieces.some((piece) => piece.cue === 'inflow' && !isLedBy(piece, AT_WORDS))) return 'income';
-  if (pieces.some((piece) => piece.term?.income?.rank === 'thing' && !isLedBy(piece, TO_WORDS))) {
+  if (pieces.some((piece) => isIncomeByItself(piece) && !isLedBy(piece, TO_WORDS))) {
     return namesEmployee(pieces) ? 'expense' : 'income';
   }
   if (hasCue(pieces, 'savings') && pieces.some((piece) => piece.key === 'juros')) return 'income';
@@ -40,8 +48,8 @@ function directionOfNouns(pieces: Piece[]): CategoryType | undefined {
 }
 
 /** "Fiz 290 de corrida" is takings, "fiz 290 de mercado" is spending, and "fiz 290" may be either. */
-function directionOfTakings({ pieces }: Clause): Direction {
-  const isByWorking = pieces.some((piece) => /..[aei]ndo$/.test(piece.key));
+function directionOfTakings({ verb, pieces }: Clause): Direction {
+  const isByWorking = verb?.key === 'fez' || pieces.some((piece) => /..[aei]ndo$/.test(piece.key));
   if (isByWorking || pieces.some((piece) => piece.term?.income ?? GIG_APPS.has(piece.key)))
     return 'income';
   const isSpent = pieces.some(
@@ -79,7 +87,7 @@ function directionOfBarePix(pieces: Piece[], pix: Piece): Direction {
 
 function directionOfNote({ main, clauses, pieces }: Story): Direction {
   const sign = main.amount?.previous;
-  if (sign?.key === '+' && (!sign.previous || sign.previous.key === '\n')) return 'income';
+  if (sign?.key === '+' && (!pieces[0]?.previous || sign.previous?.key === '\n')) return 'income';
   // "Caiu a bolsa, 700".
   const { verb, amount } = clauses[clauses.indexOf(main) - 1] ?? main;
   if (!amount && verb?.cue === 'arrived' && verb.previous?.term?.expense?.category !== 'shopping')

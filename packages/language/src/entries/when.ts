@@ -14,7 +14,7 @@ function datesTheMoney(piece: Piece, { governor }: Story): boolean {
       (/passad/.test(piece.key) && !isLedBy(piece, OF_WORDS))
     );
   if (!isLedBy(piece, OF_WORDS) || !isLabel(piece.previous?.previous)) return true;
-  return !isMovement(governor.stance) || /^gast|custou$/.test(governor.verb?.key ?? '');
+  return !isMovement(governor.stance) || /^gast|^torr|^me (?!pag)/.test(governor.verb?.key ?? '');
 }
 
 /** Whether a clause beside the payment tells of the same day. */

@@ -28,7 +28,7 @@ for (const [stem, term] of byStem) {
 
 /** "Lanchinho" is a lanche, "pizzazinha" a pizza and "mercadão" a mercado. */
 function undiminished(stem: string): Term | undefined {
-  const root = /^(.{3,}?)z?(?:inh[oa]|ao|ona)$/
+  const root = /^(.{3,}?)z?(?:inh[oa]|i[mn]|ao|ona)$/
     .exec(stem)?.[1]
     ?.replace(/qu$/, 'c')
     .replace(/gu$/, 'g');

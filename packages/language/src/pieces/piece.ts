@@ -59,6 +59,11 @@ export function isKnownLabel(piece: Piece): boolean {
   return piece.term !== undefined && isLabel(piece);
 }
 
+/** "Salário", "estorno", "venda". */
+export function isIncomeByItself({ term }: Piece): boolean {
+  return term?.income?.rank === 'thing';
+}
+
 /** The word that introduces a piece, past any article: "pro" in "pro meu gato". */
 export function leadIn(piece: Piece): Piece | undefined {
   const { previous } = piece;

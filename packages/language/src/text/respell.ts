@@ -15,7 +15,8 @@ export function isOneSlipApart(typed: string, word: string): boolean {
 
 function respellWord(typed: string): string {
   if (/^(?:k{2,}|(?:ha|he|rs){2,}h?)$/.test(typed)) return 'kk';
-  const key = typed.replace(/(\p{L})\1{2,}/gu, '$1');
+  // Letters held down for emphasis: "muuuito", "reaiss".
+  const key = typed.replace(/([a-z])\1{2,}|(?<=...)([a-z])\2$/g, '$1$2');
   if (LOOKALIKES.has(key)) return key;
   return SPELLED_OUT.get(key) ?? FORGIVEN_WORDS.find((word) => isOneSlipApart(key, word)) ?? key;
 }

@@ -1,4 +1,5 @@
 import type { CategoryKey } from '@foiquanto/domain/categories';
+import { setOf } from './list.ts';
 
 export interface ContextRule {
   /** A purchase in one of these categories... */
@@ -18,15 +19,24 @@ export interface ContextRule {
     | 'itsOwner';
 }
 
-/** Money that comes in for one of these is most likely a friend's share of it. */
-export const SHARED_COSTS: CategoryKey[] = [
-  'food',
-  'delivery',
-  'leisure',
-  'subscriptions',
-  'travel',
-  'utilities',
-];
+/** Money that comes in for a meal is likely a friend's share; for a repair or a haircut, pay. */
+export const INCOME_FOR: Partial<Record<CategoryKey, CategoryKey>> = {
+  food: 'refunds',
+  delivery: 'refunds',
+  subscriptions: 'refunds',
+  utilities: 'refunds',
+  transport: 'refunds',
+  housing: 'business',
+  personalCare: 'business',
+  education: 'business',
+  businessCosts: 'business',
+};
+
+/** Goods bought for one of these are a cost of business: "tintura pro salão". */
+export const WORKPLACES = setOf(`
+  salao, oficina, loja, lojinha, lanchonete, barbearia, estudio, trailer, empresa, firma, fazenda,
+  roca, bar, restaurante, padaria, pizzaria, confeitaria, consultorio, escritorio, encomenda, encomendas
+`);
 
 /** The first rule that fits decides. */
 export const CONTEXT_RULES: ContextRule[] = [

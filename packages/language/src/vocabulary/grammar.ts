@@ -35,5 +35,7 @@ export const PLAIN_WORDS = setOf(`
   ainda bem que, pelo menos, sem querer, sao, com sucesso, efetuado, efetuada, realizado, realizada,
   confirmado, confirmada, concluido, concluida, informa, por causa, trem bao, esse trem, um trem,
   to, teve, houve, rolou, dinheiro, se eu nao me engano, se nao me falha a memoria, se possivel,
-  se puder, se deus quiser,
+  se puder, se deus quiser, o veio, meu veio, hora do almoco, horario de almoco, horario do almoco,
+  depois do almoco, antes do almoco, depois da janta, depois da aula, depois da academia,
+  depois do treino, depois da missa, depois do culto,
 `);

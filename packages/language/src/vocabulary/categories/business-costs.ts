@@ -67,8 +67,10 @@ export const businessCosts: Topic = {
 
     terceirizei, job, comissão, cliente, post,
 
-    pro salão, pra oficina, pra loja, pra lojinha, pra lanchonete, pra barbearia, pro estúdio,
-    pro trailer, pra empresa, pra firma, pra fazenda, pro sítio, pra roça, pra encomenda,
-    pras encomendas, chapa, carga, repus, repor,
+
+
+    chapa, carga, repus, repor,
+
+    nota fiscal, sistema, atender,
   `,
 };

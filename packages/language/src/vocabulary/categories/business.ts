@@ -25,5 +25,7 @@ export const business: Topic = {
 
     meu salão, minha loja, minha lojinha, meu pet shop, minha oficina, minha barraca, barraca,
     movimento,
+
+    gorjeta, banda, show,
   `,
 };

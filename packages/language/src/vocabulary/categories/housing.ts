@@ -145,5 +145,7 @@ export const housing: Topic = {
     construção,
 
     conserto, reparo, instalação,
+
+    concerto,
   `,
 };

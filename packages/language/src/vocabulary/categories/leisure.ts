@@ -62,6 +62,8 @@ export const leisure: Topic = {
     caça-níquel, Cartola FC,
 
     aparelhagem, isca, vara de pescar, igarapé, escuna, álbum, dominó, gift card,
+
+    encordoamento, corda de guitarra, baqueta, partitura, afinação, luthier,
   `,
   places: `
     cinema, cine, teatro, circo, museu, planetário, zoológico, zoo, jardim botânico,

@@ -79,6 +79,9 @@ export const shopping: Topic = {
 
     scrub, pijama cirúrgico, pala, maiô, processador, pilha, extensão, antena, copo, taça, cuia,
     bomba de chimarrão, balde, bacia, mamadeira, chupeta, isopor, cooler, bugiganga, quinquilharia,
+
+    amplificador, pedal de guitarra, pedaleira, instrumento, instrumento musical, mesa de som,
+    esteira, esteira ergométrica, bicicleta ergométrica, anilha, halter,
   `,
   places: `
     shopping, loja de roupa, loja de calçados, loja de departamento, loja de móveis,

@@ -44,5 +44,10 @@ export const travel: Topic = {
     navio, milhas, transfer, tour, bate e volta, Azul, Gol, TAM, TAP,
 
     Localiza, Unidas, ✈, 🏨,
+
+    despachei, aeroporto, Gramado, Porto Seguro, Porto de Galinhas, Maceió, Noronha,
+    Fernando de Noronha, Caldas Novas, Foz do Iguaçu, Jericoacoara, Maragogi, Búzios,
+    Campos do Jordão, Balneário Camboriú, Floripa, Lisboa, Portugal, Paris, Europa, Orlando, Miami,
+    Cancún, Buenos Aires, Bariloche, Chile, Argentina, Nordeste,
   `,
 };

@@ -33,7 +33,7 @@ export const MOVEMENT_CUES = {
     morreram, voou, voaram, sumiu, evaporou, rodou, vazou, dancou, renovou, levou, levaram, comeu,
     passou, passaram, usei, corri, abri, resolvemos, escolhi, atendi, cedi, desentupi, repus, refiz,
     conclui, cumpri, subi, desci, vivi, dormi, sofri, botamos, colocamos, passamos, chamamos,
-    alugamos, trocamos, mandamos, reservamos, usamos,
+    alugamos, trocamos, mandamos, reservamos, usamos, fez,
   `,
   /** What something came to. */
   cost: `
@@ -51,7 +51,7 @@ export const MOVEMENT_CUES = {
     consegui de volta, descolei, estao na sua conta, ta na sua conta, ta disponivel na sua conta,
     nos pagou, nos pagaram, nos mandou, nos devolveu, nos deu, peguei emprestado,
     peguei um emprestimo, peguei emprestimo, tomei um emprestimo, tomei emprestado,
-    pegamos um emprestimo, tirei um emprestimo,
+    pegamos um emprestimo, tirei um emprestimo, tava na conta,
   `,
   sold: 'vendi, vendemos, revendi, a gente vendeu, desapeguei, cobrei, fechei o caixa, fechamos o caixa, voce vendeu',
   /** Money came in only if it is money that "fell": a phone falls too. */
@@ -62,7 +62,8 @@ export const MOVEMENT_CUES = {
     devolveram, repassou, repassaram, acertou, acertaram, adiantou, pixou, fez um pix, fez o pix,
     fez pix, fizeram um pix, fez uma transferencia, fez um deposito, restituiu, restituiram,
     pixaram, adiantaram, fizeram o pix, fez uma ted, fez a transferencia, fez o deposito,
-    fez o pagamento, efetuou o pagamento, quitou, quitaram,
+    fez o pagamento, efetuou o pagamento, quitou, quitaram, indenizou, indenizaram, premiou,
+    bonificou,
   `,
   /** Someone paid: their own affair, unless they paid the sender. */
   theyPaid: `
@@ -95,7 +96,7 @@ export const MOVEMENT_CUES = {
     renovado, aprovada, aprovado, foi aprovada, foi aprovado, autorizada, foi renovada, debitados,
     cobrados, descontados, enviados, comprados, compradas, transferido, transferidos, foram pagos,
     foram pagas, foi enviado, foi enviada, foi quitado, foi quitada, liquidado, liquidada,
-    comprovante,
+    comprovante, efetivado, efetivada, foi efetivado, foi efetivada, foi executado,
   `,
   inflow: `
     recebido, recebida, recebidos, recebimento, creditado, creditada, depositado, depositada,

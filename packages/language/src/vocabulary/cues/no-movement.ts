@@ -7,7 +7,8 @@ export const NO_MOVEMENT_CUES = {
     sonhei que, pensei que, achei que, finge que, suponha que, supondo que, digamos que, espero que,
     ja pensou, deixei de, esqueci de, desisti de, evitei, em vez de, ao inves de, escapei de,
     escapei da, escapei do, me livrei de, me livrei da, me livrei do, me safei de, fugi de,
-    me recusei a, recusei, nem cheguei a, nao cheguei a,
+    me recusei a, recusei, nem cheguei a, nao cheguei a, nunca que, ate parece que, nem morto que,
+    nem a pau que, ve se,
   `,
   /** Wishes, plans and habits. */
   intending: `
@@ -19,7 +20,7 @@ export const NO_MOVEMENT_CUES = {
     pagaria, gastaria, compraria, seria, sairia, ficaria, daria, custaria, teria, tivesse, fosse,
     sera, serao, compro, recebo, ganho, eu pago, eu gasto, costumo, ganha, gasta, recebe, vendo,
     cobro, cai, entra, chega, tentei, tentamos, tentando, tentaram, tentou, iamos, queriamos,
-    iremos, pensamos em, pretendemos, precisamos, cogitando, cogitei, planejava, pretendia,
+    iremos, pensamos em, pretendemos, precisamos, cogitando, cogitei, planejava, pretendia, dou,
   `,
   /** Bills still open. */
   owing: `

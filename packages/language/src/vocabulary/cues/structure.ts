@@ -22,8 +22,11 @@ export const STRUCTURE_CUES = {
   `,
   /** People who pay the sender in the ordinary course of things. */
   payer: `
-    cliente, clientes, fregues, freguesa, inquilino, inquilina, aluno, aluna, paciente, passageiro, passageira, hospede, comprador, compradora,
-    patrao, patroa, empresa, firma, contratante, governo, seguradora, cooperativa, transportadora
+    cliente, clientes, fregues, freguesa, inquilino, inquilina, aluno, aluna, paciente, passageiro,
+    passageira, hospede, comprador, compradora, patrao, patroa, empresa, firma, contratante,
+    governo, seguradora, cooperativa, transportadora, hospedes, fregueses, inquilinos, alunos,
+    alunas, pacientes, passageiros, locatario, locataria, construtora, produtora, agencia,
+    plataforma,
   `,
   /** Asks for the message to be recorded. */
   note: `
@@ -32,8 +35,10 @@ export const STRUCTURE_CUES = {
     esqueci de te falar, esqueci de contar, esqueci de dizer, informo, informar, comunico, avisar, contar
   `,
   /** A question that expects no answer. */
-  rhetorical:
-    'acredita, acreditas, cre, sabe quanto, adivinha, adivinha quanto, sabia, olha quanto, pode isso, lembra que, lembra daquele, lembra daquela',
+  rhetorical: `
+    acredita, acreditas, cre, sabe quanto, adivinha, adivinha quanto, sabia, olha quanto, pode isso,
+    lembra que, lembra daquele, lembra daquela, nao e que,
+  `,
   savings: `
     poupanca, reserva de emergencia, reserva, caixinha, cofrinho, porquinho, cofre, investimento,
     investimentos, cdb, lci, lca, tesouro, tesouro direto, tesouro selic, renda fixa, acoes, fii,
