@@ -53,6 +53,11 @@ const EXTREMES = { user: 'trial', prepare: prepareExtremes } as const;
 
 export const scenes: Scene[] = [
   { name: 'dashboard', path: '/' },
+  {
+    name: 'dashboard-end',
+    path: '/',
+    act: ({ page }) => page.getByText('Saúde financeira').scrollIntoViewIfNeeded(),
+  },
   { name: 'dashboard-empty', path: '/', user: 'free' },
   { name: 'dashboard-long', path: '/', ...EXTREMES },
   { name: 'transactions', path: '/transactions' },
