@@ -1,3 +1,5 @@
+import type { Context } from '@foiquanto/server/context';
+import type { TestUser } from '../../../test/support/user.ts';
 import { OTHER_PHONE, seedLinkedNumber } from '../../../test/support/whatsapp.ts';
 import type { Scene } from '../scene.ts';
 
@@ -7,6 +9,12 @@ let linkedCount = 0;
 function unusedNumber(): string {
   linkedCount += 1;
   return `+55219${66660000 + linkedCount}`;
+}
+
+async function addMixedNumbers(user: TestUser, ctx: Context): Promise<void> {
+  await user.post('/whatsapp-numbers', { e164: OTHER_PHONE });
+  seedLinkedNumber(ctx, user.id, unusedNumber());
+  seedLinkedNumber(ctx, user.id, unusedNumber());
 }
 
 export const scenes: Scene[] = [
@@ -24,10 +32,6 @@ export const scenes: Scene[] = [
     name: 'whatsapp-after-trial',
     path: '/whatsapp',
     user: 'free',
-    prepare: async (user, ctx) => {
-      await user.post('/whatsapp-numbers', { e164: OTHER_PHONE });
-      seedLinkedNumber(ctx, user.id, unusedNumber());
-      seedLinkedNumber(ctx, user.id, unusedNumber());
-    },
+    prepare: addMixedNumbers,
   },
 ];
