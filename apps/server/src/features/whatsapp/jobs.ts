@@ -27,14 +27,12 @@ async function purge(
   while (!signal.aborted && deleteSlice.run().changes === SLICE_ROWS) await yieldToRequests();
 }
 
+async function purgeExpired(ctx: Context, signal: AbortSignal): Promise<void> {
+  const now = ctx.clock.now();
+  await purge(ctx, whatsAppTallies, now, signal);
+  await purge(ctx, whatsAppOutbox, subDays(now, DAYS_KEPT_AFTER_EXPIRY), signal);
+}
+
 export const whatsAppJobs: Job[] = [
-  {
-    name: 'whatsapp-purge',
-    everyMs: HOUR_MS,
-    run: async (ctx, signal) => {
-      const now = ctx.clock.now();
-      await purge(ctx, whatsAppTallies, now, signal);
-      await purge(ctx, whatsAppOutbox, subDays(now, DAYS_KEPT_AFTER_EXPIRY), signal);
-    },
-  },
+  { name: 'whatsapp-purge', everyMs: HOUR_MS, run: purgeExpired },
 ];

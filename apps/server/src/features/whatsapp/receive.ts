@@ -1,10 +1,17 @@
+import { withNinthDigit } from '@foiquanto/domain/phone';
 import { DAY_MS } from '@foiquanto/domain/time';
 import type { Context } from '../../context.ts';
 import { addToInbox } from './inbox.ts';
 import type { Notification, ReceivedMessage } from './incoming.ts';
 import { handleLateFailure } from './late-failures.ts';
 import { enqueue, windowEnd } from './outbox.ts';
-import { askToVerifyAgain, findLinkedNumber, noteMessageFrom } from './senders.ts';
+import {
+  askToVerifyAgain,
+  findLinkedNumber,
+  hasChangedHands,
+  noteMessageFrom,
+  noteNumberChange,
+} from './senders.ts';
 import { shareCommit } from './shared-commit.ts';
 import { takeFromQuota, type Quota } from './tallies.ts';
 import { HOW_TO_LINK } from './texts.ts';
@@ -18,7 +25,7 @@ function hintAtLinking(ctx: Context, { sender, sentAt }: ReceivedMessage): void 
   // The hint is not worth a template, so it lasts only as long as free text can be sent.
   const expiresAt = windowEnd(sentAt);
   if (expiresAt <= ctx.clock.now()) return;
-  if (!takeFromQuota(ctx, LINKING_HINTS, sender.address)) return;
+  if (!takeFromQuota(ctx, LINKING_HINTS, withNinthDigit(sender.address))) return;
   enqueue(ctx, {
     queue: 'replies',
     address: sender.address,
@@ -32,6 +39,10 @@ function hintAtLinking(ctx: Context, { sender, sentAt }: ReceivedMessage): void 
 function takeMessage(ctx: Context, message: ReceivedMessage): void {
   const number = findLinkedNumber(ctx, message.sender);
   if (!number) return hintAtLinking(ctx, message);
+  if (hasChangedHands(number, message.sender)) {
+    askToVerifyAgain(ctx, number);
+    return hintAtLinking(ctx, message);
+  }
   noteMessageFrom(ctx, number, message);
   addToInbox(ctx, number, message);
 }
@@ -45,7 +56,7 @@ export function receive(ctx: Context, notification: Notification): Promise<void>
       if (isNew(message.id)) takeMessage(ctx, message);
     }
     for (const change of notification.numberChanges) {
-      if (isNew(change.id)) askToVerifyAgain(ctx, change.sender);
+      if (isNew(change.id)) noteNumberChange(ctx, change.sender);
     }
     for (const failure of notification.failedDeliveries) {
       if (isNew(`failed ${failure.messageId}`)) handleLateFailure(ctx, failure);

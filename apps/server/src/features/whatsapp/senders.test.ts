@@ -63,6 +63,16 @@ test('a number that its owner gave up must be verified again', async () => {
   expect((await phone.say('saldo')).text).toContain('não está conectado');
 });
 
+test('a number that writes under another user id is told nothing of its former owner', async () => {
+  const { user, numberPath, phone } = await startWithLinkedPhone();
+  await phone.say('uber 20', { from_user_id: 'BR.7001' });
+
+  const reply = await phone.say('saldo', { from_user_id: 'BR.9009' });
+
+  expect(reply.text).toContain('não está conectado');
+  expect(await user.get(numberPath)).toMatchObject({ verified: false });
+});
+
 test('when Premium ends, only the oldest number keeps recording', async () => {
   const { server, user, phone, saved } = await startWithLinkedPhone({ plan: 'trial' });
   seedLinkedNumber(server.ctx, user.id, OTHER_PHONE);

@@ -51,9 +51,18 @@ export function noteMessageFrom(ctx: Context, number: NumberRow, message: Receiv
   });
 }
 
-/** A number that was given up can pass to someone else, who must not reach this user's books. */
-export function askToVerifyAgain(ctx: Context, sender: Sender): void {
+/** Carriers hand abandoned numbers on, and the new holder comes with another user id. */
+export function hasChangedHands(number: NumberRow, { waUserId }: Sender): boolean {
+  return number.waUserId !== null && waUserId !== null && number.waUserId !== waUserId;
+}
+
+/** Keeps whoever holds the number now out of this user's books. */
+export function askToVerifyAgain(ctx: Context, number: NumberRow): void {
+  updateNumber(ctx, number, { verifiedAt: null, waUserId: null, lastWroteAt: null });
+}
+
+export function noteNumberChange(ctx: Context, sender: Sender): void {
   const byUserId = sender.waUserId ? linkedByWaUserId(ctx, sender.waUserId) : undefined;
-  const number = byUserId ?? findLinkedNumber(ctx, sender);
-  if (number) updateNumber(ctx, number, { verifiedAt: null, waUserId: null, lastWroteAt: null });
+  const givenUp = byUserId ?? findLinkedNumber(ctx, sender);
+  if (givenUp) askToVerifyAgain(ctx, givenUp);
 }
