@@ -24,15 +24,29 @@ function isRealQuestion(phrase: Piece[]): boolean {
   return phrase.some((piece) => piece.amount ?? (isLabel(piece) || isVerb(piece)));
 }
 
+/** What the rest of the message tells about any one clause. */
+interface Background {
+  isReceipt: boolean;
+  /** Someone is named who would pay the sender: a customer, a buyer, a debtor. */
+  hasDebtor: boolean;
+}
+
+function backgroundOf(message: Piece[]): Background {
+  const isOwed = (piece: Piece): boolean => /^(devia|devendo|emprestei|anunciei)$/.test(piece.key);
+  return {
+    isReceipt: hasCue(message, 'settled'),
+    hasDebtor: hasCue(message, 'payer', 'sold') || message.some(isOwed),
+  };
+}
+
 function stanceInMessage(
-  pieces: Piece[],
-  amount: Piece | undefined,
+  { pieces, amount, verb }: Pick<Clause, 'pieces' | 'amount' | 'verb'>,
   before: Clause | undefined,
-  isReceipt: boolean,
+  background: Background,
 ): Stance {
-  const stance = stanceOf(pieces, amount);
+  const stance = stanceOf(pieces, amount, background.hasDebtor);
   // A receipt gives the due date of the bill that it settled.
-  if (isReceipt && !amount && hasCue(pieces, 'owing')) return 'remark';
+  if (background.isReceipt && !amount && verb?.cue === 'owing') return 'remark';
   // "Me mostra o que passou de 100" is all one request.
   const continuesUnmoved = isCue(pieces[0], 'that') && before?.stance === 'unmoved';
   return continuesUnmoved && stance !== 'out' && stance !== 'in' ? 'unmoved' : stance;
@@ -40,7 +54,7 @@ function stanceInMessage(
 
 export function readClauses(message: Piece[]): Clause[] {
   const clauses: Clause[] = [];
-  const isReceipt = hasCue(message, 'settled');
+  const background = backgroundOf(message);
   splitSentences(message).forEach((sentencePieces, sentence) => {
     const isRhetorical = hasCue(sentencePieces, 'rhetorical');
     const hasMark = sentencePieces.some((piece) => piece.key === '?');
@@ -52,13 +66,14 @@ export function readClauses(message: Piece[]): Clause[] {
         if (!hasMark && isCue(pieces[0], 'but')) asked = false;
         asked ||= hasCue(pieces, 'asking');
         const amount = pieces.find((piece) => piece.amount);
+        const verb = verbOf(pieces, amount);
         clauses.push({
           pieces,
           index: clauses.length,
           sentence,
           amount,
-          verb: verbOf(pieces, amount),
-          stance: stanceInMessage(pieces, amount, clauses.at(-1), isReceipt),
+          verb,
+          stance: stanceInMessage({ pieces, amount, verb }, clauses.at(-1), background),
           relative: isCue(pieces[0], 'that'),
           asked,
         });

@@ -26,9 +26,13 @@ export type Stance =
 
 /** "Saldo atual R$ 90" and "10 de troco", but not "com desconto ficou 80" or "paguei o restante, 80". */
 function isAside(before: Piece[], amount: Piece): boolean {
-  const noun = /^d[eoa]$/i.test(amount.next?.text ?? '') ? amount.next?.next : undefined;
+  const noun = amount.next?.text.toLowerCase() === 'de' ? amount.next?.next : undefined;
   // One also puts "saldo" on a travel card.
-  if (noun?.cue === 'aside' && !(noun.key === 'saldo' && hasCue(before, 'did', 'bought')))
+  if (
+    noun?.cue === 'aside' &&
+    !noun.key.endsWith(' de') &&
+    !(noun.key === 'saldo' && hasCue(before, 'did', 'bought'))
+  )
     return true;
 
   const nearest = before.findLast((piece) =>
@@ -62,14 +66,15 @@ function isGoods({ next: article }: Piece): boolean {
   return term?.expense !== undefined && !term.income;
 }
 
-function stanceOfOthers(verb: Piece, pieces: Piece[]): Stance {
+function stanceOfOthers(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {
   if (isGoods(verb) && !hasCue(pieces, 'payer')) return 'unmoved';
   // "Me mandou comprar pão".
   if (verb.next?.cue === 'toPay') return 'remark';
-  if (hasCue(pieces, 'toMe', 'payer', 'downPayment') || pieces.some(isIncomeByItself)) return 'in';
+  if (hasCue(pieces, 'toMe', 'payer', 'downPayment', 'savings') || pieces.some(isIncomeByItself))
+    return 'in';
   if (/^(mand|envi)/.test(verb.key) && !pieces.some(isMoney)) return 'silent';
   const namesReceiver = pieces.some((piece) => isLabel(piece) && isLedBy(piece, TO_WORDS));
-  return verb.cue === 'theySent' && !namesReceiver ? 'in' : 'unmoved';
+  return (verb.cue === 'theySent' || hasDebtor) && !namesReceiver ? 'in' : 'unmoved';
 }
 
 function isMoney(piece: Piece): boolean {
@@ -79,7 +84,7 @@ function isMoney(piece: Piece): boolean {
   );
 }
 
-function stanceOfVerb(verb: Piece, pieces: Piece[]): Stance {
+function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {
   switch (verb.cue) {
     case 'paid':
     case 'bought':
@@ -100,7 +105,7 @@ function stanceOfVerb(verb: Piece, pieces: Piece[]): Stance {
         : 'remark';
     case 'theySent':
     case 'theyPaid':
-      return stanceOfOthers(verb, pieces);
+      return stanceOfOthers(verb, pieces, hasDebtor);
     case 'did':
     case 'cost':
       return verb.previous?.key === 'me' &&
@@ -135,7 +140,7 @@ export function verbOf(pieces: Piece[], amount: Piece | undefined): Piece | unde
   return comesTooLate || isOvertaken ? undefined : verb;
 }
 
-export function stanceOf(pieces: Piece[], amount: Piece | undefined): Stance {
+export function stanceOf(pieces: Piece[], amount: Piece | undefined, hasDebtor: boolean): Stance {
   if (amount && isAside(pieces.slice(0, pieces.indexOf(amount)), amount)) return 'remark';
 
   const verb = verbOf(pieces, amount);
@@ -165,8 +170,11 @@ export function stanceOf(pieces: Piece[], amount: Piece | undefined): Stance {
   )
     return 'out';
 
-  const stance = verb ? stanceOfVerb(verb, pieces) : 'silent';
-  const isUnreal = (head && isNegated(head)) || ((head ?? amount) && hasCue(before, 'supposing'));
+  const stance = verb ? stanceOfVerb(verb, pieces, hasDebtor) : 'silent';
+  const isUnreal =
+    (head && isNegated(head)) ||
+    ((head ?? amount) &&
+      before.findLast((piece) => isCue(piece, 'supposing', 'happened'))?.cue === 'supposing');
   if (!isUnreal && !endsInDenial(pieces)) return stance;
   return stance === 'did' || stance === 'cost' || stance === 'remark' ? 'remark' : 'unmoved';
 }

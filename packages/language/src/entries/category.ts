@@ -61,7 +61,7 @@ function isBottleOfWater({ key, previous }: Piece, { main }: Story): boolean {
 
 /** "Pelo site", "que fiz", "tocando num bar". */
 function tellsOfWork({ key, next }: Piece): boolean {
-  return /^(pel[oa]s?|fiz|fez|..+[aei]ndo)$/.test(key) && next?.kind === 'word';
+  return /^(pel[oa]s?|fiz|fez|..+[aei]ndo)$/.test(key) && !next?.method;
 }
 
 /** For income that no word of the income vocabulary explains. */
@@ -89,6 +89,8 @@ export function categoryOf(
 ): CategoryKey {
   const category = subject?.term?.[type]?.category;
   if (type === 'income') return category ?? inferIncome(story);
+  // A street market has food stalls too.
+  if (category === 'food' && story.pieces.some((piece) => piece.key === 'feira')) return category;
   if (subject && isBottleOfWater(subject, story)) return 'food';
   if (subject && category) return inContext(category, subject, story);
   return hasCue(story.pieces, 'bought') ? 'shopping' : FALLBACK_CATEGORY[type];

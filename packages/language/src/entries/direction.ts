@@ -87,7 +87,12 @@ function directionOfBarePix(pieces: Piece[], pix: Piece): Direction {
 
 function directionOfNote({ main, clauses, pieces }: Story): Direction {
   const sign = main.amount?.previous;
-  if (sign?.key === '+' && (!pieces[0]?.previous || sign.previous?.key === '\n')) return 'income';
+  if (
+    sign?.key === '+' &&
+    sign.start + 1 === main.amount?.start &&
+    (!pieces[0]?.previous || sign.previous?.key === '\n')
+  )
+    return 'income';
   // "Caiu a bolsa, 700".
   const { verb, amount } = clauses[clauses.indexOf(main) - 1] ?? main;
   if (!amount && verb?.cue === 'arrived' && verb.previous?.term?.expense?.category !== 'shopping')

@@ -35,6 +35,8 @@ function isTakenBack({ main, clauses, pieces }: Story, claim: Claim): boolean {
 
 /** With no verb at all, a message is a record only if it reads like a note or a bank's notice. */
 function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
+  if (claim.marked && hasCue(main.pieces, 'settled', 'inflow') && !hasCue(main.pieces, 'habit'))
+    return true;
   const sentence = clauses.filter((clause) => clause.sentence === main.sentence);
   if (sentence.some((clause) => clause.asked) || hasCue(piecesOf(sentence), 'habit', 'request'))
     return false;
@@ -46,6 +48,7 @@ function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
     opener?.key === 'e' &&
     opener !== pieces[0] &&
     opener.previous?.kind === 'word' &&
+    opener.previous.cue !== 'cost' &&
     !main.pieces.some((piece) => (opener.text === 'é' ? piece.term : isLabel(piece)))
   )
     return false;

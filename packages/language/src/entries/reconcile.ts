@@ -1,5 +1,6 @@
 import { piecesOf, type Clause } from '../clauses/read-clauses.ts';
 import { hasCue, isCue, isKnownLabel, isLabel, type Piece } from '../pieces/piece.ts';
+import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
 import { isMovement, type Claim } from './claim.ts';
 import { installmentsPricedBy, isUnitPrice } from './multiply.ts';
 import { isDownPayment, withoutTotal } from './totals.ts';
@@ -31,7 +32,11 @@ function isCorrected(earlier: Claim, later: Claim): boolean {
 /** The one claim that two neighbours come to, or null when they are two movements. */
 function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
   const said = saidOf(later, earlier, clauses);
-  const hasNewTerm = namesSomethingNew(said, earlier, isKnownLabel);
+  const hasNewTerm = namesSomethingNew(
+    said,
+    earlier,
+    (piece) => isKnownLabel(piece) || NOUN_OF_VERB.has(piece.key),
+  );
   const hasNewLabel = namesSomethingNew(later.clause.pieces, earlier, isLabel);
   const laterInstead = isMovement(later.stance)
     ? later

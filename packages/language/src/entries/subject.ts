@@ -31,11 +31,11 @@ function termScore(piece: Piece, { rank }: Sense): number {
 function clauseScore(clause: Clause, { main, governor }: Story): number {
   if (clause === main) return 4;
   const distance =
-    0.1 * Math.abs(clause.index - main.index) + 0.8 * Math.abs(clause.sentence - main.sentence);
+    0.1 * Math.abs(clause.index - main.index) + 1.4 * Math.abs(clause.sentence - main.sentence);
   if (clause === governor || isMovement(clause.stance)) return 3 - distance;
-  if (clause.stance === 'did') return 1.5 - distance;
+  if (clause.stance === 'did' || clause.amount) return 1.5 - distance;
   if (clause.stance === 'unmoved') return -2 - distance;
-  return (clause.index < main.index ? 0.5 : -0.5) - distance;
+  return (clause.index < main.index ? 0.5 : -1.5) - distance;
 }
 
 /** What the words around a term add to it or take from it. */
@@ -71,5 +71,6 @@ export function findSubject(story: Story, type: CategoryType): Piece | undefined
       if (!best || score > best.score) best = { piece, score };
     }
   }
-  return best?.piece;
+  // For income a faint hint is worse than none, since the verb says more.
+  return best && (type === 'expense' || best.score > 2.5) ? best.piece : undefined;
 }

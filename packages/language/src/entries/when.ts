@@ -1,6 +1,6 @@
 import type { Day } from '@foiquanto/domain/calendar';
 import type { Clause } from '../clauses/read-clauses.ts';
-import { isLabel, isLedBy, isRetracted, type Piece } from '../pieces/piece.ts';
+import { hasCue, isLabel, isLedBy, isRetracted, type Piece } from '../pieces/piece.ts';
 import { OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import { isMovement, type Story } from './claim.ts';
 
@@ -26,6 +26,11 @@ function sharesTheDay(clause: Clause, main: Clause): boolean {
   const hasSubject =
     pieces.some(isLabel) || (pieces[0]?.key === 'e' && isLabel(pieces[0].previous) && !verb);
   const isOnlyADate = !hasSubject && stance !== 'remark';
+  const isPast =
+    ['did', 'cost', 'out', 'in'].includes(stance) ||
+    hasCue(pieces, 'happened', 'settled', 'outflow', 'inflow', 'billed', 'arrived');
+  const isHeading = pieces.some((piece) => piece.key === ':' || piece.key === '\n');
+  if (clause.sentence < main.sentence && !isOnlyADate && !isPast && !isHeading) return false;
   // "Tô sem fogão faz 10 dias" is how long, not when.
   if (clause.index < main.index)
     return (

@@ -13,6 +13,10 @@ const BEFORE_PRICE = setOf('por, de, a, :, -, =');
 /** Nobody writes "paguei 3 boletos" of three reais, though "gastei 45 remédios" is 45 reais. */
 const LARGEST_USUAL_COUNT = 12;
 
+function valueOf({ amount }: Piece): number {
+  return (amount?.cents ?? 0) / 100;
+}
+
 function followsVerbOfMoney(piece: Piece): boolean {
   return isCue(leadIn(piece), 'paid', 'cost', 'received', 'arrived');
 }
@@ -41,11 +45,13 @@ function isPluralNoun(piece: Piece | undefined): boolean {
 }
 
 function isCount(piece: Piece, hasRival: boolean): boolean {
-  const value = Number(piece.key);
+  const value = valueOf(piece);
   if (!isPluralNoun(piece.next)) {
     // People drop the plural: "comprei 2 pastel", "1 coxinha 8".
     const startsItem = !isLabel(piece.previous) && !followsVerbOfMoney(piece);
-    const isFew = value <= (hasRival ? 4 : 1) || isCue(piece.previous, 'bought', 'sold');
+    const isFew =
+      value <= (hasRival || !/\d/.test(piece.text) || piece.previous?.cue === 'did' ? 4 : 1) ||
+      isCue(piece.previous, 'bought', 'sold');
     return isLabel(piece.next) && startsItem && isFew;
   }
   if (value <= LARGEST_USUAL_COUNT || !piece.next?.term) return true;
@@ -66,16 +72,24 @@ function isYear(piece: Piece, hasRival: boolean, today: Day): boolean {
   return isAboutNow || ((hasRival || followsVehicle) && !piece.text.endsWith('0'));
 }
 
-/** "iPhone 15", or the size in "tênis 42 por 300". */
-function isModelOrSize(piece: Piece): boolean {
-  if (
-    /^[48]k$/i.test(piece.text) &&
-    /tv|monitor|camera|polegadas|\d$/.test(piece.previous?.key ?? '')
-  )
-    return true;
-  const lastWordBefore = piece.previous?.key.split(' ').at(-1) ?? '';
-  if (MODEL_NAMES.has(lastWordBefore) && Number(piece.key) < 30) return true;
-  return isLabel(piece.previous) && hasPriceNext(piece) && piece.next?.key !== '99';
+/** "iPhone 15", "PETR4", "TV 4K". */
+function isModel(piece: Piece): boolean {
+  const { previous, text, start } = piece;
+  if (!previous) return false;
+  if (/^[48]k$/i.test(text)) return /tv|monitor|camera|polegadas|\d$/.test(previous.key);
+  const endsUnknownWord =
+    isLabel(previous) && !previous.term && previous.start + previous.text.length === start;
+  return (
+    valueOf(piece) < 30 &&
+    (endsUnknownWord || MODEL_NAMES.has(previous.key.split(' ').at(-1) ?? ''))
+  );
+}
+
+/** "Tênis 42 por 300", "ibuprofeno 600 com 20 comprimidos". */
+function isSize(piece: Piece): boolean {
+  const { previous, next } = piece;
+  const hasPackSize = next?.key === 'com' && next.next?.amount !== undefined;
+  return isLabel(previous) && (hasPackSize || (hasPriceNext(piece) && next?.key !== '99'));
 }
 
 /** "Condomínio do apto 142, bloco 3". */
@@ -88,7 +102,7 @@ function isAddress({ previous }: Piece, hasRival: boolean): boolean {
 /** "Peguei duas", "fomos em três", "os dois". */
 function isHeadcount(piece: Piece): boolean {
   if (/^duas$/i.test(piece.text)) return true;
-  const isSmall = Number(piece.key) <= (/\d/.test(piece.text) ? 6 : 9);
+  const isSmall = valueOf(piece) <= (/\d/.test(piece.text) ? 6 : 9);
   if (!isSmall || piece.previous?.term) return false;
   if (/^(divid|rach)/.test(piece.previous?.previous?.key ?? '')) return true;
   const isPriced =
@@ -115,12 +129,13 @@ export function settleBareNumbers(pieces: Piece[], today: Day): void {
       Object.assign(piece, { amount: undefined, kind: 'word', term: RIDE_APP });
     } else if (
       isYear(piece, hasRival, today) ||
-      isModelOrSize(piece) ||
+      isModel(piece) ||
+      isSize(piece) ||
       isAddress(piece, hasRival)
     ) {
       Object.assign(piece, { amount: undefined, kind: 'word' });
     } else if (isCount(piece, hasRival) || isHeadcount(piece)) {
-      Object.assign(piece, { amount: undefined, count: Number(piece.key.replace('.', '')) });
+      Object.assign(piece, { amount: undefined, count: valueOf(piece) });
     }
   }
 }

@@ -55,6 +55,9 @@ export const AMOUNT_RULES: Rule[] = [
     marked,
   ),
   rule(String.raw`(\d+) (?:${MONEY_WORD} )?e meio`, ([reais = '']) => marked([reais, '50'])),
+  rule(String.raw`(\d) , (\d\d) ${MONEY_WORD}`, (digits) =>
+    either([digits.join(','), digits[1] ?? '']),
+  ),
   // A space that slipped in beside the comma: "118, 50".
   rule(String.raw`${CURRENCY}?([\d.]+) , (\d\d)(?: ${MONEY_WORD}|(?= $| [.!\n] ))`, marked),
   rule(String.raw`(?:${CURRENCY}|(?<=(?:gastei|paguei|recebi) ))([\d.]+) , (\d\d)${THEN}`, marked),

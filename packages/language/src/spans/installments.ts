@@ -2,7 +2,7 @@ import { NOT_AFTER_CURRENCY, NOT_MONEY } from './shapes.ts';
 import { ignore, rule, type Rule, type Span } from './span.ts';
 
 const PART = '(?:parcelas?|prestacao|prestacoes)';
-const TIMES = '(?:vezes|veze|vez|veis|vzs|vz)';
+const TIMES = '(?:vezes|veze|vez|veis|vzs|vz)(?: iguais| fixas)*';
 const COUNT = String.raw`${NOT_AFTER_CURRENCY}([1-9]\d{0,2})`;
 
 function installmentsOf([count]: string[]): Span {
@@ -33,11 +33,11 @@ export const INSTALLMENT_RULES: Rule[] = [
     installmentsOf,
   ),
   rule(
-    String.raw`${COUNT} ${TIMES}(?= (?:iguais |fixas )?(?:de )?[$\d]| sem juros | no (?:cartao|credito|carne|boleto) )`,
+    String.raw`${COUNT} ${TIMES}(?= (?:de )?[$\d]| sem juros | no (?:cartao|credito|carne|boleto) )`,
     installmentsOf,
   ),
   rule(String.raw`(?<=\d[.,]\d\d |\d{3} )x (\d\d?)`, installmentsOf),
-  rule(`${COUNT} x`, installmentsOf),
+  rule(`${COUNT} x(?: iguais| fixas)?`, installmentsOf),
   // A bill is split among a few people, and a purchase into more months.
   rule(
     String.raw`(?<=(?:dividi|fiz|passei) em )([5-9]|1[0-2]|18|24)${NOT_MONEY}(?! [a-z]+s )`,

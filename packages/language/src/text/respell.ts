@@ -32,6 +32,9 @@ function followsDay(tokens: Token[], index: number): boolean {
 export function respell(tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
     if (token.kind !== 'word') return token;
+    // "Moto G35" is a phone, whatever its number.
+    if (tokens[index - 1]?.key === 'moto' && /^[ge]\d+$/.test(token.key))
+      return { ...token, key: 'g' };
     const month = SHORT_MONTHS.get(token.key);
     const key = month && followsDay(tokens, index) ? month : respellWord(token.key);
     return key === token.key ? token : { ...token, key };

@@ -68,6 +68,8 @@ export const CONTEXT_RULES: ContextRule[] = [
   { turns: ['food'], into: 'groceries', when: 'boughtThere' },
   // picanha no restaurante
   { turns: ['groceries'], into: 'food', when: 'boughtThere' },
+  // passagem pra Lisboa
+  { turns: ['transport'], into: 'travel', when: 'itsOwner' },
   // edredom na lavanderia
   { turns: ['shopping', 'transport'], into: 'housing', when: 'boughtThere' },
   // lâmpada do carro

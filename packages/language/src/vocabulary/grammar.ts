@@ -37,5 +37,7 @@ export const PLAIN_WORDS = setOf(`
   to, teve, houve, rolou, dinheiro, se eu nao me engano, se nao me falha a memoria, se possivel,
   se puder, se deus quiser, o veio, meu veio, hora do almoco, horario de almoco, horario do almoco,
   depois do almoco, antes do almoco, depois da janta, depois da aula, depois da academia,
-  depois do treino, depois da missa, depois do culto,
+  depois do treino, depois da missa, depois do culto, na hora do almoco, quase esqueco,
+  quase esqueci, quase que esqueco, quase me esqueco, ia esquecendo, ja ia esquecendo,
+  antes que eu esqueca, se liga, ta ligado,
 `);

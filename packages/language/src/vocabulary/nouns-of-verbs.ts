@@ -8,6 +8,7 @@ export const NOUN_OF_VERB = headingsOf({
   Combustível: 'abasteci, abastecemos, abastecer, enchi o tanque, completei o tanque',
   Estacionamento: 'estacionei',
   Doação: 'doei, doamos',
+  Anúncio: 'impulsionei',
   Aposta: 'apostei',
   Venda: 'vendi, vendemos',
   Faturamento: 'faturei, faturamos, faturou, apurei',

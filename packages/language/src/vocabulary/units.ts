@@ -27,7 +27,7 @@ export const NUMBERED_THINGS = list(`
   nsu, aut, autorizacao, autenticacao, nf, nfe, ramal, ligue, ddd, br, km, aro, tamanho, tam, fator,
   fps, versao, capitulo, pagina, episodio, temporada, salmo, versiculo, nivel, fase, top, turma,
   portao de embarque, poltrona, guiche, rodada, leito, andar, rota, ultimas, primeiras, proximos,
-  proximas, maiores, hino, artigo, lei, questao, exercicio, licao, assento,
+  proximas, maiores, hino, artigo, lei, questao, exercicio, licao, assento, erro,
 `);
 
 /** A small number after one of these is a model or a size, where a large one is a price. */

@@ -46,7 +46,7 @@ export const businessCosts: Topic = {
     terceirizado, gestor de tráfego, gestora de tráfego, social media, gráfica, transportadora,
     coworking, tratorista, vaqueiro, agrônomo, agrônoma,
 
-    atendente, balconista, vendedora, peão, carregador de feira, representante,
+    balconista, peão, carregador de feira, representante,
   `,
   merchants: `
     Google Ads, Meta Ads, Facebook Ads, Facebk, Instagram Ads, TikTok Ads, Mercado Ads,
@@ -72,5 +72,7 @@ export const businessCosts: Topic = {
     chapa, carga, repus, repor,
 
     nota fiscal, sistema, atender,
+
+    vendedora, atendente,
   `,
 };

@@ -11,6 +11,8 @@ export const business: Topic = {
   `,
   places: `
     cliente, freguês, freguesa, aluno, aluna, paciente, passageiro, passageira, contratante,
+
+    pago pelo cliente, paga pelo cliente, foi paga pelo cliente, foi pago pelo cliente,
   `,
   hints: `
     faturei, faturamos, faturou, apurei, lucrei, cobrei, atendi, entreguei, rodando, rodei, vendendo,

@@ -60,5 +60,7 @@ export const education: Topic = {
     semestre, impressão, borracha, calculadora, uniforme, treinamento,
 
     📚,
+
+    fac,
   `,
 };

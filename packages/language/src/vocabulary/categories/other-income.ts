@@ -12,4 +12,7 @@ export const otherIncome: Topic = {
 
     pensão alimentícia, pensão das crianças, pensão do filho, pensão da filha, pensão dos meninos,
   `,
+  hints: `
+    aluguel, inquilino, inquilina, hóspede, Airbnb,
+  `,
 };

@@ -39,6 +39,8 @@ export const personalCare: Topic = {
     pomada de assadura,
 
     chapinha, navalhado, preenchimento, corretivo, algodão, enxaguante, beleza,
+
+    cabelo na régua,
   `,
   places: `
     salão, salão de beleza, barbearia, barbeiro, barbeira, barber, barbershop, cabeleireiro,

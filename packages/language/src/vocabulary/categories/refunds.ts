@@ -11,6 +11,8 @@ export const refunds: Topic = {
     restituiu, restituíram,
 
     parte dele, parte dela, parte deles, parte delas,
+
+    fui ressarcido, fui ressarcida, indenizou,
   `,
   hints: `
     devia, devendo, emprestei, emprestado, parte, metade, racha, rateio, voltou, voltaram,

@@ -8,10 +8,12 @@ export const salary: Topic = {
     terço de férias, rescisão, aposentadoria, bolsa do estágio, bolsa-auxílio, dissídio, retroativo,
 
     proventos de aposentadoria,
+
+    faz-me rir,
   `,
   hints: `
     pagamento, vale, quinzena, férias, décimo, empresa, firma, patrão, patroa, trabalho, emprego, estágio, plantão,
-    INSS, prefeitura, folha, vale-alimentação, vale-refeição, vale-transporte, insalubridade, faz-me rir,
+    INSS, prefeitura, folha, vale-alimentação, vale-refeição, vale-transporte, insalubridade,
 
     folga, complemento,
 

@@ -82,6 +82,8 @@ export const shopping: Topic = {
 
     amplificador, pedal de guitarra, pedaleira, instrumento, instrumento musical, mesa de som,
     esteira, esteira ergométrica, bicicleta ergométrica, anilha, halter,
+
+    PS5, PS4,
   `,
   places: `
     shopping, loja de roupa, loja de calçados, loja de departamento, loja de móveis,
@@ -122,5 +124,7 @@ export const shopping: Topic = {
     cama, Alexa, Pandora, macaquinho, cadeira,
 
     eletro, modas, confecções, variedades, store, shop,
+
+    meias,
   `,
 };

@@ -45,7 +45,7 @@ export const travel: Topic = {
 
     Localiza, Unidas, ✈, 🏨,
 
-    despachei, aeroporto, Gramado, Porto Seguro, Porto de Galinhas, Maceió, Noronha,
+    despachei, Gramado, Porto Seguro, Porto de Galinhas, Maceió, Noronha,
     Fernando de Noronha, Caldas Novas, Foz do Iguaçu, Jericoacoara, Maragogi, Búzios,
     Campos do Jordão, Balneário Camboriú, Floripa, Lisboa, Portugal, Paris, Europa, Orlando, Miami,
     Cancún, Buenos Aires, Bariloche, Chile, Argentina, Nordeste,

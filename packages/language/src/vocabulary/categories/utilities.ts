@@ -28,6 +28,8 @@ export const utilities: Topic = {
     crédito da Claro, conta da Vivo, fatura da Vivo, plano da Vivo, recarga da Vivo, recarga Vivo,
     crédito da Vivo, conta da TIM, fatura da TIM, plano da TIM, recarga da TIM, recarga TIM,
     crédito da TIM, conta da Oi, fatura da Oi, plano da Oi, recarga da Oi,
+
+    garrafão de água, garrafão,
   `,
   places: `
     companhia de energia, cia de energia, distribuidora de energia, concessionária de energia,

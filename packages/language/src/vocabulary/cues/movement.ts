@@ -17,7 +17,8 @@ export const MOVEMENT_CUES = {
     recebemos o pagamento, recebeu de mim, me roubaram, me assaltaram, me multaram, me vendeu,
     me venderam, me fez por, me tiraram, me tirou, me descontaram, me descontou, me mordeu,
     me depenou, ressarci, restitui, indenizei, cobri, pagamento de fatura recebido,
-    pagamento da fatura recebido,
+    pagamento da fatura recebido, fiz o reembolso, fiz um reembolso, fiz o estorno, fiz um estorno,
+    fiz a devolucao do dinheiro, fiz o repasse, fiz um adiantamento, fiz o acerto,
   `,
   /** The same, but a number right after may count the goods. */
   bought: `
