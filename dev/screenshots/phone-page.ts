@@ -19,7 +19,11 @@ async function serveBundle(route: Route, bundleDir: string): Promise<void> {
 
 /** Inter stands in for the phone's typeface, under a name that react-native-web asks for. */
 export async function dressAsPhone(page: Page): Promise<void> {
-  const rules = ['* { outline: none }', 'input, textarea { min-width: 0 }'];
+  const rules = [
+    '* { outline: none }',
+    'input, textarea { min-width: 0 }',
+    'textarea { field-sizing: content }',
+  ];
   for (const [weight, style] of Object.entries(FONTS)) {
     const file = `@expo-google-fonts/inter/${weight}${style}/Inter_${weight}${style}.ttf`;
     const path = fileURLToPath(import.meta.resolve(file));

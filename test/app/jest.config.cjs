@@ -31,5 +31,7 @@ module.exports = {
   rootDir: '../..',
   projects: [project('ios'), project('android')],
   testTimeout: 60_000,
+  // The default leaves a core free, which on two cores means one file at a time.
+  maxWorkers: '100%',
   globalSetup: '<rootDir>/test/app/start-host.cjs',
 };

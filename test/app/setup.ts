@@ -18,6 +18,9 @@ jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
 // The preset stubs fetch, and Expo keeps Node's own under this name.
 globalThis.fetch = Reflect.get(globalThis, 'originalfetch');
 
+// React takes a stack trace for every element, and Jest's depth of 100 makes that slow.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
