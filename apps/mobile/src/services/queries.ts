@@ -14,7 +14,6 @@ const LARGEST_PAGE = 200;
 
 interface QueryOptions {
   query?: Query;
-  enabled?: boolean;
   /** Keeps the last result on screen while the one for a changed path or query loads. */
   keepPrevious?: boolean;
 }
@@ -22,14 +21,13 @@ interface QueryOptions {
 export function useApiQuery<Body>(
   path: string,
   schema: z.ZodType<Body>,
-  { query = {}, enabled, keepPrevious }: QueryOptions = {},
+  { query = {}, keepPrevious }: QueryOptions = {},
 ): UseQueryResult<Body> {
   const api = useApi();
   return useQuery({
     queryKey: [path, query],
     queryFn: () => api.get(withQuery(path, query), schema),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    enabled,
   });
 }
 

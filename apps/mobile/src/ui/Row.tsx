@@ -56,19 +56,19 @@ export function RowFrame({
 export interface RowProps extends RowFrameProps {
   title: string;
   note?: ReactNode;
-  /** Stands at the right, or under the title when text is large. */
+  /** Stands at the right, or under the title when it is long or text is large. */
   value?: ReactNode;
 }
 
 /** Its children, such as a progress bar, go under the title and value. */
 export function Row({ title, note, value, children, ...frame }: RowProps): ReactNode {
-  const stacked = useLargeText();
+  const largeText = useLargeText();
   return (
     <RowFrame {...frame}>
       <Column gap="s">
-        <Inline style={stacked && styles.stacked}>
-          <Column grow={!stacked}>
-            <Text weight="500" numberOfLines={stacked ? undefined : 3}>
+        <Inline wrap style={styles.line}>
+          <Column style={[styles.titles, largeText && styles.wholeLine]}>
+            <Text weight="500" numberOfLines={largeText ? undefined : 3}>
               {title}
             </Text>
             {typeof note === 'string' ? <Text variant="note">{note}</Text> : note}
@@ -92,5 +92,7 @@ const styles = StyleSheet.create({
   },
   hairline: { position: 'absolute', top: 0, left: space.l, right: 0, borderTopWidth: 1 },
   afterTile: { left: space.l + size.tile + space.m },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
+  line: { rowGap: space.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
+  wholeLine: { flexBasis: '100%' },
 });

@@ -1,64 +1,36 @@
-import { countOf } from '@foiquanto/domain/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '../../services/signed-in.ts';
 import { Group } from '../../ui/Group.tsx';
-import { Row } from '../../ui/Row.tsx';
+import { Row, type RowProps } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { PLAN_NAMES } from '../billing/CurrentPlan.tsx';
 import { useAccountsNote, useWhatsAppNote } from './notes.ts';
 
 export function MoreScreen(): ReactNode {
   const { level, streakDays, plan, email } = useUser();
-  const streak = streakDays > 0 ? ` · ${countOf(streakDays, 'dia seguido', 'dias seguidos')}` : '';
+  const numbers = useWhatsAppNote();
+  const accounts = useAccountsNote();
+  const streak = streakDays > 1 ? ` · ${streakDays} dias seguidos` : '';
+  const progress = `Nível ${level}${streak}`;
   return (
     <Screen title="Mais">
       <Group>
-        <Row
-          icon="logo-whatsapp"
-          look="gain"
-          title="WhatsApp"
-          note={useWhatsAppNote()}
-          onPress={() => router.navigate('/whatsapp')}
-        />
-        <Row
-          icon="wallet"
-          look="brand"
-          title="Contas e cartões"
-          note={useAccountsNote()}
-          onPress={() => router.navigate('/accounts')}
-        />
+        <Place to="/whatsapp" icon="logo-whatsapp" look="gain" title="WhatsApp" note={numbers} />
+        <Place to="/accounts" icon="wallet" look="brand" title="Contas e cartões" note={accounts} />
       </Group>
       <Group>
-        <Row
-          icon="trophy"
-          look="caution"
-          title="Conquistas"
-          note={`Nível ${level}${streak}`}
-          onPress={() => router.navigate('/rewards')}
-        />
-        <Row
-          icon="document-text"
-          look="brand"
-          title="Relatórios"
-          note="Em PDF ou Excel"
-          onPress={() => router.navigate('/reports')}
-        />
+        <Place to="/rewards" icon="trophy" look="caution" title="Conquistas" note={progress} />
+        <Place to="/reports" icon="document" look="brand" title="Relatórios" note="PDF ou Excel" />
       </Group>
       <Group>
-        <Row
-          icon="star"
-          title="Seu plano"
-          note={PLAN_NAMES[plan]}
-          onPress={() => router.navigate('/billing')}
-        />
-        <Row
-          icon="settings"
-          title="Ajustes"
-          note={email}
-          onPress={() => router.navigate('/settings')}
-        />
+        <Place to="/billing" icon="star" title="Seu plano" note={PLAN_NAMES[plan]} />
+        <Place to="/settings" icon="settings" title="Ajustes" note={email} />
       </Group>
     </Screen>
   );
+}
+
+function Place({ to, ...row }: RowProps & { to: string }): ReactNode {
+  return <Row {...row} onPress={() => router.navigate(to)} />;
 }

@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
-  Keyboard,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -41,7 +40,6 @@ export function SheetFrame({ title, onClose, children, onTop }: SheetFrameProps)
   const heading = useRef<NativeText>(null);
 
   useEffect(() => {
-    Keyboard.dismiss();
     if (heading.current) AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
   }, []);
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface SheetContent {
@@ -15,7 +16,9 @@ export const useOpenSheets = create<{ sheets: ReadonlyMap<string, SheetContent> 
 
 /** Opens a sheet over the others, or replaces the content of the open one with this id. */
 export function showSheet(id: string, content: SheetContent): void {
-  useOpenSheets.setState(({ sheets }) => ({ sheets: new Map(sheets).set(id, content) }));
+  const { sheets } = useOpenSheets.getState();
+  if (!sheets.has(id)) Keyboard.dismiss();
+  useOpenSheets.setState({ sheets: new Map(sheets).set(id, content) });
 }
 
 export function hideSheet(id: string): void {
