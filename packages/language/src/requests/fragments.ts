@@ -2,6 +2,7 @@ import { readPieces } from '../pieces/read-pieces.ts';
 import type { Sender } from '../reading.ts';
 import { correctionOf, LATEST, saysSomething } from './correction.ts';
 import { NOT } from './phrases/amendments.ts';
+import { readMoneyQuestion } from './questions.ts';
 import type { Amendment } from './request.ts';
 import { newPrice, newPurpose, readValue } from './value.ts';
 import { has, textOf, type Word } from './words.ts';
@@ -19,6 +20,9 @@ export function readAfterthought(words: Word[], sender: Sender): Amendment | nul
   // Nearly every entry passes through here, so one quick look turns those away.
   const pieces = readPieces(textOf(words), { ...sender, tense: 'past' });
   if (has(words, NOT) || pieces.some(({ amount }) => amount)) return null;
+
+  // "Gastos de ontem" asks for a total.
+  if (readMoneyQuestion(words, sender, false)) return null;
 
   const { details, loose } = readValue(words, sender);
   const added = { ...details, type: null };

@@ -83,7 +83,7 @@ function directionIn(words: Word[]): CategoryType | null {
 /** A question about the user's own money. Nouns such as "saldo" need no question around them. */
 export function readMoneyQuestion(words: Word[], sender: Sender, isAsked: boolean): Request | null {
   const asksFor = (book: Phrases): boolean =>
-    isAsked ? has(words, book) : opensWith(trim(words, GLUE), book);
+    isAsked ? has(words, book) : opensWith(words, book) || opensWith(trim(words, GLUE), book);
   const type = directionIn(words);
   const scope = readScope(words, sender);
 
@@ -91,9 +91,13 @@ export function readMoneyQuestion(words: Word[], sender: Sender, isAsked: boolea
   if (asksFor(OVERVIEW)) return { kind: 'overview', scope };
 
   // "Últimos 7 dias" is a period, and "últimos 7 gastos" a list.
-  const last = scope.period === null && asksFor(LAST) ? around(words, LAST) : null;
+  const last =
+    scope.period === null && (asksFor(LAST) || has(words, SPEND_NOUNS))
+      ? around(words, LAST)
+      : null;
   if (last || asksFor(LATEST)) {
-    return { kind: 'latest', type, count: Math.floor(Number(last?.after[0]?.key)) || null, scope };
+    const count = Number(last?.after[0]?.key) || Number(last?.before.at(-1)?.key);
+    return { kind: 'latest', type, count: Math.floor(count) || null, scope };
   }
 
   const asksTotal = isAsked || asksFor(SPEND_NOUNS) || asksFor(INCOME_NOUNS);

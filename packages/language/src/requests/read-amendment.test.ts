@@ -18,6 +18,8 @@ test.each([
   'muda o valor p/ 45',
   'era 3x de 15',
   '*45',
+  'não, 45',
+  'era 45 em vez de 40',
 ])('"%s" corrects the amount to 45', (text) => {
   expect(read(text)).toMatchObject({
     kind: 'correction',
@@ -46,6 +48,8 @@ test.each([
   'apaga isso aí por favor',
   'pode apagar o último?',
   'não, cancela',
+  'apaga a última despesa',
+  'foi sem querer',
   'errei, desfaz',
 ])('"%s" undoes the latest', (text) => {
   expect(read(text)).toMatchObject({ kind: 'undo', subject: { words: [] } });
@@ -62,6 +66,8 @@ test.each([
   'não apaga',
   'foi 45?',
   'até amanhã',
+  'gastos de ontem',
+  'total de ontem',
   'gastei 210 ou melhor 220 no mercado',
   'foi segunda não foi terça terça eu botei cem de gasolina',
   'o freezer à vista era 2100, comprei em 12 de 199',

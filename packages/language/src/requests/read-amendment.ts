@@ -19,8 +19,12 @@ import {
   type Word,
 } from './words.ts';
 
-/** How people fix a typo in a chat: "*45". */
-const STARRED = /^(?:\*[^*\s]+|[^*\s]+\*)$/;
+/** How people fix a typo in a chat: "*45", "45*", "não, 45". */
+const RETYPED = [
+  /^\*[^*\s]+$/,
+  /^[^*\s]+\*$/,
+  /^(?:n[aã]o|op[sa]|desculpa),? (?:r\$ ?)?\d[\d.,]*$/i,
+];
 
 /** In the middle, a regret mends the message itself: "gastei 210, ou melhor, 220". */
 function ownsUp(words: Word[]): boolean {
@@ -43,7 +47,7 @@ export function readAmendment(text: string, sender: Sender, isQuoting: boolean):
   const ordered = readAdjustment(said, sender) ?? readOrder(order, sender);
   if (ordered || text.includes('?')) return ordered;
 
-  const isDeclared = isQuoting || ownsUp(words) || STARRED.test(text.trim());
+  const isDeclared = isQuoting || ownsUp(words) || RETYPED.some((shape) => shape.test(text.trim()));
   if (has(said, LINKING)) return readStatement(said, sender, isDeclared);
   return isDeclared ? readFragment(said, sender) : readAfterthought(said, sender);
 }

@@ -21,6 +21,8 @@ test.each([
 });
 
 test.each([
+  ['meus 10 últimos gastos', { kind: 'latest', count: 10 }],
+  ['total do mês', { kind: 'total' }],
   ['qual meu saldo', { kind: 'balance' }],
   ['quanto tá a fatura?', { kind: 'balance', scope: { onCards: true } }],
   ['quais foram meus últimos 5 gastos?', { kind: 'latest', count: 5 }],

@@ -2,7 +2,7 @@ import { findMentions } from '../mentions.ts';
 import type { Sender } from '../reading.ts';
 import { correctionOf } from './correction.ts';
 import { looseWords, readAsPayment, readDetails } from './details.ts';
-import { FIELDS, NOT } from './phrases/amendments.ts';
+import { FIELDS, NOT, RATHER_THAN } from './phrases/amendments.ts';
 import { IN_ONE_PAYMENT, POINTERS, SAYS_EXPENSE, SAYS_INCOME } from './phrases/common.ts';
 import type { Amendment, Details, Subject } from './request.ts';
 import { around, textOf, without, type Word } from './words.ts';
@@ -19,7 +19,7 @@ export interface Value {
 
 /** In "45 e não 40", the part that is not denied. */
 function affirmed(words: Word[]): Word[] {
-  const denial = around(words, NOT);
+  const denial = around(words, RATHER_THAN);
   return denial && denial.before.length > 0 ? denial.before : without(words, NOT);
 }
 

@@ -1,13 +1,4 @@
-import {
-  fill,
-  launch,
-  openApp,
-  see,
-  seeNo,
-  startServer,
-  tap,
-  untilKept,
-} from '@foiquanto/test/app';
+import { fill, launch, openApp, see, startServer, tap, untilKept } from '@foiquanto/test/app';
 import { screen } from '@testing-library/react-native';
 
 async function openChat(path = '/chat') {
@@ -69,7 +60,7 @@ test('a quick reply answers the question and takes the choices away', async () =
   await tap('Recebi');
 
   await see('Receita anotada');
-  await seeNo('Deixa pra lá');
+  expect(screen.queryByText('Deixa pra lá')).toBeNull();
 });
 
 test('the history and an unsent message outlast a restart, and the retry saves it once', async () => {

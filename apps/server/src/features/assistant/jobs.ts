@@ -33,12 +33,8 @@ async function purge(
   while (!signal.aborted && removal.run().changes > 0) await setImmediate();
 }
 
-export const assistantJobs: Job[] = [
-  {
-    name: 'purge-chat',
-    everyMs: HOUR_MS,
-    async run(ctx, signal) {
-      for (const expiring of EXPIRING) await purge(ctx, expiring, signal);
-    },
-  },
-];
+async function purgeChat(ctx: Context, signal: AbortSignal): Promise<void> {
+  for (const expiring of EXPIRING) await purge(ctx, expiring, signal);
+}
+
+export const assistantJobs: Job[] = [{ name: 'purge-chat', everyMs: HOUR_MS, run: purgeChat }];

@@ -5,7 +5,8 @@ export const UNDO = phrases(`
   excluir, exclua, deleta, deletar, delete, remove, remover, remova, cancela, cancelar, cancele,
   anula, anular, desconsidera, desconsidere, desconsiderar, desmarca, desmarcar, desmarque, ignora,
   ignore, esquece isso, esquece esse, tira isso, tira esse, tira essa, tira o, tira a,
-  não era pra anotar, não anota, não precisa anotar
+  não era pra anotar, não anota, não precisa anotar,
+  foi sem querer, mandei sem querer
 `);
 
 /** Orders, followed by what to change and then `INTO`: "muda a data pra ontem". */
@@ -53,6 +54,7 @@ export const LINKING = phrases(
 export const LEAD_INS = phrases('o, a, os, as, e, mas, aliás, só que, acho que');
 
 export const NOT = phrases('não');
+export const RATHER_THAN = phrases('não, em vez de, ao invés de, no lugar de');
 
 export const ADD = phrases(`
   soma, somar, some, soma mais, some mais, acrescenta, acrescente, acrescentar, acrescenta mais,

@@ -14,7 +14,8 @@ export const POINTERS = phrases(`
   nele, nela, desse, dessa, deste, disso, dele, dela, aí, aqui, anterior, de cima, tudo, todos,
   todas, os dois, as duas, ambos, gasto, gastos, lançamento, lançamentos, registro, registros,
   transação, anotação, item, mensagem, que mandei, que eu mandei, que anotei, que você anotou,
-  que acabei de mandar, que eu acabei de mandar
+  que acabei de mandar, que eu acabei de mandar,
+  despesa, essa compra, última compra, duplicado, repetido, que tá duplicado, que tá repetido
 `);
 
 /** Words that hold a phrase together and name nothing. */
@@ -38,7 +39,7 @@ const RECEIVING = `
 `;
 
 export const MOVING_VERBS = phrases(`${PAYING}, ${RECEIVING}`);
-export const SAYS_EXPENSE = phrases(`${PAYING}, despesa, saída, um gasto`);
+export const SAYS_EXPENSE = phrases(`${PAYING}, pago, despesa, saída, um gasto`);
 export const SAYS_INCOME = phrases(`${RECEIVING}, receita, uma entrada, recebido, recebimento`);
 
 export const IN_ONE_PAYMENT = phrases('à vista, sem parcelar, sem parcelas');

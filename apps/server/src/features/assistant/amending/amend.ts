@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@foiquanto/domain/time';
-import type { Amendment, Subject } from '@foiquanto/language';
+import type { Amendment } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { CONVERSATION_GAP_MS } from '../conversations.ts';
 import { ageOf, earlierExchanges, findExchange } from '../exchanges.ts';
@@ -25,16 +25,22 @@ interface Target {
   ageMs: number;
 }
 
-function exchangesInReach(ctx: Context, turn: Turn): ExchangeRow[] {
+/** A bare "ontem" speaks of a record only straight after it, not after a question about totals. */
+function lookbackFor({ subject, canStandAlone }: Amendment): number {
+  const namesNothing = subject.words.length === 0 && subject.amountCents === null;
+  return canStandAlone && namesNothing ? 1 : LOOKBACK;
+}
+
+function exchangesInReach(ctx: Context, turn: Turn, amendment: Amendment): ExchangeRow[] {
   const { quotedId } = turn.message;
-  if (quotedId === undefined) return earlierExchanges(ctx, turn, LOOKBACK);
+  if (quotedId === undefined) return earlierExchanges(ctx, turn, lookbackFor(amendment));
   const quoted = findExchange(ctx, turn.user, quotedId);
   return quoted ? [quoted] : [];
 }
 
-function findTarget(ctx: Context, turn: Turn, subject: Subject): Target | null {
-  for (const exchange of exchangesInReach(ctx, turn)) {
-    const saved = select(savedBy(ctx, turn.user, exchange.reply), subject);
+function findTarget(ctx: Context, turn: Turn, amendment: Amendment): Target | null {
+  for (const exchange of exchangesInReach(ctx, turn, amendment)) {
+    const saved = select(savedBy(ctx, turn.user, exchange.reply), amendment.subject);
     const ageMs = turn.message.quotedId === undefined ? ageOf(exchange, turn) : 0;
     if (saved.length > 0) return { saved, ageMs };
   }
@@ -66,7 +72,7 @@ function apply(ctx: Context, turn: Turn, saved: Saved[], amendment: Amendment): 
 
 /** Undoes or corrects. Null when the words turn out to be a message of their own. */
 export function amend(ctx: Context, turn: Turn, amendment: Amendment): Outcome | null {
-  const target = findTarget(ctx, turn, amendment.subject);
+  const target = findTarget(ctx, turn, amendment);
   if (target && target.ageMs <= AMEND_WINDOW_MS) return apply(ctx, turn, target.saved, amendment);
 
   const isFreshInMind = target !== null && target.ageMs < CONVERSATION_GAP_MS;

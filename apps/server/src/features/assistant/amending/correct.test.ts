@@ -148,3 +148,13 @@ test('an entry that quotes anything but a confirmation is a new record', () => {
 
   expect(quote(write('oi'), 'gastei 50')).toMatch(/^Anotado/);
 });
+
+test('"e ontem" after a question about totals moves no record', () => {
+  const { say, records } = startChat();
+  say('táxi 40');
+  say('quanto gastei hoje');
+
+  say('e ontem');
+
+  expect(records()).toMatchObject([{ date: '2027-01-14' }]);
+});

@@ -23,6 +23,7 @@ test.each([
     'Você gastou R$ 300,00 com Mercado em dezembro de 2026.',
   ],
   ['quanto gastei no inter?', 'Você gastou R$ 100,00 em janeiro no cartão Inter.'],
+  ['quanto gastei com farmácia?', 'Não há gastos com "farmácia" em janeiro.'],
   ['quanto gastei com lazer?', 'Não há gastos com Lazer em janeiro.'],
   ['quanto recebi esse mês?', 'Você recebeu R$ 2.000,00 em janeiro.'],
   [

@@ -2,6 +2,7 @@ import type { TransactionFilter } from '@foiquanto/contracts/transactions';
 import { monthOf, monthPeriod, type Period } from '@foiquanto/domain/calendar';
 import { FALLBACK_CATEGORY, type CategoryType } from '@foiquanto/domain/categories';
 import { formatMoney, sumCents } from '@foiquanto/domain/money';
+import { fold } from '@foiquanto/domain/text';
 import { sharesWord, type Scope } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { getCategory } from '../../categories/categories.ts';
@@ -41,9 +42,12 @@ function total(
   return sumCents(about.map(({ amountCents }) => amountCents));
 }
 
-function purposeOf(ctx: Context, user: UserRow, { categoryId, topic }: Scope): string {
+function purposeOf(ctx: Context, { user, text }: Turn, { categoryId, topic }: Scope): string {
   if (categoryId !== null) return getCategory(ctx, user, categoryId).name;
-  return topic === null ? '' : `"${topic}"`;
+  if (topic === null) return '';
+  // The topic has lost its accents and capitals, which the message still has.
+  const start = fold(text).indexOf(topic);
+  return `"${start < 0 ? topic : text.normalize().slice(start, start + topic.length)}"`;
 }
 
 export function answerTotal(ctx: Context, turn: Turn, type: CategoryType, scope: Scope): Reply {
@@ -57,7 +61,7 @@ export function answerTotal(ctx: Context, turn: Turn, type: CategoryType, scope:
   const cents = sum(scope.categoryId ?? undefined, scope.topic);
 
   const { verb, noun, preposition } = WORDS[type];
-  const purpose = purposeOf(ctx, user, scope);
+  const purpose = purposeOf(ctx, turn, scope);
   const result = cents > 0 ? `Você ${verb} ${formatMoney(cents)}` : `Não há ${noun}`;
   const about = purpose && `${preposition} ${purpose}`;
   const answer = `${sentences(result, about, inPeriod(period, today), label)}.`;
