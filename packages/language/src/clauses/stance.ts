@@ -1,3 +1,4 @@
+import { isDecisive } from '../lexicon/terms.ts';
 import {
   hasCue,
   isCue,
@@ -63,7 +64,7 @@ function endsInDenial(pieces: Piece[]): boolean {
 /** "Ganhei um tênis de 300" or "me pagou um almoço" brings goods, not money. */
 function isGoods({ next: article }: Piece): boolean {
   const term = /^(um|uma)$/.test(article?.key ?? '') ? article?.next?.term : undefined;
-  return term?.expense !== undefined && !term.income;
+  return isDecisive(term) && (term?.income?.rank ?? 'hint') === 'hint';
 }
 
 function stanceOfOthers(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {

@@ -5,6 +5,7 @@ import {
 } from '@foiquanto/domain/categories';
 import { hasCue, isLedBy, type Piece } from '../pieces/piece.ts';
 import { CONTEXT_RULES, INCOME_FOR, WORKPLACES, type ContextRule } from '../vocabulary/context.ts';
+import { GIG_APPS } from '../vocabulary/earning.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import type { Story } from './claim.ts';
 
@@ -74,7 +75,13 @@ function inferIncome({ governor, pieces }: Story): CategoryKey {
     return /^((o )?meus?|minhas?|noss[oa]|o|a|aquel[ea])$/.test(sold.next?.key ?? '')
       ? 'otherIncome'
       : 'business';
-  if (pieces.some(tellsOfWork)) return 'business';
+  const isFromApp = pieces.some(
+    (piece) =>
+      GIG_APPS.has(piece.key) &&
+      piece.term &&
+      (piece.previous?.key !== 'do' || !hasCue(pieces, 'toMe')),
+  );
+  if (isFromApp || pieces.some(tellsOfWork)) return 'business';
 
   const forWhat = pieces.find(
     (piece) => piece.term?.expense && /^d[oa]s?$/.test(piece.previous?.key ?? ''),

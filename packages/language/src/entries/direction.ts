@@ -49,13 +49,14 @@ function directionOfNouns(pieces: Piece[]): CategoryType | undefined {
 
 /** "Fiz 290 de corrida" is takings, "fiz 290 de mercado" is spending, and "fiz 290" may be either. */
 function directionOfTakings({ verb, pieces }: Clause): Direction {
-  const isByWorking = verb?.key === 'fez' || pieces.some((piece) => /..[aei]ndo$/.test(piece.key));
-  if (isByWorking || pieces.some((piece) => piece.term?.income ?? GIG_APPS.has(piece.key)))
-    return 'income';
-  const isSpent = pieces.some(
-    (piece) => piece.term ?? isCue(piece, 'outflow', 'settled', 'savings'),
-  );
-  return isSpent ? 'expense' : null;
+  const isWork = ({ key, term }: Piece): boolean =>
+    /..[aei]ndo$/.test(key) ||
+    GIG_APPS.has(key) ||
+    (term?.income !== undefined && (term.expense?.rank ?? 'hint') === 'hint');
+  if (verb?.key === 'fez' || pieces.some(isWork)) return 'income';
+  const isSpending = ({ term }: Piece): boolean =>
+    term !== undefined && (!term.income || term.expense?.category === 'groceries');
+  return pieces.some(isSpending) || hasCue(pieces, 'outflow', 'settled') ? 'expense' : null;
 }
 
 function tellsOfTakings({ amount, verb, pieces }: Clause): boolean {

@@ -2,7 +2,7 @@ import type { CategoryType } from '@foiquanto/domain/categories';
 import type { Clause } from '../clauses/read-clauses.ts';
 import type { Sense } from '../lexicon/terms.ts';
 import { isLedBy, isRetracted, leadIn, type Piece } from '../pieces/piece.ts';
-import { TO_WORDS } from '../vocabulary/grammar.ts';
+import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
 import { isMovement, type Story } from './claim.ts';
 
@@ -42,7 +42,8 @@ function clauseScore(clause: Clause, { main, governor }: Story): number {
 function placementScore(piece: Piece, earlier: Piece | undefined): number {
   if (leadIn(piece)?.key === 'sem') return -4;
   // "520 de tinta".
-  if (leadIn(piece)?.previous?.amount && !isLedBy(piece, TO_WORDS)) return 0.8;
+  if (leadIn(piece)?.previous?.amount && (isLedBy(piece, OF_WORDS) || isLedBy(piece, AT_WORDS)))
+    return 0.8;
   if (!earlier) return 0;
   // "Escola Pé de Feijão" is one name, and in "uber pro dentista" the dentist is where the ride led.
   const sharesName =

@@ -1,6 +1,13 @@
 import type { Day } from '@foiquanto/domain/calendar';
 import type { Clause } from '../clauses/read-clauses.ts';
-import { hasCue, isLabel, isLedBy, isRetracted, type Piece } from '../pieces/piece.ts';
+import {
+  hasCue,
+  isKnownLabel,
+  isLabel,
+  isLedBy,
+  isRetracted,
+  type Piece,
+} from '../pieces/piece.ts';
 import { OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import { isMovement, type Story } from './claim.ts';
 
@@ -17,36 +24,47 @@ function datesTheMoney(piece: Piece, { governor }: Story): boolean {
   return !isMovement(governor.stance) || /^gast|^torr|^me (?!pag)/.test(governor.verb?.key ?? '');
 }
 
+/** "Ontem o pneu furou, paguei 40", but not "ela faz anos sábado, comprei um bolo". */
+function setsTheScene({ stance, pieces }: Clause): boolean {
+  const date = pieces.find((piece) => piece.date ?? piece.period);
+  // "Tô sem fogão faz 10 dias" is how long, not when.
+  if (/^(faz|ha|tem) /.test(date?.key ?? '')) return stance === 'did' || isMovement(stance);
+  const isPast = hasCue(
+    pieces,
+    'did',
+    'cost',
+    'happened',
+    'settled',
+    'outflow',
+    'inflow',
+    'billed',
+    'arrived',
+    'managed',
+  );
+  return (
+    isPast ||
+    isMovement(stance) ||
+    pieces.slice(0, 3).some((piece) => piece === date) ||
+    pieces.some(isKnownLabel)
+  );
+}
+
 /** Whether a clause beside the payment tells of the same day. */
 function sharesTheDay(clause: Clause, main: Clause): boolean {
   const { stance, relative, verb, pieces } = clause;
   if (stance === 'unmoved' || verb?.cue === 'owing' || verb?.key.startsWith('venc')) return false;
   if (stance === 'remark' && (relative || verb?.cue === 'intending')) return false;
+
   // "O retorno é dia 28" has its subject in the clause before.
   const hasSubject =
     pieces.some(isLabel) || (pieces[0]?.key === 'e' && isLabel(pieces[0].previous) && !verb);
   const isOnlyADate = !hasSubject && stance !== 'remark';
-  const isPast =
-    ['did', 'cost', 'out', 'in'].includes(stance) ||
-    hasCue(pieces, 'happened', 'settled', 'outflow', 'inflow', 'billed', 'arrived');
-  const isHeading = pieces.some((piece) => piece.key === ':' || piece.key === '\n');
-  if (clause.sentence < main.sentence && !isOnlyADate && !isPast && !isHeading) return false;
-  // "Tô sem fogão faz 10 dias" is how long, not when.
-  if (clause.index < main.index)
-    return (
-      isOnlyADate ||
-      !pieces.some((piece) => piece.date && /^(faz|ha|tem) /.test(piece.key) && stance !== 'did')
-    );
-  return (
-    (isOnlyADate && !relative) ||
-    pieces.some(
-      (piece) =>
-        piece.date &&
-        piece.key.includes('/') &&
-        stance === 'silent' &&
-        (piece.next?.time ?? clause.sentence === main.sentence),
-    )
-  );
+  if (clause.index < main.index) return isOnlyADate || setsTheScene(clause);
+
+  // A notice ends with its stamp: "em 13/01 às 23:48".
+  const isStamp = ({ date, key, next }: Piece): boolean =>
+    Boolean(date && key.includes('/') && (next?.time ?? clause.sentence === main.sentence));
+  return (isOnlyADate && !relative) || (stance === 'silent' && pieces.some(isStamp));
 }
 
 /** The clauses whose dates can be the money's, likeliest first. */

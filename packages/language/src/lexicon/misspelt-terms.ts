@@ -1,13 +1,14 @@
+import { fold } from '@foiquanto/domain/text';
 import { COMMON_WORDS } from '../vocabulary/common-words.ts';
 import { isOneSlipApart } from '../text/respell.ts';
 import { isDecisive, oneWordTerms, stemOf, type Term } from './terms.ts';
 
 /** Spellings that a Brazilian would read aloud alike get one form: "asougue" and "açougue". */
-function soundOf(stem: string): string {
-  return stem
+function soundOf(word: string): string {
+  return stemOf(fold(word.toLowerCase().replaceAll('ç', 's')))
     .replace(/[cs]h/g, 'x')
+    .replace(/c(?=[ei])|z/g, 's')
     .replace(/qu|k/g, 'c')
-    .replace(/[cz]/g, 's')
     .replace(/g(?=[ei])/g, 'j')
     .replace(/l(?![aeiouh])|w/g, 'u')
     .replace(/m(?![aeiou])/g, 'n')
@@ -20,10 +21,11 @@ const byStem = new Map(oneWordTerms());
 const bySound = new Map<string, Term>();
 const byFirstLetter = new Map<string, string[]>();
 for (const [stem, term] of byStem) {
-  if (!bySound.has(soundOf(stem))) bySound.set(soundOf(stem), term);
+  if (stem.length < 4) continue;
+  if (!bySound.has(soundOf(term.spelling))) bySound.set(soundOf(term.spelling), term);
   const stems = byFirstLetter.get(stem.charAt(0)) ?? [];
   byFirstLetter.set(stem.charAt(0), stems);
-  if (stem.length >= 4 && isDecisive(term)) stems.push(stem);
+  if (isDecisive(term)) stems.push(stem);
 }
 
 /** "Lanchinho" is a lanche, "pizzazinha" a pizza and "mercadão" a mercado. */
@@ -42,7 +44,7 @@ const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
 /** Short words have many real neighbours, so only a neighbouring key or a swap counts as a typo. */
 function isLikelyTypo(typed: string, word: string): boolean {
   if (!isOneSlipApart(typed, word)) return false;
-  if (typed.length !== word.length) return word.length >= 6;
+  if (typed.length !== word.length) return word.length >= 7;
   const at = [...typed].findIndex((letter, index) => letter !== word[index]);
   const keysApart = Math.abs(
     KEYBOARD.indexOf(typed.charAt(at)) - KEYBOARD.indexOf(word.charAt(at)),
@@ -51,11 +53,11 @@ function isLikelyTypo(typed: string, word: string): boolean {
 }
 
 /** The term that an unknown word was most likely meant to be. */
-export function guessTerm(key: string): Term | undefined {
-  const stem = stemOf(key);
+export function guessTerm(word: string): Term | undefined {
+  const stem = stemOf(fold(word));
   if (stem.length < 3 || COMMON_WORDS.has(stem)) return undefined;
   const unjoined = byStem.get(stem.replace(/^(?:n[oa]|d[eoa]|pr[oa])(?=.{4}|luz|gas)/, ''));
-  const alike = undiminished(stem) ?? bySound.get(soundOf(stem)) ?? unjoined;
+  const alike = undiminished(stem) ?? bySound.get(soundOf(word)) ?? unjoined;
   if (alike) return alike;
   const slipped = byFirstLetter.get(stem.charAt(0))?.find((known) => isLikelyTypo(stem, known));
   return byStem.get(slipped ?? '');

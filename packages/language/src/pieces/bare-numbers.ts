@@ -1,6 +1,6 @@
 import { partsOf, type Day } from '@foiquanto/domain/calendar';
 import { fold } from '@foiquanto/domain/text';
-import type { Term } from '../lexicon/terms.ts';
+import { isDecisive, type Term } from '../lexicon/terms.ts';
 import { setOf } from '../vocabulary/list.ts';
 import { ADDRESS_WORDS, MODEL_NAMES } from '../vocabulary/units.ts';
 import { isCue, isLabel, leadIn, type Piece } from './piece.ts';
@@ -41,7 +41,10 @@ function isRideApp(piece: Piece, hasRival: boolean): boolean {
 function isPluralNoun(piece: Piece | undefined): boolean {
   if (!piece || !isLabel(piece)) return false;
   const [word = ''] = piece.key.split(' ');
-  return word.endsWith('s') && !fold(piece.term?.spelling ?? '').startsWith(word);
+  return (
+    word.endsWith('s') &&
+    !(isDecisive(piece.term) && fold(piece.term?.spelling ?? '').startsWith(word))
+  );
 }
 
 function isCount(piece: Piece, hasRival: boolean): boolean {
@@ -96,7 +99,7 @@ function isSize(piece: Piece): boolean {
 function isAddress({ previous }: Piece, hasRival: boolean): boolean {
   if (/^(d[oa]|n[oa]|ao)$/.test(previous?.key ?? '')) return true;
   if (!hasRival || !previous || !ADDRESS_WORDS.has(previous.key)) return false;
-  return !previous.term?.expense || /^[dn][oa]$/.test(previous.previous?.key ?? '');
+  return !isDecisive(previous.term) || /^[dn][oa]$/.test(previous.previous?.key ?? '');
 }
 
 /** "Peguei duas", "fomos em três", "os dois". */

@@ -14,7 +14,8 @@ export function guessMisspelt(pieces: Piece[]): void {
   for (const piece of unknown) {
     const isName = hasLowerCase && piece.previous !== undefined && /^\p{Lu}/u.test(piece.text);
     if (isName) continue;
-    piece.term = guessTerm(piece.key);
-    piece.misspelt = piece.term !== undefined;
+    piece.term = guessTerm(piece.text);
+    // A short word may well be what was meant, so the description keeps it as typed.
+    piece.misspelt = piece.term !== undefined && piece.key.length >= 6;
   }
 }

@@ -39,5 +39,5 @@ export const PLAIN_WORDS = setOf(`
   depois do almoco, antes do almoco, depois da janta, depois da aula, depois da academia,
   depois do treino, depois da missa, depois do culto, na hora do almoco, quase esqueco,
   quase esqueci, quase que esqueco, quase me esqueco, ia esquecendo, ja ia esquecendo,
-  antes que eu esqueca, se liga, ta ligado,
+  antes que eu esqueca, se liga, ta ligado, tardezinha, manhazinha,
 `);

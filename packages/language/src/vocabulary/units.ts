@@ -42,7 +42,6 @@ export const MOTORBIKES = list(
 
 /** A number after one of these is an address or a reference, unless the message has no other. */
 export const ADDRESS_WORDS = setOf(`
-  apto, apartamento, ap, sala, mesa, quarto, bloco, lote, quadra, casa, box, loja, rua, avenida, av,
-  linha, pedido, nota, comanda, vaga, bomba, voo, canal, camisa, contrato, posto, onibus, modelo,
-  placa,
+  apto, apartamento, ap, sala, mesa, quarto, bloco, lote, casa, box, rua, avenida, av, linha,
+  pedido, nota, comanda, vaga, bomba, voo, canal, camisa, contrato, posto, onibus, modelo, placa,
 `);

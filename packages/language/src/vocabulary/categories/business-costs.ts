@@ -39,6 +39,56 @@ export const businessCosts: Topic = {
     semente, veneno para lavoura, feno, peça do trator, plantadeira,
 
     ingrediente, sacola plástica, hospedagem do portfólio,
+
+    pasta americana, bico de confeitar, saco de confeitar, manga de confeitar, cake board,
+    caixa de bolo, caixa de doce, caixa de brigadeiro, chocolate fracionado, cobertura fracionada,
+    chocolate nobre, glucose, emulsificante, desmoldante, papel de arroz, forma de acetato, blister,
+    tapetinho de doce, liga neutra, saquinho de geladinho, melhorador de farinha, masseira,
+    forno industrial, fogão industrial, liquidificador industrial, material de confeitaria,
+
+    gel construtor, monômero, pó acrílico, cabine UV, cabine de LED, lixa elétrica, broca de unha,
+    molde de unha, material de unha, material de manicure, material de cílios, cola de cílios,
+    autoclave, esterilizador, grau cirúrgico, lençol descartável, luva nitrílica,
+    toalha descartável, microbrush, dermógrafo, gola higiênica, capa de corte, cadeira de barbeiro,
+    navalhete, máquina de acabamento, material da barbearia, produto da barbearia,
+    agulha de tatuagem, tinta de tatuagem, máquina de tatuagem, batoque, material odontológico,
+
+    marmita de isopor, marmita de alumínio, hamburgueira, papel acoplado, saco de papel,
+    saco de pão, sachê de ketchup, sachê de maionese, copo de açaí, palito de picolé,
+    estufa de salgado, chapa de lanche, balcão refrigerado, câmara fria, seladora, gás P45,
+    carrinho de lanche, carrinho de pipoca, moenda, cardápio digital, bloco de comanda,
+    bloco de pedido, talão de recibo, carimbo, crachá, etiquetadora, gôndola, vitrine,
+
+    fita de empacotar, filme stretch, caixa de envio, saco de envio, papel de seda, papel kraft,
+    celofane, adesivo personalizado, tag de roupa, taxa do Mercado Livre, tarifa do Mercado Livre,
+    taxa da Shopee, comissão da Shopee, comissão do iFood, comissão do marketplace,
+    taxa da plataforma, dropshipping, fulfillment, logística, armazenagem, palete, pallet,
+    pedido da Natura, pedido da Avon, boleto da Natura, boleto da Avon, compra no atacado,
+    amostra de produto,
+
+    sublimação, papel sublimático, tinta sublimática, prensa térmica, caneca para sublimação, DTF,
+    serigrafia, silk screen, vinil adesivo, plotter, papel fotográfico, papel transfer, overloque,
+    galoneira, cone de linha, base glicerinada, softbox, fundo infinito, aluguel do estúdio,
+    aluguel de lente, aluguel de câmera, aluguel de equipamento, banco de imagens, edição de vídeo,
+    diagramação, criação de site, manutenção do site, landing page, VPS, e-mail profissional,
+    endereço fiscal, escritório virtual, sublocação,
+
+    bag de entrega, mochila de entrega, bag do iFood, taxa da Uber, lona do caminhão,
+    cinta de amarração, agenciamento, descarregamento, aluguel da barbearia, aluguel do quiosque,
+    aluguel do trailer, aluguel da oficina, aluguel da lanchonete, reforma da loja,
+    material do serviço,
+
+    ureia, cloreto de potássio, superfosfato, gesso agrícola, inoculante, adjuvante, dessecante,
+    calagem, adubação, pulverização, pulverizador, bomba costal, cama de frango, análise de solo,
+    muda de café, muda de eucalipto, braquiária, sorgo, milheto, caroço de algodão,
+    torta de algodão, farelo de trigo, casquinha de soja, polpa cítrica, proteinado,
+    ração de engorda, ração de postura, ração do boi, milho das galinhas, saca de milho, aftosa,
+    vacina de aftosa, brucelose, vacina de brucelose, remédio do gado, remédio da vaca,
+    vermífugo do gado, mata-bicheira, IATF, dose de sêmen, garrote, vaca leiteira, poedeira,
+    chocadeira, curral, porteira, arame liso, eletrificador, silo, sacaria, sombrite, gotejamento,
+    aspersor, gradagem, aração, arado, ensiladeira, forrageira, implemento, motocultivador,
+    tratorito, hora-máquina, pneu do trator, tanque de leite, seguro rural, seguro agrícola,
+    colmeia, diária do peão,
   `,
   places: `
     fornecedor, fornecedora, contador, contadora, contabilidade, escritório de contabilidade,
@@ -47,6 +97,11 @@ export const businessCosts: Topic = {
     coworking, tratorista, vaqueiro, agrônomo, agrônoma,
 
     balconista, peão, carregador de feira, representante,
+
+    boiadeiro, retireiro, ordenhador, safrista, apanhador de café, capataz, cerqueiro, inseminador,
+    zootecnista, chapeiro, pizzaiolo, auxiliar de cozinha, recepcionista, folguista, panfleteiro,
+    segundo fotógrafo, editor de vídeo, designer gráfico, web designer, copywriter, redator,
+    ilustrador, assistente virtual, estamparia, comunicação visual, agenciador,
   `,
   merchants: `
     Google Ads, Meta Ads, Facebook Ads, Facebk, Instagram Ads, TikTok Ads, Mercado Ads,
@@ -54,6 +109,13 @@ export const businessCosts: Topic = {
     Nuvemshop, Shopify, Loja Integrada, Wix, Hostinger, HostGator, Locaweb, GoDaddy, Registro.br,
     AWS, RD Station, Mailchimp, Melhor Envio, SuperFrete, Jadlog, Braspress, Printi, Sebrae, INPI,
     Alibaba,
+
+    Saipos, Cardápio Web, Kyte, MarketUP, GestãoClick, eGestor, vhsys, eNotas, UpSeller, Yampi,
+    Cartpanda, Frenet, Kangu, Fretebras, ManyChat, mLabs, HubSpot, Pipedrive, Semrush, Elementor,
+    WordPress, Vercel, DigitalOcean, Heroku, Cloudflare, KingHost, Google Cloud, Azure, Envato,
+    Freepik, Shutterstock, Pixieset, Alboom, AutoCAD, Autodesk, SketchUp, Revit, Promob, CorelDRAW,
+    Jusbrasil, iClinic, Dental Cremer, Dental Speed, Sicao, Harald, Callebaut, Galvanotek, Syngenta,
+    Coamo, Cooxupé, Coopercitrus, John Deere, Massey Ferguson, Valtra, FuturaIM,
   `,
   hints: `
     revenda, revender, maquininha, galpão, CNPJ, impulsionei,
@@ -74,5 +136,10 @@ export const businessCosts: Topic = {
     nota fiscal, sistema, atender,
 
     vendedora, atendente,
+
+    vaca, boi, rebanho, bovino, suíno, roça, cafezal, ordenha, pastagem, capim, farelo, aviário,
+    galinheiro, chiqueiro, apiário, agrícola, clientela, portfólio, estande, consignação, designer,
+    programador, freelancer, plugin, preset, catálogo, brinde, escritório, minha empresa,
+    minha barbearia,
   `,
 };

@@ -8,6 +8,9 @@ export const business: Topic = {
     changa,
 
     repasse,
+
+    ganhos da Uber, ganhos do iFood, comissão de afiliado, honorários de sucumbência, sucumbência,
+    royalties, direitos autorais, superchat, cheque do leite,
   `,
   places: `
     cliente, freguês, freguesa, aluno, aluna, paciente, passageiro, passageira, contratante,
@@ -29,5 +32,15 @@ export const business: Topic = {
     movimento,
 
     gorjeta, banda, show,
+
+    inDrive, Rappi, Lalamove, Loggi, Shopee, Mercado Livre, Elo7, Eduzz, Monetizze,
+    Braip, Fiverr, Upwork, GetNinjas, Kwai, afiliado, infoproduto, mentoria, palestra, consulta,
+    sessão, laudo, perícia, parecer, diligência, corretagem, medição, obra, reforma, manutenção,
+    montagem, formatação, jardinagem, capina, lavagem, polimento, unha, manicure, escova,
+    progressiva, corte, barba, sobrancelha, cílios, maquiagem, depilação, massagem, trança,
+    tatuagem, bolo, doce, brigadeiro, salgado, marmita, geladinho, trufa, artesanato, crochê,
+    bordado, revenda, Natura, Avon, feira, leite, queijo, ovos, bezerro, boi, soja, milho, colheita,
+    arroba, reciclagem, design, arte, filmagem, locução, patrocínio, comprador, compradora,
+    clientela, balcão, comanda, pedido,
   `,
 };

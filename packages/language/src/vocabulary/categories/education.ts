@@ -38,12 +38,24 @@ export const education: Topic = {
     encadernação, plastificação,
 
     pós, reforço, banca de reforço, beca, plotagem, fardamento, farda,
+
+    catequese, Bíblia, devocional, hinário, atlas, tabuada, caligrafia, cartilha, alfabetização,
+    robótica, período integral, correção de redação, banco de questões, flashcard, Encceja,
+    Revalida, prova de residência, prova de título, segunda chamada, prova substitutiva,
+    formatação do TCC, publicação de artigo, licenciatura, bacharelado, tecnólogo, masterclass,
+    minicurso, webinar, MOPP, NR10, NR35, CPA-20, álbum de formatura, festa da escola,
+    olimpíada de matemática, planner, bloco de notas, pasta catálogo, papel cartão, papel vegetal,
+    folha de EVA, durex, fita adesiva, clipes, corretivo líquido, fita corretiva, pincel atômico,
+    lousa, quadro branco, prancheta,
   `,
   places: `
     escola, escolinha, colégio, creche, berçário, maternal, jardim de infância, faculdade, facul,
     facu, universidade, escola de idiomas, escola de inglês, escola de música, autoescola,
     auto escola, CFC, professor particular, professora particular, explicadora, papelaria,
     livraria, sebo, biblioteca, copiadora, editora,
+
+    centro educacional, instituto de ensino, centro universitário, educandário, liceu,
+    conservatório, tia da van, tio da van, tio da perua, pedagoga,
   `,
   merchants: `
     Estácio, Anhanguera, Unopar, Unip, Uninove, Uninter, Unicesumar, Uniasselvi, Uninassau,
@@ -54,6 +66,11 @@ export const education: Topic = {
     Stoodi, Estratégia Concursos, Gran Cursos, Qconcursos, AlfaCon, Passei Direto, Microlins,
     Cebrac, Vunesp, Cebraspe, Cesgranrio, Kalunga, Estante Virtual, Livraria Leitura,
     Livraria Cultura, Livraria Saraiva, Livrarias Curitiba, Tilibra, Faber-Castell, Chamex,
+
+    Unifran, Unigranrio, UniCarioca, Unijorge, Unama, UniRitter, Feevale, Unoeste, Unisa,
+    UniFatecie, Faveni, Sesi, Maple Bear, Poliedro, Bernoulli, Ferretto, Medcurso, Medway, CERS,
+    IBFC, Idecan, Quadrix, Conquer, Instituto Mix, Grau Técnico, Rockfeller, Aliança Francesa,
+    Goethe, Fluency, DataCamp, FTD, Stabilo, Bic, Acrilex,
   `,
   hints: `
     aula, aulinha, professor, professora, prof, matrícula, inglês, espanhol, estudo, escolar,
@@ -62,5 +79,8 @@ export const education: Topic = {
     📚,
 
     fac,
+
+    ensino, educacional, idiomas, estudar, disciplina, módulo, tese, dissertação, acadêmico,
+    universitário, leitura, imprimir, imprimi, cópia, imersão, coach,
   `,
 };

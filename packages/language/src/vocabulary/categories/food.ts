@@ -67,6 +67,19 @@ export const food: Topic = {
     expresso, vitamina de fruta, paleta mexicana, frozen, rodada de chope,
     biscoito Globo, amendoim torrado, mariscada, tereré, refresco, desjejum,
     ceia,
+
+    joelho de presunto, pão com bife, pão com queijo, pão com pernil, bem-casado, cajuzinho,
+    olho de sogra, canudinho de doce de leite, torta holandesa, torta alemã, torta de morango,
+    bolo de laranja, bolo de banana, bolo de aipim, bolo de macaxeira, bentô cake, kit festa,
+    tiramisu, cannoli, ambrosia, cinnamon roll, muffin, bagel, tostex, panini, bruschetta,
+    carpaccio, focaccia, ravióli, canelone, rondelli, capeletti, talharim, carbonara, polenta frita,
+    frango xadrez, frango grelhado, rolinho primavera, harumaki, tempurá, niguiri, hossomaki,
+    combinado de salmão, homus, tabule, onion rings, camarão empanado, carne de onça, picadinho,
+    cozidão, mocofava, sarrabulho, quibebe, maria isabel, caldo de piranha, caldo de camarão,
+    caldo de carne, caldo de frango, feijuca, marmita fit, queijo na brasa, coalho na praia,
+    macchiato, mocha, latte, matcha, soda italiana, kombucha, isotônico, Monster, Del Valle, Sukita,
+    Kuat, Itubaína, Moscow Mule, negroni, margarita, cuba libre, coquetel, copão, taça de vinho,
+    balde de cerveja, taxa de rolha,
   `,
   places: `
     restaurante, restaurant, restaurante universitário, bandejão, refeitório, cantina, lanchonete,
@@ -80,6 +93,11 @@ export const food: Topic = {
     confeiteira,
 
     trailer de lanche, baiana do acarajé, tacacazeira,
+
+    cachaçaria, whiskeria, taproom, brewpub, osteria, parrilla, costelaria, empadaria, coxinharia,
+    sanduicheria, cuscuzaria, bolaria, chocolateria, pâtisserie, boulangerie, casa de chá,
+    delicatessen, comedoria, gastronomia, churrasqueiro, marmiteira, pasteleiro, padeiro,
+    máquina de snack, vending machine, barraca de praia,
   `,
   merchants: `
     McDonald's, McDonalds, Mc Donalds, Mc Donald's, Mac Donalds, MacDonalds, Méqui,
@@ -99,6 +117,9 @@ export const food: Topic = {
     Gelato Borelli, Sorvetes Jundiá, Açaí Concept, The Best Açaí, Jah do Açaí, Bella Paulista,
     Paris 6, Olive Garden, Camarada Camarão, Água Doce Cachaçaria, Bar do Alemão, Mr. Fit, Boali,
     Risotto Mix, Parmeggio, Pizza Prime, Pizza Crek, Black Dog, Empada Brasil,
+
+    AmPm, BR Mania, Shell Select, Sukiya, Matsuya, Mori Ohta, Pecorino, L'Entrecôte, Bacio, Dengo,
+    Lugano, Carlo's Bakery, Biscoitê, Bebelu, Pittsburg,
   `,
   hints: `
     almocei, almoçamos, almoçar, almoçando, jantei, jantamos, lanchei, lanchamos, lanchar,
@@ -110,5 +131,8 @@ export const food: Topic = {
     🍕, 🍔, 🍟, 🍺, 🍻, ☕, 🍣, 🍦, 🍽, 🥖, 🍞, 🌭,
 
     mate,
+
+    comanda, consumação, petiscar, beliscar, boquinha, guloseima, gordice, quitute, gourmet, buffet,
+    bufê, sabor, delícias, grelhado, assado, prato,
   `,
 };

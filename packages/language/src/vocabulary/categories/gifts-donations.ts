@@ -18,6 +18,13 @@ export const giftsDonations: Topic = {
     oferta missionária, primícia, oferenda, intenção de missa,
 
     óbolo, coleta da igreja, cesta de café, festa da padroeira,
+
+    taxa do batizado, taxa de batismo, espórtula, oferta de missões, oferta de gratidão,
+    reforma da igreja, carnê da igreja, almoço da igreja, ebó, vela votiva, tzedaká, zakat,
+    cesta básica para doar, troco solidário, McDia Feliz, ajuda para mãe, ajuda pro pai,
+    ajuda para minha mãe, ajuda pro meu pai, caixinha do porteiro, caixinha do lixeiro,
+    caixinha do gari, chá de lingerie, cesta de Páscoa, embrulho, embalagem de presente,
+    telemensagem, prenda da festa,
   `,
   places: `
     igreja, paróquia, capela, santuário, diocese, congregação, centro espírita, terreiro,
@@ -25,12 +32,18 @@ export const giftsDonations: Topic = {
     morador de rua, moradora de rua, pedinte, missionário, missionária, floricultura, florista,
 
     asilo, abrigo,
+
+    templo, mesquita, catedral, basílica, arquidiocese, convento, mosteiro, casa espírita,
+    casa de apoio, protetora de animais, artista de rua, malabarista, catador, Rotary, Lions Clube,
   `,
   merchants: `
     Vakinha, Benfeitoria, Kickante, Apoia.se, Criança Esperança, Teleton, AACD, APAE, GRAACC, LBV,
     Unicef, ACNUR, Médicos Sem Fronteiras, Cruz Vermelha, Cáritas, Greenpeace, WWF, ActionAid,
     Ação da Cidadania, Amigos do Bem, Gerando Falcões, CUFA, Exército de Salvação,
     Hospital de Amor, Canção Nova, Assembleia de Deus, Vicentinos, Giuliana Flores,
+
+    Catarse, Fundação Abrinq, Aldeias Infantis, Visão Mundial, SOS Mata Atlântica,
+    Fraternidade Sem Fronteiras, Obras Irmã Dulce, Rede Vida, iCasei, Casar.com, Lejour,
   `,
   hints: `
     doei, doamos, doar, presenteei, presentear, ofertei, dizimei, contribuí, contribuição, ajudei,
@@ -39,5 +52,8 @@ export const giftsDonations: Topic = {
     Dia das Mães, Dia dos Pais, Dia dos Namorados, Dia das Crianças, Dia dos Professores,
 
     🎁,
+
+    novena, crisma, batismo, primeira comunhão, retiro, missões, evangelização, umbanda, candomblé,
+    orixá, Iemanjá, padroeiro, aniversariante, noivos, desabrigado, enchente, carente, girassol,
   `,
 };

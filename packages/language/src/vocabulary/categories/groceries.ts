@@ -72,6 +72,23 @@ export const groceries: Topic = {
     cará, bacuri, tucumã, farinha d'água, jabá, músculo bovino, cupim bovino, nata, chimia, mel,
     jaraqui, pão careca, torrada, vela de sete dias, cândida, víveres, provisões,
     gêneros alimentícios, coisas de casa, frios,
+
+    lagarto, paleta suína, coxão, ossobuco, rabo bovino, miúdos, pé de porco, joelho de porco, paio,
+    cabrito, leitoa, tender, peru de Natal, meio da asa, almôndega, hambúrguer congelado,
+    batata congelada, pão de queijo congelado, empanado, patê, kani, polvo, pacu, robalo, anchova,
+    panga, brie, cottage, burrata, kefir, bebida láctea, petit suisse, gordura vegetal, glacê,
+    granulado, corante, sequilho, pão sírio, Rap10, penne, cuscuz marroquino, sêmola, fécula,
+    proteína de soja, gergelim, pistache, avelã, damasco, macadâmia, alcaparra, picles, barbecue,
+    passata, tahine, curry, alecrim, tomilho, folha de louro, cravo da índia, camomila, boldo,
+    hibisco, capim-santo, stevia, xilitol, framboesa, mirtilo, pitanga, cajá, tamarindo, atemoia,
+    mangaba, murici, shimeji, shitake, taioba, ora-pro-nóbis, batata baroa, aspargo, alcachofra,
+
+    lava-roupas líquido, lava-louça líquido, limpa piso, limpa pedra, tira-limo, removedor,
+    querosene, creolina, lisoforme, odorizador, desodorizador, antimofo, flanela, álcool de limpeza,
+    álcool 70, luva de limpeza, saco de freezer, coador de papel, acendedor, prato descartável,
+    talher descartável, canudo, pastilha sanitária, veneno de barata, veneno de mosquito,
+    quilo de café, litro de óleo, lata de óleo, pack de cerveja, catuaba, conhaque, sidra,
+    champanhe, prosecco, tequila,
   `,
   places: `
     mercado, supermercado, super mercado, supermerc, hipermercado, mercadinho, mercadão,
@@ -83,6 +100,9 @@ export const groceries: Topic = {
     loja de produtos naturais, bomboniere,
 
     taberna,
+
+    autosserviço, hortifrutigranjeiro, secos e molhados, abatedouro, granja, queijeiro,
+    loja a granel, mercadinho do condomínio, minimarket,
   `,
   merchants: `
     Carrefour, Carrefur, Atacadão, Assaí, Pão de Açúcar, Sam's Club, Sams Club, Makro, Walmart,
@@ -101,6 +121,14 @@ export const groceries: Topic = {
     Lacta, Doritos, Ruffles, Cheetos, Fandangos, Yoki, Camil, Sazón, Knorr, Maizena, Mucilon,
     Aptamil, Nestogeno, Omo, Ypê, Tixan, Downy, Vanish, Bombril, Qboa, Pinho Sol, Limpol, Harpic,
     Baygon,
+
+    Pastorinho, Jaú Serve, Pague Menos Supermercados, GoodBom, Superpão, Jacomar, Imec, ABC Atacado,
+    Perim, Multimarket, Redeconomia, Costa Atacadão, RedeMix, Cencosud, Cometa Supermercados,
+    Market4u, Shopper, Tio João, Kicaldo, Dona Benta, Três Corações, Hellmann's, Heinz, Pomarola,
+    Fugini, Soya, Doriana, Batavo, Elegê, Tirol, Parmalat, Molico, Polenguinho, Activia, Chamyto,
+    Danette, Neston, Ovomaltine, Oreo, Trakinas, Negresco, Club Social, Marilan, Vitarella, Pullman,
+    Wickbold, Panco, Nissin, Cup Noodles, Tang, Maguary, Pringles, Elma Chips, Minuano, Cif, Ajax,
+    Lysoform, Bom Ar, Glade, Raid, SBP, Assolan, Scotch-Brite, Sapólio,
   `,
   hints: `
     súper, hiper, rancho, despensa, mistura, congelado, sal, óleo, molho, pimenta, milho, trigo,
@@ -108,5 +136,8 @@ export const groceries: Topic = {
     licor, Heineken, Brahma, Skol, Itaipava, Budweiser, Amstel, Spaten, Guanabara,
 
     🛒, 🥩, 🥬, 🍎,
+
+    filé, galinha, porco, peru, músculo, soja, canela, cravo, grãos, orgânico, granel, polpa, fardo,
+    engradado, market, limpeza, vela,
   `,
 };

@@ -75,6 +75,51 @@ export const health: Topic = {
 
     estetoscópio, palmilha, colar cervical, fitoterápico, floral, toxicológico, RPG postural,
     armação,
+
+    casa de repouso, lar de idosos, residencial geriátrico, cama hospitalar,
+    aluguel de cama hospitalar, cadeira de banho, colchão pneumático, colchão casca de ovo,
+    barra de apoio, fralda adulto, fralda de idoso, absorvente geriátrico, oxigênio,
+    concentrador de oxigênio, sonda, cateter, bolsa de colostomia, dieta enteral, espessante,
+    lanceta, sensor Libre, FreeStyle Libre, pilha do aparelho auditivo, órtese, munhequeira,
+    cotoveleira, cinta lombar, colete ortopédico, corretor postural, bolsa de água quente, bandagem,
+    compressa, emplastro, aspirador nasal, lavagem nasal, spray nasal, lavagem de ouvido,
+    antisséptico, conserto do óculos,
+
+    curetagem, fertilização, FIV, congelamento de óvulos, translucência nucal, cardiotocografia,
+    teste da orelhinha, teste da linguinha, frenectomia, postectomia, fimose, catarata,
+    cirurgia refrativa, lipoaspiração, lipo, abdominoplastia, mamoplastia, blefaroplastia,
+    escleroterapia, infiltração no joelho, histeroscopia, laringoscopia, nasofibroscopia,
+    campimetria, topografia de córnea, fundo de olho, hemoglobina glicada, TSH, PSA, sorologia,
+    teste de DNA, teste alérgico, avaliação neuropsicológica, psicomotricidade, musicoterapia,
+    auriculoterapia, ozonioterapia, laserterapia, imunoterapia, reiki, liberação miofascial,
+    reabilitação, profilaxia, enxerto ósseo, gengivoplastia, alinhador, ponte móvel, endodontia,
+
+    cetirizina, fexofenadina, dexclorfeniramina, hidroxizina, montelucaste, ambroxol,
+    acetilcisteína, betametasona, hidrocortisona, clavulanato, levofloxacino, nitrofurantoína,
+    nitazoxanida, secnidazol, miconazol, terbinafina, cetorolaco, celecoxibe, piroxicam, alopurinol,
+    colchicina, metotrexato, alendronato, glucosamina, condroitina, clopidogrel, varfarina,
+    rivaroxabana, enoxaparina, metoprolol, bisoprolol, olmesartana, clortalidona, indapamida,
+    ezetimiba, glibenclamida, dapagliflozina, tansulosina, doxazosina, donepezila, memantina,
+    levodopa, lítio, aripiprazol, olanzapina, mirtazapina, nortriptilina, metilfenidato,
+    lisdexanfetamina, lorazepam, bromazepam, progesterona, estradiol, testosterona, lactulose,
+    lactase, orlistate, biotina, coenzima Q10, psyllium, valeriana, arnica, guaco, ginkgo biloba,
+    maca peruana, spirulina, maltodextrina, beta-alanina, gel de carboidrato,
+
+    Anador, Lisador, Toragesic, Dorilax, Flanax, Ponstan, Buscofem, Atroveran, Sumax, Naramig,
+    Decongex, Apracur, Fluimucil, Desalex, Hixizine, Avamys, Busonid, Clenil, Alenia, Symbicort,
+    Seretide, Berotec, Maresis, Clavulin, Bactrim, Monuril, Diprospan, Decadron, Quadriderm, Trok,
+    Canesten, Hirudoid, Gaviscon, Mylanta, Eparema, Tamarine, Dulcolax, Colidis, Ad-til, Redoxon,
+    Cebion, Targifor, Neutrofer, Noripurum, Citoneurin, Ogestan, Biotônico, Pediasure, Fortini,
+    Glucerna, Synthroid, Euthyrox, Aradois, Selozok, Concor, Eliquis, Clexane, Daflon, Diamicron,
+    Januvia, Xigduo, Rybelsus, Lantus, Prolopa, Depakote, Depakene, Gardenal, Tegretol, Zoloft,
+    Pristiq, Donaren, Atentah, Yaz, Diane 35, Microvlar, Cerazette, Mesigyna, Mirena, Implanon,
+    Cialis, Systane, Hyabak, Bigfral,
+
+    balé, ballet, aula de balé, aula de forró, dança de salão, dança do ventre, pole dance,
+    sapateado, aikido, hapkido, tai chi, MMA, defesa pessoal, Hyrox, aeróbica, aula de vôlei,
+    aula de futsal, aula de surf, aula de padel, aula de luta, escolinha de futsal,
+    escolinha de vôlei, escolinha de basquete, assessoria esportiva, consultoria de treino,
+    plano alimentar, equitação,
   `,
   places: `
     farmácia, farma, farmacinha, drogaria, farmácia de manipulação, hospital, clínica,
@@ -92,6 +137,14 @@ export const health: Topic = {
     odontopediatra, enfermeiro, enfermeira, cuidador de idoso, cuidadora de idoso, doula,
 
     enfermeira particular, botica,
+
+    hematologista, infectologista, hepatologista, imunologista, radiologista, traumatologista,
+    neurocirurgião, neuropsicóloga, neuropsicólogo, psicopedagoga, optometrista, endodontista,
+    periodontista, implantodontista, bucomaxilo, protético, instrumentadora, parteira,
+    consultora de amamentação, acompanhante de idoso, técnica de enfermagem, reumato, pneumo,
+    procto, uro, ambulatório, ortopedia, cardiologia, dermatologia, oftalmologia, ginecologia,
+    radiologia, medicina diagnóstica, diagnóstico por imagem, produtos ortopédicos, drog, pharma,
+    dojo, educador físico,
   `,
   merchants: `
     Drogasil, Droga Raia, DrogaRaia, Raia Drogasil, RD Saúde, Pague Menos, Drogaria São Paulo,
@@ -108,6 +161,12 @@ export const health: Topic = {
 
     Smart Fit, SmartFit, Bluefit, Blue Fit, Selfit, Skyfit, Bodytech, Bio Ritmo, Panobianco,
     Gympass, Wellhub, TotalPass, Total Pass, Growth Supplements, Max Titanium, Integralmédica,
+
+    Drogaria Globo, Drogasmil, Farmácia Indiana, Pharmapele, Labi, Richet, a+ Medicina,
+    Albert Einstein, Clinipam, Trasmontano, Conexa, Vittude, Psicologia Viva, Oral Unic,
+    Odontoclinic, Lenscope, Acuvue, Varilux, Zeiss, Omron, G-Tech, Accu-Chek, Dux, Probiótica,
+    Black Skull, Soldiers Nutrition, Vitafor, Essential Nutrition, Herbalife, Ironberg,
+    Cia Athletica, Gracie Barra, ClassPass,
   `,
   hints: `
     saúde, convênio, doutor, doutora, dente, óculos, lente, tratamento, clareamento, restauração,
@@ -116,5 +175,12 @@ export const health: Topic = {
     psico, cardio, cuidador, cuidadora, Raia, Pacheco, Growth,
 
     💊, 🦷, 🏥, 💉,
+
+    coluna, joelho, lombar, garganta, estômago, gengiva, cárie, bruxismo, gastrite, refluxo, azia,
+    cólica, virose, resfriado, bronquite, asma, infecção, inflamação, conjuntivite, micose,
+    ansiedade, depressão, insônia, TDAH, autismo, colesterol, tireoide, anemia, artrose, hérnia,
+    varizes, fratura, gravidez, hormônio, dieta, nutrição, cálcio, zinco, dor de cabeça,
+    dor nas costas, pastilha, dental, medicina, hospitalar, diagnóstico, enfermagem, ortopédico,
+    sensei, treinador,
   `,
 };

@@ -92,6 +92,30 @@ export const housing: Topic = {
     areia de obra, gesso, cerâmica, lixa, pincel, silicone, conexão de PVC, registro de água,
     bancada, lâmpada, grade, cerca, alarme, entupimento, bucha, roçada, poda, grama,
     adubo de jardim, muda de planta, cloro, lenha,
+
+    conserto da lavadora, conserto da secadora, conserto da lava e seca, conserto da lava-louças,
+    conserto do cooktop, conserto da coifa, conserto do purificador, conserto do bebedouro,
+    conserto do liquidificador, conserto da air fryer, conserto do aspirador, conserto da cafeteira,
+    conserto da batedeira, conserto do frigobar, conserto do microondas, conserto do sofá,
+    conserto do armário, conserto do guarda-roupa, conserto da persiana, concerto da geladeira,
+    concerto do fogão, concerto da máquina de lavar, arrumar a geladeira, arrumar o fogão,
+    arrumar a máquina de lavar, consertar a geladeira, consertar o fogão,
+    consertar a máquina de lavar, consertar o ar-condicionado, consertar o micro-ondas,
+    manutenção da geladeira, manutenção do fogão, manutenção da máquina de lavar,
+    manutenção do aquecedor, motor da geladeira, borracha da geladeira, peça da geladeira,
+    peça do fogão, peça da máquina de lavar, placa da máquina, técnico da máquina de lavar,
+    termostato, capacitor, higienização do ar-condicionado, instalação da cortina,
+    instalação do varal, montagem do armário, montagem da cama, lavagem do sofá, lavagem de cortina,
+    lavagem do colchão,
+
+    manilha, sumidouro, biodigestor, aterro, retroescavadeira, caminhão de terra, concretagem,
+    pré-moldado, estribo, tapume, compensado, tábua, divisória, corrediça, puxador, fórmica,
+    fita de borda, cola de contato, veda-porta, massa plástica, cupinicida, formicida, raticida,
+    veneno de rato, ratoeira, algicida, barrilha, clarificante, filtro da piscina, capa da piscina,
+    motor da piscina, areia do filtro, niple, flange, cola PVC, ducha, bidê, exaustor, arandela,
+    dimmer, reator, eletrocalha, claraboia, mezanino, chaminé, lareira, tela de proteção,
+    chave da casa, multa do condomínio, chamada extra, entrada da casa, entrada do terreno,
+    limpeza do lote, húmus, substrato, argila expandida, esterco,
   `,
   places: `
     imobiliária, senhorio, locador, dono da casa, dono do apartamento, síndico, síndica, zelador,
@@ -120,6 +144,10 @@ export const housing: Topic = {
     caseiro, cozinheira, engenheiro,
 
     técnico,
+
+    mat constr, construtora, incorporadora, refrigeração, climatização, hidráulica, decorador,
+    decoradora, garden center, viveiro de plantas, pensionato, coliving, governanta, baby sitter,
+    babysitter,
   `,
   merchants: `
     QuintoAndar, Quinto Andar, CredPago, Leroy Merlin, Leroy, Telhanorte, Telha Norte, Sodimac,
@@ -132,6 +160,8 @@ export const housing: Topic = {
     BR Home Centers, Tend Tudo, TendTudo, Casa do Construtor, Politintas, Votoran, Lukscolor,
     Eucatex, Iquine, Hydronorth, Fortlev, Celite, Incepa, Sasazaki, Todeschini, Italínea,
     Dell Anno, Lavanderia 60 Minutos, Parafuzo, Triider, Porto Serviço,
+
+    MRV, Cyrela, Krona, Hydra, Pado, Papaiz, Sika, Viapol, C&C, Castelatto, Lavup, DryClean,
   `,
   hints: `
     apartamento, apê, apto, kitnet, quitinete, república, imóvel, proprietário, proprietária,
@@ -147,5 +177,10 @@ export const housing: Topic = {
     conserto, reparo, instalação,
 
     concerto,
+
+    porta, varanda, sacada, lavabo, área de serviço, cozinha, quarto, jardim, horta, planta,
+    suculenta, samambaia, cacto, cupim, mofo, rachadura, elétrica, mangueira, vidro, terreno,
+    prédio, edifício, residencial, barraco, roçar, podar, rebocar, desentupir, dedetizar,
+    engenharia,
   `,
 };

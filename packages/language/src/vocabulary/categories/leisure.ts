@@ -64,6 +64,31 @@ export const leisure: Topic = {
     aparelhagem, isca, vara de pescar, igarapé, escuna, álbum, dominó, gift card,
 
     encordoamento, corda de guitarra, baqueta, partitura, afinação, luthier,
+
+    tênis de praia, taxa de arbitragem, kit da corrida, maratona, triatlo, triathlon, Ironman,
+    São Silvestre, motocross, enduro, track day, rally, cicloturismo, mountain bike, slackline,
+    bodyboard, parafina de prancha, aluguel de prancha, badminton, rúgbi, beisebol, altinha, rachão,
+    xadrez, truco, carteado, canastra, laço comprido, prova de laço, três tambores, hipismo,
+    quadriciclo, chumbada, chumbinho, tarrafa, puçá, samburá, garateia, boia de pesca, munição,
+
+    crochê, tricô, amigurumi, agulha de crochê, agulha de tricô, fio de malha, barbante, macramê,
+    ponto cruz, bastidor de bordado, linha de bordado, patchwork, biscuit, miçanga, scrapbook,
+    origami, aquarela, tinta a óleo, tinta de tecido, sketchbook, cavalete de pintura, resina epóxi,
+    material de artesanato, aula de cerâmica, plastimodelismo, autorama, numismática, cubo mágico,
+    Warhammer, Magic the Gathering, booster, HQ, graphic novel, ensaio da banda,
+    palheta de guitarra, palheta de violão, capotraste, pele de bateria, corda de baixo,
+    regulagem do violão, regulagem da guitarra, revelação de fotos,
+
+    festa de casamento, festa de debutante, festa de noivado, despedida de solteiro,
+    despedida de solteira, mesversário, buffet do casamento, decoração do casamento,
+    decoração do aniversário, convite de casamento, convite de aniversário, fotógrafo do casamento,
+    banda do casamento, cabine de fotos, ensaio fotográfico, ensaio gestante, ensaio newborn,
+    pré-wedding, topo de bolo, vela de aniversário, gás hélio, pegue e monte, aluguel de mesa,
+    aluguel de brinquedo, aluguel de som, aluguel de tenda, aluguel do espaço,
+    aluguel da churrasqueira, aluguel de lancha, brinquedo inflável, castelo inflável, tobogã,
+    pintura facial, fogos de artifício, rojão, confete, serpentina, copo do evento, vesperal,
+    vanerão, tertúlia, piseiro, feira agropecuária, exposição agropecuária,
+    festa da uva, boi-bumbá,
   `,
   places: `
     cinema, cine, teatro, circo, museu, planetário, zoológico, zoo, jardim botânico,
@@ -77,6 +102,10 @@ export const leisure: Topic = {
     luderia, arcade, parque de trampolim, parque nacional, ecoparque, fazendinha, oceanário,
     termas, thermas, beach club, casa de festa, animador de festa, recreador, recreadora,
     casa de aposta, motel,
+
+    cerimonialista, cerimonial, celebrante, bartender, barman, sanfoneiro, piloteiro, haras, hípica,
+    motoclube, escoteiro, country club, tênis clube, observatório, galeria de arte, anfiteatro,
+    bar de jogos, snooker, produções e eventos, loja de pesca,
   `,
   merchants: `
     Cinemark, Cinépolis, Kinoplex, UCI, Cinesystem, Moviecom, Cineflix, Centerplex, Cineart,
@@ -96,6 +125,11 @@ export const leisure: Topic = {
     Snowland, Unipraias, Parque da Mônica, Animália Park, BioParque, Museu do Amanhã,
     Cristo Redentor, AABB, Impulso Park, Hotzone, Eneba, Hoyoverse, Level Up, Rockstar Games,
     Electronic Arts, Novibet, Vaidebet, PokerStars, Loterias Caixa,
+
+    Xsolla, Codashop, Moonton, Tencent, Niantic, Mojang, Activision, Battle.net, GOG, Humble Bundle,
+    Instant Gaming, Gamers Club, Faceit, World of Warcraft, Zelda, Honkai, Wild Rift, Stumble Guys,
+    Royal Match, Copag, Blaze, Pixbet, BetMGM, Bet7k, Brazino, Betsson, Zig Tickets, Total Acesso,
+    Acqua Lokos, Expointer, Festa de Barretos, Cirque du Soleil,
   `,
   hints: `
     show, festa, festinha, rolê, rolezinho, passeio, passear, diversão, farra, resenha, churrasco,
@@ -104,5 +138,11 @@ export const leisure: Topic = {
     trilha, pesca, hobby, bet, apostei, Quina, Maracanã, Mineirão, Allianz Parque,
 
     🎬, 🎮, 🎟,
+
+    festejo, festança, comemoração, noivado, bodas, debutante, réveillon, Halloween, folia, bexiga,
+    convite, fogos, fotógrafo, fotógrafa, filmagem, banda, cantor, músico, ópera, sertanejo, reggae,
+    after, gandaia, piscina, sauna, lagoa, represa, chácara, acampamento, acampar, pescar, pedalada,
+    ciclismo, artesanato, bordado, feltro, argila, vinil, miniatura, colecionável, anime, Pokémon,
+    FIFA, jogatina, torcida, Morumbi, Beira-Rio, Castelão, Fonte Nova,
   `,
 };

@@ -41,6 +41,21 @@ export const personalCare: Topic = {
     chapinha, navalhado, preenchimento, corretivo, algodão, enxaguante, beleza,
 
     cabelo na régua,
+
+    nanoplastia, plástica dos fios, relaxamento capilar, permanente afro, reconstrução capilar,
+    nutrição capilar, matização, platinado, tonalização, queratina, entrelace, nagô,
+    prótese capilar, tônico capilar, ativador de cachos, gelatina capilar, mousse de cabelo,
+    cera de cabelo, óleo de argan, óleo de rícino, balm, cutilagem, acrigel, francesinha,
+    plástica dos pés, escalda-pés, lixa de pé, pedra-pomes, brow lamination, volume russo,
+    volume brasileiro, dermaplaning, bioestimulador, skinbooster, fios de PDO, carboxiterapia,
+    lipo enzimática, Ultraformer, Lavieen, luz pulsada, banho de lua, marquinha de fita, shiatsu,
+    reflexologia, furo na orelha,
+
+    primer, pó translúcido, pó solto, lápis de boca, lip balm, manteiga de cacau, máscara facial,
+    máscara de argila, gel de limpeza, água termal, niacinamida, ácido glicólico, ácido salicílico,
+    anti-idade, antirrugas, óleo de amêndoas, rosa mosqueta, leite de rosas, leite de colônia,
+    pós-sol, autobronzeador, sais de banho, bucha de banho, touca de banho, decant,
+    lubrificante íntimo, óleo de bebê, toalha umedecida,
   `,
   places: `
     salão, salão de beleza, barbearia, barbeiro, barbeira, barber, barbershop, cabeleireiro,
@@ -49,6 +64,9 @@ export const personalCare: Topic = {
     depiladora, esteticista, estética, clínica de estética, estúdio de beleza, maquiador,
     maquiadora, massagista, massoterapeuta, spa, tatuador, tatuadora, perfumaria,
     loja de cosmético,
+
+    coiffeur, visagista, colorista, escovaria, espaço de beleza, instituto de beleza,
+    micropigmentadora, body piercer, calista, nails,
   `,
   merchants: `
     Boticário, oBoticário, Natura, Avon, Eudora, Jequiti, Mary Kay, Hinode, Sephora,
@@ -58,11 +76,21 @@ export const personalCare: Topic = {
     Elseve, Wella, Kérastase, Salon Line, Skala, Koleston, Risqué, Colorama, Dove, Rexona,
     Monange, Colgate, Oral-B, Sensodyne, Listerine, Gillette, Prestobarba, Intimus, Pampers,
     Huggies, Hipoglós, Bepantol, Espaçolaser, Espaço Laser, Jacques Janine, Beleza Natural,
+
+    TRESemmé, Palmolive, Protex, Head & Shoulders, Garnier, Novex, Embelleze, Lola Cosmetics,
+    Haskell, Truss, Cadiveu, Inoar, Amend, Bio Extratus, Widi Care, Redken, Eucerin, Bioderma,
+    Avène, Isdin, Darrow, Actine, Episol, Sundown, Cenoura & Bronze, Mustela, Desitin, MamyPoko,
+    Babysec, Pom Pom, Sempre Livre, Carefree, Closeup, Impala, Dailus, Boca Rosa, Bruna Tavares,
+    Mari Maria, Kiko Milano, Lancôme, Kaiak, Egeo, Carmed, Paco Rabanne, Carolina Herrera,
+    Laser Fast, Botoclinic, Onodera,
   `,
   hints: `
     cabelo, corte, escova, pezinho, bigode, make, creme, colônia, protetor, pente, pinça,
     drenagem, bronze, higiene, pele, autocuidado, hair, beauty,
 
     💅, 💇, 💈,
+
+    cachos, franja, cutícula, virilha, axila, rosto, facial, capilar, acne, espinha, celulite,
+    estria, laser, depilar, depilei, navalha, lâmina, lash,
   `,
 };

@@ -38,12 +38,21 @@ export const pets: Topic = {
     Capstar, Apoquel, Pedigree, Whiskas, Friskies, Royal Canin, Purina, Pro Plan, Dog Chow,
     Cat Chow, GranPlus, Gran Plus, Special Dog, Special Cat, Premier Pet, Fórmula Natural, Guabi,
     Biofresh, Pipicat, Dreamies, Churu,
+
+    feno de coelho, mistura de sementes, farinhada, tenébrio, osso de siba, poleiro, serragem,
+    peixe betta, peixe ornamental, anticloro, peitoral, guia do cachorro,
+    plaquinha de identificação, cata-caca, fralda pet, microchip, vacina V4, vacina V5,
+    vacina de giárdia, teste FIV e FeLV, cinomose, parvovirose, leishmaniose, eutanásia,
+    cremação do cachorro, cremação pet, ferradura, casqueamento, Revolution, Advocate, Milbemax,
+    Endogard, Cytopoint, Agemoxi, Dentastix, Quatree, N&D,
   `,
   places: `
     pet shop, petshop, pet center, veterinário, veterinária, vet, clínica veterinária,
     hospital veterinário, farmácia veterinária, agropecuária, agropet, casa de ração, tosador,
     tosadora, adestrador, adestradora, passeador, passeadora, dog walker, pet sitter, cat sitter,
     canil, gatil,
+
+    aquarismo, avicultura, ferrador, estética animal, hotelzinho pet, groomer,
   `,
   merchants: `
     Cobasi, Petz, Petlove, Pet Love, Petland, Petcamp, American Pet, DogHero, Dog Hero, Zee.Dog,
@@ -58,5 +67,9 @@ export const pets: Topic = {
     caminha, castrar, castrei, banho,
 
     🐶, 🐱, 🐕, 🐈, 🐾,
+
+    felino, canino, bicho, auau, aumigo, lhasa, maltês, rottweiler, pastor alemão, border collie,
+    dachshund, husky, beagle, chihuahua, siamês, agapornis, curió, trinca-ferro, cacatua, furão,
+    betta, peixinho, cavalo, égua, potro, sarna,
   `,
 };

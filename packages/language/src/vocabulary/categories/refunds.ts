@@ -3,6 +3,8 @@ import type { Topic } from '../topic.ts';
 export const refunds: Topic = {
   things: `
     estorno, reembolso, cashback, cash back, restituição, ressarcimento, devolução, dinheiro de volta,
+
+    chargeback, vale-troca,
   `,
   places: `
     estornou, estornaram, estornado, estornada, foi estornado, foi estornada, reembolsou, reembolsaram, fui reembolsado,
@@ -13,6 +15,9 @@ export const refunds: Topic = {
     parte dele, parte dela, parte deles, parte delas,
 
     fui ressarcido, fui ressarcida, indenizou,
+
+    Méliuz, Cuponomia, ressarciram, reembolsado, restituído, devolvida, extornou, extornaram,
+    cobrança indevida, cobrança duplicada, cobrado a mais, compra cancelada,
   `,
   hints: `
     devia, devendo, emprestei, emprestado, parte, metade, racha, rateio, voltou, voltaram,
@@ -20,5 +25,8 @@ export const refunds: Topic = {
     devolvi, cancelado, cancelada, cancelaram, cancelou, dívida,
 
     seguradora, sinistro,
+
+    contestação, contestei, cancelamento, defeito, garantia, duplicidade, caução, adiantei,
+    rachamos, dividimos, rachado, divisão, Procon,
   `,
 };

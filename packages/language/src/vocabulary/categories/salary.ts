@@ -10,6 +10,13 @@ export const salary: Topic = {
     proventos de aposentadoria,
 
     faz-me rir,
+
+    primeira parcela do décimo, segunda parcela do décimo, abono pecuniário, abono de férias,
+    venda de férias, férias proporcionais, saldo de salário, verbas rescisórias, aviso prévio,
+    acerto trabalhista, acerto da firma, periculosidade, adicional de insalubridade, quinquênio,
+    triênio, anuênio, sexta-parte, sobreaviso, quebra de caixa, PPR, participação nos resultados,
+    prêmio de assiduidade, prêmio de produtividade, prêmio por meta, jeton, rateio do Fundeb,
+    bolsa da residência, salarinho,
   `,
   hints: `
     pagamento, vale, quinzena, férias, décimo, empresa, firma, patrão, patroa, trabalho, emprego, estágio, plantão,
@@ -20,5 +27,8 @@ export const salary: Topic = {
     jovem aprendiz, aprendiz, residência, monitoria,
 
     piso da enfermagem, piso salarial,
+
+    empregador, chefe, RH, CLT, contratação, banco de horas, ajuda de custo, vencimentos, subsídio,
+    DSR, VR, VT, governo do estado, quartel, aposentado, aposentada, estagiário, estagiária,
   `,
 };

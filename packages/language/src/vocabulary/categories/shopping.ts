@@ -84,6 +84,51 @@ export const shopping: Topic = {
     esteira, esteira ergométrica, bicicleta ergométrica, anilha, halter,
 
     PS5, PS4,
+
+    violão, guitarra, contrabaixo, cavaquinho, ukulele, viola caipira, violino, violoncelo, sanfona,
+    acordeon, flauta, saxofone, trompete, clarinete, pandeiro, cajón, berimbau, atabaque, zabumba,
+    piano digital, bateria eletrônica, afinador, metrônomo, interface de áudio, controladora,
+    toca-discos, vitrola, cabo P10,
+
+    raquete, raqueteira, raquete de beach tennis, bola de vôlei, bola de basquete, bola de futsal,
+    caneleira, luva de boxe, protetor bucal, saco de pancada, corda de pular, kettlebell,
+    faixa elástica, coqueteleira, squeeze, óculos de natação, touca de natação, pé de pato,
+    prancha de surf, collant, bretelle, barraca de camping, saco de dormir, fogareiro, lampião,
+    cantil, canivete, binóculo, telescópio, hoverboard, longboard, arreio, cabresto, espora,
+    berrante,
+
+    trocador de bebê, canguru de bebê, sling, cueiro, babador, mordedor, chocalho, naninha, tip top,
+    saída de maternidade, cadeira de alimentação, cadeirão, bomba de leite, bombinha de leite,
+    penico, troninho, fralda de pano, triciclo, slime, massinha, Nerf, Playmobil, Baby Alive,
+    bebê reborn, Labubu, Beyblade, ioiô, bambolê, escorregador, fantasia infantil,
+
+    salopete, corset, corselet, espartilho, parka, anorak, fleece, segunda pele, ceroula, tanga,
+    sainha, chemise, kaftan, smoking, aluguel de terno, aluguel de vestido, aluguel de roupa,
+    aluguel de fantasia, véu, grinalda, abotoadura, avental, dólmã, boina, turbante, touca,
+    balaclava, mule, babuche, sandalinha, clutch, ecobag, shoulder bag, frasqueira, maleta,
+    tornozeleira, choker, berloque, escapulário, crucifixo, imagem de santo, presilha,
+    piranha de cabelo, xuxinha, laço de cabelo,
+
+    PlayStation, Xbox, Nintendo Switch, videogame, joystick, DualSense, controle do Xbox, óculos VR,
+    placa de captura, bateria do notebook, hub USB, repetidor, cabo de rede, cabo tipo C,
+    conector de carga, impressora 3D, filamento, gimbal, lente da câmera, Instax, Polaroid, AirTag,
+    Mi Band, Amazfit, iMac, Mac Mini, Apple Pencil, IdeaPad, ThinkPad, Inspiron, Vivobook, Zenfone,
+    Roku, conversor digital, parabólica, radinho, walkie-talkie, pau de selfie, popsocket,
+    conserto da TV, troca de tela,
+
+    secador, secador de cabelo, prancha de cabelo, babyliss, modelador de cachos, vaporizador,
+    centrífuga, omeleteira, iogurteira, prensa francesa, coador, peneira, ralador, espátula, concha,
+    escumadeira, fouet, abridor, saca-rolha, amolador, garfo, tigela, jarra, saladeira, açucareiro,
+    saleiro, galheteiro, porta-tempero, caçarola, caldeirão, wok, refratário, pilão, pano de prato,
+    mop, espanador, cesto, cabideiro, gaveteiro, treliche, bicama, estrado, espreguiçadeira,
+    ombrelone, gazebo, namoradeira, puff, blackout, moldura, cachepô, castiçal, vela aromática,
+    difusor, incenso, guirlanda, presépio, bibelô, despertador, lanterna, tesoura, raquete elétrica,
+
+    martelete, serra mármore, serra circular, tico-tico, tupia, plaina, compressor,
+    máquina de solda, ferro de solda, multímetro, nível a laser, chave inglesa, chave Allen,
+    chave Philips, jogo de chaves, marreta, talhadeira, formão, facão, foice, picareta, rastelo,
+    cavadeira, regador, tesoura de poda, soprador, estilete, cola quente, Super Bonder, viés,
+    velcro, entretela, tricoline, viscose, linha de costura,
   `,
   places: `
     shopping, loja de roupa, loja de calçados, loja de departamento, loja de móveis,
@@ -95,6 +140,10 @@ export const shopping: Topic = {
     25 de Março,
 
     importados, Brás, Saara, Santa Ifigênia, Feira dos Importados, Paraguai,
+
+    eletromóveis, eletroeletrônicos, multimarcas, malharia, camisaria, chapelaria, colchoaria,
+    surf shop, artigos esportivos, artigos religiosos, utilidades domésticas, lojão, antiquário,
+    ourives, bordadeira, sacoleira, engraxate, feira da madrugada, Sulanca,
   `,
   merchants: `
     Mercado Livre, MercadoLivre, Shopee, Shoppe, Shope, Shein, Amazon, Amazon Marketplace,
@@ -115,6 +164,24 @@ export const shopping: Topic = {
     Brastemp, Electrolux, Britânia, Mondial, Tramontina, Tupperware, Tok&Stok, Tok Stok, Mobly,
     MadeiraMadeira, Madeira Madeira, Westwing, Camicado, Marabraz, Ortobom, MMartan, Ri Happy,
     PBKids,
+
+    Richards, Ellus, Dudalina, Brooksfield, Animale, Le Lis, Shoulder, Cantão, Lança Perfume,
+    Morena Rosa, Sawary, Damyller, John John, Tommy Hilfiger, Ralph Lauren, Hugo Boss, Polo Wear,
+    TNG, Insider, Oakley, Quiksilver, Billabong, Hurley, Rip Curl, Mormaii, Reebok, Under Armour,
+    Umbro, Topper, Kappa, Skechers, Hoka, Timberland, Columbia, The North Face, Kenner, Rider,
+    Grendene, Azaleia, Dakota, Ramarim, Via Marte, Piccadilly, Bottero, Modare, Ferracini, Mr. Cat,
+    Santa Lolla, Carmen Steffens, Sonho dos Pés, Paquetá, World Tennis, Artwalk, Authentic Feet,
+    Valisere, DeMillus, Duloren, Trifil, Intimissimi, Zorba, Mash, Carter's, Lilica Ripilica,
+    Brandili, Kyly, Pampili, Klin, Gucci, Louis Vuitton, Prada, Kipling, Samsonite, Bagaggio,
+    Le Postiche, Sestini, Swarovski, Morana, Monte Carlo Joias, Technos, Casio, Orient, Studio Z,
+    Leader,
+
+    Consul, Walita, Philips, Oster, Cadence, Midea, Elgin, Gree, Panasonic, Sony, TCL, AOC, Semp,
+    Multilaser, Intelbras, Logitech, Redragon, Razer, HyperX, Kingston, SanDisk, Epson, Canon,
+    Nikon, DJI, Garmin, Huawei, Realme, Infinix, Baseus, Anker, Esmaltec, Colormaq, WAP, Kärcher,
+    Makita, DeWalt, Vonder, Black+Decker, Stihl, Loja do Mecânico, Brinox, Buddemeyer, Karsten,
+    Artex, Etna, Eletrosom, Taqi, Fujioka, Multicoisas, Imaginarium, Shoptime, Submarino, Caloi,
+    Oggi, Giannini, Tagima, Galzerano, Burigotto, Fisher-Price, Mattel, Hasbro, Alô Bebê,
   `,
   hints: `
     loja, lojinha, comprinha, magazine, celular, cel, TV, PC, câmera, eletrônico, bolsa,
@@ -126,5 +193,10 @@ export const shopping: Topic = {
     eletro, modas, confecções, variedades, store, shop,
 
     meias,
+
+    fashion, wear, kids, têxtil, malha, utilidades, informática, decor, fantasia, laço, elástico,
+    botão, agulha, pano, vaso, pote, vasilha, louça, bandeja, garrafa, balança, cabo, console,
+    gabinete, rádio, split, prancha, piano, gaita, viola, pipa, gadget, tranqueira, muamba,
+    achadinho, Black Friday, liquidação, Stanley, Melissa,
   `,
 };

@@ -26,6 +26,14 @@ export const subscriptions: Topic = {
     Nintendo Switch Online, EA Play, GeForce Now, Apple Arcade, OnlyFans, Patreon, Substack,
     Meli Mais, Uber One, Clube iFood, Rappi Prime, Rappi Pro, Clube Smiles, Clube Livelo,
     Clube Wine, TAG Livros, Leiturinha, Serasa Premium,
+
+    SuperGrok, Cursor Pro, ElevenLabs, Suno, Grammarly, DeepL, Todoist, Trello, Slack, Bitwarden,
+    LastPass, ExpressVPN, Proton, Bitdefender, PicsArt, VSCO, InShot, Remini, Strava, MyFitnessPal,
+    Headspace, Lojong, Glorify, Hallow, Cifra Club, Chess.com, Truecaller, Snapchat Plus, Kocowa,
+    iQIYI, DramaBox, ReelShort, Universal Plus, MGM Plus, Oldflix, Reserva Imovision, Zapping,
+    Sky Mais, DirecTV Go, DGO, UFC Fight Pass, ESPN, SporTV, Nosso Futebol, Tocalivros, Everand,
+    Wattpad, Privacy, Badoo, Inner Circle, sócio-torcedor, membro do canal, Glambox, Suno Research,
+    Empiricus,
   `,
   merchants: `
     OpenAI, Anthropic, Google Play, Play Store, App Store, iTunes, Microsoft, Twitch, UOL,
@@ -39,5 +47,7 @@ export const subscriptions: Topic = {
     YouTube, Apple, Google, Zoom, Gemini, software, nuvem, armazenamento,
 
     Norton,
+
+    jornal, revista, newsletter, renovação automática,
   `,
 };

@@ -33,6 +33,13 @@ export const taxesFees: Topic = {
     contribuição sindical, mensalidade do sindicato, conselho de classe,
 
     anuidade do Coren, CRM, CRO, CRC, GRU, GTA do gado, ANTT,
+
+    adiantamento a depositante, avaliação emergencial de crédito, aviso por SMS, ganho de capital,
+    Refis, DASN, guia GPS, CCIR, taxa de marinha, contribuição de melhoria, outorga, RRT, ATPV, CRV,
+    gravame, comunicação de venda, placa do carro, placa da moto, diária do pátio, exame do Detran,
+    exame médico da CNH, mudança de categoria, Lei Seca, matrícula do imóvel, ata notarial,
+    união estável, casamento civil, testamento, antecedentes criminais, título de eleitor,
+    baixa de protesto, despacho postal, Remessa Conforme, desembaraço aduaneiro,
   `,
   places: `
     cartório, tabelião, tabelionato, despachante, sindicato, alfândega, junta comercial,
@@ -41,6 +48,8 @@ export const taxesFees: Topic = {
   merchants: `
     Detran, Ciretran, Receita Federal, Sefaz, Secretaria da Fazenda, PGFN, Poupatempo, DNIT, PRF,
     Inmetro, Jucesp, CREA, Coren, Creci, Crefito, CREF, OAB, Ecad,
+
+    Ibama, Incra, Cetesb, Senatran, Jucemg, Jucerja, CRP, CRMV, CRF, CRN, Cremesp, Zapay,
   `,
   hints: `
     taxa, taxinha, tarifa, taxado, taxada, multado, multada, MEI, INSS, prefeitura, documento,

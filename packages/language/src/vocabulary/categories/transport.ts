@@ -89,6 +89,19 @@ export const transport: Topic = {
     rabeta, barco, catamarã, locomoção, Jaé, passe, lavagem,
 
     câmbio, conserto do câmbio,
+
+    quinta roda, bolsa de ar, turbina, intercooler, cruzeta, carroceria, rodoar, engraxamento,
+    lubrificação, ressolagem, bateria do caminhão, filtro Racor, para-barro, quebra-sol,
+    calha de chuva, teto solar, máquina do vidro, boia do tanque, reservatório de água,
+    cebolinha do óleo, coifa da homocinética, manga de eixo, ponta de eixo, fusível, polia,
+    descarbonização, remap, repintura, cristalização, espelhamento, câmera veicular, kit multimídia,
+    cadeirinha da bike,
+
+    bengala da moto, óleo de bengala, pisca da moto, manopla, estator, retificador, trava de disco,
+    intercomunicador, pedivela, movimento central, gancheira, catraca da bike, pedal da bike,
+    corrente da bike, peça da bike, peça da bicicleta, manutenção da bike, manutenção da bicicleta,
+    revisão da bicicleta, aluguel de bike, aluguel de bicicleta, cadeado da bike, bomba de ar,
+    remendo, tubeless, pau de arara, cartão TOP, cartão Ótimo, cartão TRI,
   `,
   places: `
     posto, posto de gasolina, posto de combustível, auto posto, autoposto, oficina,
@@ -105,6 +118,9 @@ export const transport: Topic = {
     topiqueiro, balseiro,
 
     frentista, barqueiro,
+
+    auto vidros, auto som, molejeiro, torneiro, tornearia, recapadora, car wash, parking,
+    derivados de petróleo, bike shop,
   `,
   merchants: `
     Uber, UberX, Uber Moto, Uber Black, Uber Comfort, Uber Trip, Ubertrip, uberzinho, 99Pop,
@@ -125,6 +141,10 @@ export const transport: Topic = {
     Cofap, Della Via, Campneus, Jocar, Connect Parts, Ituran, Suhai, Azul Seguros, Youse, ViaSul,
     ViaLagos, Ecoponte, Intervias, Rodoanel, Lamsa, Rota das Bandeiras, Pare Bem, Uber Flash,
     Uber Pending, 99 Tecnologia, Rota 77, Maxim,
+
+    Bardahl, Petronas, Mobil, Abastece Aí, Nakata, Monroe, Fras-le, NGK, Tecfil, Vonixx, Levorin,
+    Metzeler, Hankook, Pro Tork, Norisk, LS2, Sascar, Autotrac, Tokio Marine, HDI, Loovi, Zarp,
+    Turbi, EPR, Via Paulista, Rota do Oeste, Bike Sampa, Bike Rio,
   `,
   hints: `
     carro, moto, motoca, caminhão, caminhonete, van, kombi, perua, veículo, trem, barca, coletivo,
@@ -136,5 +156,18 @@ export const transport: Topic = {
     carona, travessia,
 
     ⛽, 🚗, 🚕, 🚌, 🚇, 🏍, 🛵, 🅿,
+
+    Palio, Celta, Corsa, Prisma, Siena, Argo, Cronos, Mobi, Strada, Toro, Fiorino, Doblò, Punto,
+    Uno, Voyage, Virtus, Jetta, Nivus, T-Cross, Amarok, Parati, Fox, CrossFox, Fiesta, EcoSport, Ka,
+    Ranger, Escort, Cobalt, Cruze, Spin, Tracker, Astra, Vectra, Meriva, Zafira, Monza, Chevette,
+    Opala, Kadett, Civic, HR-V, Etios, Yaris, SW4, Creta, Tucson, Sandero, Logan, Duster, Clio,
+    Kicks, Frontier, Renegade, Compass, Pajero, L200, Tiggo, Ford, Jeep, Nissan, Peugeot, Citroën,
+    Mitsubishi, Kia, Chery, BYD, BMW, Audi, VW,
+
+    Titan, CG, Bros, XRE, Twister, PCX, NMax, YBR, Factor, Crosser, Lander, Hornet, Shineray, Dafra,
+    Suzuki, Kawasaki, Harley, scooter, lambreta, motinha, motocicleta, Scania, Volvo, Iveco, DAF,
+    Sprinter, Ducato, carreta, bitrem, picape, automóvel, carango, possante, auto, automotivo,
+    automotiva, veicular, rodovia, mobilidade, roda, aro, volante, marcha, ignição, lubrificante,
+    aditivo, graxa, calibrar, alinhar, guinchar,
   `,
 };

@@ -18,12 +18,19 @@ export const travel: Topic = {
     visto de turista, visto canadense, compra de milhas, souvenir, suvenir,
 
     casa de praia, casa na praia, temporada,
+
+    carro alugado, motorhome, aluguel de chalé, aluguel de cabana, glamping, meia pensão,
+    pensão completa, late check-out, early check-in, upgrade de assento, assento conforto,
+    mala extra, chip de viagem, taxa consular, taxa do visto, ETIAS, Eurail, lembrancinha de viagem,
+    passagem internacional, peregrinação, ecoturismo, multipropriedade,
   `,
   places: `
     hotel, hotel fazenda, apart-hotel, pousada, pousadinha, hostel, albergue, resort, chalé,
     hospedaria, camping, agência de viagem, agência de turismo, agente de viagem, guia turístico,
     guia de turismo, bugueiro, companhia aérea, cia aérea, linhas aéreas, airlines,
     casa de câmbio, free shop, duty free,
+
+    hotelaria, flat, estalagem, consulado, operadora de turismo, receptivo,
   `,
   merchants: `
     LATAM, Gol Linhas Aéreas, VoeGol, passagem da Gol, passagem na Gol, passagem pela Gol,
@@ -38,6 +45,13 @@ export const travel: Topic = {
     Accor, Mercure, Novotel, Marriott, Sheraton, Intercity, Club Med, Iberostar, Vila Galé, MSC,
     Costa Cruzeiros, Dufry, Buser, ClickBus, FlixBus, Quero Passagem, Wemobi, Viação Cometa,
     Viação Garcia, Itapemirim, Gontijo, Águia Branca, Expresso Guanabara,
+
+    Hilton, Hyatt, Wyndham, Meliá, Holiday Inn, Best Western, Blue Tree, Slaviero, Nacional Inn,
+    Tauá, Costa do Sauípe, Rio Quente, Bancorbrás, Kayak, Trip.com, Vrbo, Passagens Promo,
+    Assist Card, Airalo, Holafly, Ryanair, easyJet, Sky Airline, Turkish, British Airways,
+    Air Canada, Aeroméxico, ITA Airways, Rentcars, Hertz, Viação Catarinense, Viação 1001,
+    Viação Ouro e Prata, Eucatur, Real Expresso, Expresso do Sul, Pássaro Marron, Guichê Virtual,
+    DeÔnibus,
   `,
   hints: `
     viagem, viajem, viajei, viajar, viajamos, viajando, férias, turismo, avião, aéreo, cruzeiro,
@@ -49,5 +63,11 @@ export const travel: Topic = {
     Fernando de Noronha, Caldas Novas, Foz do Iguaçu, Jericoacoara, Maragogi, Búzios,
     Campos do Jordão, Balneário Camboriú, Floripa, Lisboa, Portugal, Paris, Europa, Orlando, Miami,
     Cancún, Buenos Aires, Bariloche, Chile, Argentina, Nordeste,
+
+    Ubatuba, Ilhabela, Guarujá, Paraty, Arraial do Cabo, Cabo Frio, Angra, Ilha Grande, Bombinhas,
+    Trancoso, Itacaré, Morro de São Paulo, Canoa Quebrada, Jeri, Jalapão, Lençóis Maranhenses,
+    Chapada, Pantanal, Capitólio, Monte Verde, Ouro Preto, Pirenópolis, Serra Gaúcha, Alter do Chão,
+    Uruguai, Montevidéu, Mendoza, Atacama, Machu Picchu, Punta Cana, Nova York, Londres, Itália,
+    Espanha, EUA, litoral, feriadão, turístico,
   `,
 };

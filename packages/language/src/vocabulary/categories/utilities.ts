@@ -30,6 +30,8 @@ export const utilities: Topic = {
     crédito da TIM, conta da Oi, fatura da Oi, plano da Oi, recarga da Oi,
 
     garrafão de água, garrafão,
+
+    ponto adicional, modem, conta de consumo,
   `,
   places: `
     companhia de energia, cia de energia, distribuidora de energia, concessionária de energia,
@@ -54,6 +56,9 @@ export const utilities: Topic = {
     Claro Net, Claro Flex, Claro Controle, Claro Fibra, Claro TV, Oi Fibra, Telefônica, Embratel,
     Algar, Sercomtel, Brisanet, Unifique, Alares, Sumicity, Giga+ Fibra, Ligga, Vero Internet,
     Desktop Internet, Nio Fibra, Starlink, HughesNet, Sky,
+
+    Nextel, NuCel, Correios Celular, Veek, Valenet, Mhnet, Depasa, Semasa, Certel, Coprel, SCGás,
+    Potigás, Cegás, Minasgás, Butano,
   `,
   hints: `
     água, net, recarga, chip, operadora, Claro, Vivo, Light,
