@@ -68,5 +68,5 @@ export const scenes: Scene[] = [
     prepare: planToExtremes,
     act: ({ tap }) => tap(/^hoje/),
   },
-  { name: 'health', path: '/', act: ({ tap }) => tap(/^Saúde financeira:/) },
+  { name: 'health', path: '/', act: ({ tap }) => tap(/^Saúde financeira/) },
 ];

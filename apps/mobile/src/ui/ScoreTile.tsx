@@ -8,7 +8,7 @@ import { Text } from './Text.tsx';
 interface ScoreTileProps {
   label: string;
   value: string;
-  note: string;
+  note?: string;
   /** From 0 to 1. */
   share: number;
   onPress: () => void;
@@ -17,15 +17,15 @@ interface ScoreTileProps {
 /** A small card with a score and its bar, to stand beside another. */
 export function ScoreTile({ label, value, note, share, onPress }: ScoreTileProps): ReactNode {
   return (
-    <Card aria-label={`${label}: ${value}, ${note}`} onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={styles.tile}>
       <Text variant="label" color="inkMuted">
         {label}
       </Text>
       <Inline wrap style={styles.score}>
         <Text variant="title">{value}</Text>
-        <Text variant="note">{note}</Text>
+        {note !== undefined && <Text variant="note">{note}</Text>}
       </Inline>
-      <ProgressBar share={share} label={label} />
+      <ProgressBar share={share} label="Progresso" />
     </Card>
   );
 }

@@ -7,9 +7,8 @@ import { ScoreTile } from '../../ui/ScoreTile.tsx';
 export function LevelTile({ progress: { level, xp } }: { progress: Progress }): ReactNode {
   return (
     <ScoreTile
-      label="Nível"
-      value={String(level)}
-      note={`${xp} XP`}
+      value={`Nível ${level}`}
+      label={`${xp} XP`}
       share={levelShare(xp)}
       onPress={() => router.navigate('/rewards')}
     />
