@@ -34,7 +34,7 @@ interface Background {
 function backgroundOf(message: Piece[]): Background {
   const isOwed = (piece: Piece): boolean => /^(devia|devendo|emprestei|anunciei)$/.test(piece.key);
   return {
-    isReceipt: hasCue(message, 'settled'),
+    isReceipt: hasCue(message, 'settled', 'done'),
     hasDebtor: hasCue(message, 'payer', 'sold') || message.some(isOwed),
   };
 }

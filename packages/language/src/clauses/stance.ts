@@ -8,6 +8,7 @@ import {
   leadIn,
   type Piece,
 } from '../pieces/piece.ts';
+import { CUSTOMERS } from '../vocabulary/earning.ts';
 import { TO_WORDS } from '../vocabulary/grammar.ts';
 import { isVerb } from './split.ts';
 
@@ -67,13 +68,33 @@ function isGoods({ next: article }: Piece): boolean {
   return isDecisive(term) && (term?.income?.rank ?? 'hint') === 'hint';
 }
 
+/** The others need a word of money beside them: people also send messages and leave notes. */
+const MONEY_ONLY_VERBS =
+  /^(pag|quit|acert|deposit|transf|fez|fizeram|devolv|empres|pix|repass|compr)/;
+
+/** "A Bia pagou 64 no jantar dela". */
+function isOwnPurchase(pieces: Piece[]): boolean {
+  if (
+    pieces.some(({ cue, key }) => cue === 'toMe' || CUSTOMERS.has(key) || key.startsWith('parte'))
+  )
+    return false;
+  return pieces.some(
+    ({ key, previous, next }) =>
+      /^del[ea]$/.test(key) || (previous?.amount && /^n(o|a|um|uma)$/.test(key) && next?.term),
+  );
+}
+
 function stanceOfOthers(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {
-  if (isGoods(verb) && !hasCue(pieces, 'payer')) return 'unmoved';
   // "Me mandou comprar pão".
   if (verb.next?.cue === 'toPay') return 'remark';
-  if (hasCue(pieces, 'toMe', 'payer', 'downPayment', 'savings') || pieces.some(isIncomeByItself))
-    return 'in';
-  if (/^(mand|envi)/.test(verb.key) && !pieces.some(isMoney)) return 'silent';
+  if (!MONEY_ONLY_VERBS.test(verb.key) && !pieces.some(isMoney) && verb.next?.key !== 'pra mim')
+    return 'silent';
+  if (isGoods(verb) && !hasCue(pieces, 'payer')) return 'unmoved';
+  if (verb.cue === 'theyPaid' && isOwnPurchase(pieces)) return 'unmoved';
+
+  const isIncome = (piece: Piece): boolean =>
+    isIncomeByItself(piece) || piece.term?.income?.category === 'investments';
+  if (hasCue(pieces, 'toMe', 'payer', 'downPayment') || pieces.some(isIncome)) return 'in';
   const namesReceiver = pieces.some((piece) => isLabel(piece) && isLedBy(piece, TO_WORDS));
   return (verb.cue === 'theySent' || hasDebtor) && !namesReceiver ? 'in' : 'unmoved';
 }
@@ -83,6 +104,12 @@ function isMoney(piece: Piece): boolean {
     Boolean(piece.amount ?? piece.method ?? piece.term?.income) ||
     /^(dinheiro|grana|valor)$/.test(piece.key)
   );
+}
+
+/** "Ganhou 83 pontos", "recebi uma notícia". */
+function isNoMoney({ next }: Piece, pieces: Piece[]): boolean {
+  const hasObject = /^(um|uma|\d.*)$/.test(next?.key ?? '') && next?.date === undefined;
+  return hasObject && !pieces.some(isMoney);
 }
 
 function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {
@@ -95,7 +122,7 @@ function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance 
     case 'withdrew':
       return pieces.some(isIncomeByItself) ? 'in' : 'out';
     case 'received':
-      return isGoods(verb) ? 'remark' : 'in';
+      return isGoods(verb) || isNoMoney(verb, pieces) ? 'remark' : 'in';
     case 'sold':
       return 'in';
     case 'arrived':
@@ -148,7 +175,10 @@ export function stanceOf(pieces: Piece[], amount: Piece | undefined, hasDebtor: 
   const head = verb ?? pieces.find((piece) => isCue(piece, 'outflow', 'settled', 'inflow'));
   const headStart = (head ?? amount)?.start ?? Infinity;
   const before = pieces.filter((piece) => piece.start < headStart);
-  if (hasCue(before, 'request') || (!verb && hasCue(before, 'toPay', 'toReceive')))
+  if (
+    (hasCue(before, 'request') && !hasCue(pieces, 'happened')) ||
+    (!verb && hasCue(before, 'toPay', 'toReceive'))
+  )
     return 'unmoved';
 
   // "Minha colega paga 4.500 de aluguel", unlike "luz paga 150".

@@ -4,7 +4,13 @@ import {
   type CategoryType,
 } from '@foiquanto/domain/categories';
 import { hasCue, isLedBy, type Piece } from '../pieces/piece.ts';
-import { CONTEXT_RULES, INCOME_FOR, WORKPLACES, type ContextRule } from '../vocabulary/context.ts';
+import {
+  CONTEXT_RULES,
+  INCOME_FOR,
+  WHEN_CHEAP,
+  WORKPLACES,
+  type ContextRule,
+} from '../vocabulary/context.ts';
 import { GIG_APPS } from '../vocabulary/earning.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import type { Story } from './claim.ts';
@@ -51,13 +57,14 @@ function inContext(category: CategoryKey, subject: Piece, { pieces }: Story): Ca
   return rule?.into ?? category;
 }
 
-const SMALLEST_WATER_BILL_CENTS = 1200;
-
-function isBottleOfWater({ key, previous }: Piece, { main }: Story): boolean {
-  const isCheap = (main.amount?.amount?.cents ?? Infinity) < SMALLEST_WATER_BILL_CENTS;
-  return (
-    /^aguas?$/.test(key) && (isCheap || previous?.key === 'uma' || previous?.count !== undefined)
+function byPrice({ key }: Piece, { main }: Story): CategoryKey | undefined {
+  const cheap = WHEN_CHEAP.get(key);
+  const isWhole = !main.pieces.some(
+    (piece) => piece.installments ?? piece.key.startsWith('parcela'),
   );
+  return cheap && isWhole && (main.amount?.amount?.cents ?? Infinity) < cheap.underCents
+    ? cheap.category
+    : undefined;
 }
 
 /** "Pelo site", "que fiz", "tocando num bar". */
@@ -72,7 +79,9 @@ function inferIncome({ governor, pieces }: Story): CategoryKey {
   );
   // Selling one's own things is not a business.
   if (sold)
-    return /^((o )?meus?|minhas?|noss[oa]|o|a|aquel[ea])$/.test(sold.next?.key ?? '')
+    return /^((o )?meus?|minhas?|noss[oa]|o|a|aquel[ea])$/.test(sold.next?.key ?? '') ||
+      (/^uma?$/.test(sold.next?.key ?? '') &&
+        /shopping|transport/.test(sold.next?.next?.term?.expense?.category ?? ''))
       ? 'otherIncome'
       : 'business';
   const isFromApp = pieces.some(
@@ -98,7 +107,7 @@ export function categoryOf(
   if (type === 'income') return category ?? inferIncome(story);
   // A street market has food stalls too.
   if (category === 'food' && story.pieces.some((piece) => piece.key === 'feira')) return category;
-  if (subject && isBottleOfWater(subject, story)) return 'food';
-  if (subject && category) return inContext(category, subject, story);
+
+  if (subject && category) return inContext(byPrice(subject, story) ?? category, subject, story);
   return hasCue(story.pieces, 'bought') ? 'shopping' : FALLBACK_CATEGORY[type];
 }

@@ -108,7 +108,14 @@ function directionOfNote({ main, clauses, pieces }: Story): Direction {
   if (words.length === 1 && /^(vale|quinzena)$/.test(words[0]?.key ?? '')) return 'income';
   const byNouns = directionOfNouns(main.pieces) ?? directionOfNouns(pieces);
   const pix = pieces.find((piece) => piece.method === 'pix');
-  return byNouns ?? (pix ? directionOfBarePix(pieces, pix) : 'expense');
+  if (byNouns) return byNouns;
+  if (pix) return directionOfBarePix(pieces, pix);
+  // "Plantão 1400" names only something that people are paid for.
+  const terms = pieces.filter((piece) => piece.term);
+  return terms.length > 0 &&
+    terms.every(({ term }) => !term?.expense && term?.income?.category === 'salary')
+    ? 'income'
+    : 'expense';
 }
 
 export function directionOf(story: Story): Direction {
@@ -121,7 +128,8 @@ export function directionOf(story: Story): Direction {
 
   const told = clauses.filter((clause) => isMovement(clause.stance) && !clause.relative);
   const nearest = told.findLast((clause) => clause.index < main.index) ?? told[0];
-  if (nearest) return directionOfClause(nearest);
+  if (nearest && !hasCue(main.pieces, 'outflow', 'settled', 'inflow'))
+    return directionOfClause(nearest);
   if (clauses.some(isWorkForCustomer)) return 'income';
   if (!isCue(governor.verb, 'did', 'cost', 'managed')) return directionOfNote(story);
   const namesExpense = main.pieces.some((piece) => piece.term?.expense);

@@ -1,5 +1,5 @@
 import type { Day } from '@foiquanto/domain/calendar';
-import { hasCue } from '../pieces/piece.ts';
+import { hasCue, type Piece } from '../pieces/piece.ts';
 import type { Doubt } from '../reading.ts';
 import type { Claim, Story, Telling } from './claim.ts';
 
@@ -18,6 +18,15 @@ function shareOfSplitBill({ main, pieces }: Story, claim: Claim): number | undef
   return Math.round(claim.cents / people);
 }
 
+/** "2 pau de aluguel" cannot be two reais. */
+function isPlainlyThousands({ pieces }: Story, { piece }: Claim): boolean {
+  const isLarge = ({ term }: Piece): boolean =>
+    /housing|shopping|travel|debts|health|salary|business/.test(
+      (term?.expense ?? term?.income)?.category ?? '',
+    );
+  return piece.key.includes('pau') && pieces.some(isLarge);
+}
+
 /** The one thing to ask about, where two readings compete. */
 export function findDoubt(
   { story, claim, maybeUnpaid }: Telling,
@@ -25,7 +34,8 @@ export function findDoubt(
   date: Day | null,
 ): Doubt | null {
   const otherCents = claim && (claim.otherCents ?? shareOfSplitBill(story, claim));
-  if (claim && otherCents) return { about: 'amount', optionsCents: [claim.cents, otherCents] };
+  if (claim && otherCents && !isPlainlyThousands(story, claim))
+    return { about: 'amount', optionsCents: [claim.cents, otherCents] };
   if (maybeUnpaid) return { about: 'whetherPaid' };
   if (!hasDirection) return { about: 'direction' };
   return date === null ? { about: 'date' } : null;

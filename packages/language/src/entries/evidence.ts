@@ -1,5 +1,6 @@
 import { GIVING_VERBS } from '../vocabulary/earning.ts';
 import { piecesOf } from '../clauses/read-clauses.ts';
+import { isDecisive } from '../lexicon/terms.ts';
 import { hasCue, isCue, isKnownLabel, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
 import { isMovement, type Claim, type Story } from './claim.ts';
 
@@ -38,7 +39,12 @@ function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
   if (claim.marked && hasCue(main.pieces, 'settled', 'inflow') && !hasCue(main.pieces, 'habit'))
     return true;
   const sentence = clauses.filter((clause) => clause.sentence === main.sentence);
-  if (sentence.some((clause) => clause.asked) || hasCue(piecesOf(sentence), 'habit', 'request'))
+  if (
+    sentence.some((clause) => clause.asked) ||
+    piecesOf(sentence).some(
+      (piece) => isCue(piece, 'habit', 'request') && !/^(por|de)$/.test(piece.previous?.key ?? ''),
+    )
+  )
     return false;
   if (hasCue(pieces, 'outflow', 'settled', 'inflow', 'note')) return true;
   if (clauses.some((clause) => clause.stance === 'unmoved' && !clause.relative)) return false;
@@ -48,7 +54,7 @@ function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
     opener?.key === 'e' &&
     opener !== pieces[0] &&
     opener.previous?.kind === 'word' &&
-    opener.previous.cue !== 'cost' &&
+    !hasCue(pieces, 'cost', 'did') &&
     !main.pieces.some((piece) => (opener.text === 'é' ? piece.term : isLabel(piece)))
   )
     return false;
@@ -88,7 +94,13 @@ function readsAsNote({ main, clauses, pieces }: Story, claim: Claim): boolean {
 export function isBelievable(story: Story, claim: Claim, continuesList: boolean): boolean {
   if (isTakenBack(story, claim)) return false;
   const isSure = claim.marked || isCue(claim.governor.verb, 'paid', 'bought', 'sold');
-  if (!isSure && hasCue(story.main.pieces, 'smallTalk')) return false;
+  if (
+    !isSure &&
+    hasCue(story.main.pieces, 'smallTalk') &&
+    !GIVING_VERBS.has(story.main.verb?.key ?? '') &&
+    !story.main.pieces.some(({ term }) => isDecisive(term))
+  )
+    return false;
   if (isMovement(claim.stance)) return true;
   if (continuesList && story.pieces.length <= 6 && story.main.pieces.some(isLabel)) return true;
   if (claim.stance === 'silent') return readsAsNote(story, claim);

@@ -13,13 +13,16 @@ function findGovernor(clause: Clause, clauses: Clause[], previous: Claim | undef
   const before = clauses.slice(from, clause.index).filter((other) => !other.asked);
   const decides = (other: Clause): boolean =>
     isMovement(other.stance) || other.stance === 'unmoved';
+  const lastAct = before.findLast((other) => other.stance === 'did' && !other.relative);
   const next = clauses[clause.index + 1];
   const listHead =
     previous && !hasCue(previous.clause.pieces, 'aside') ? previous.governor : undefined;
   return (
-    before.findLast((other) => decides(other) && !other.relative) ??
-    before.findLast((other) => isMovement(other.stance) && !previous) ??
-    before.findLast((other) => other.stance === 'did' && !other.relative) ??
+    before.findLast(
+      (other) => decides(other) && !other.relative && other.sentence >= (lastAct?.sentence ?? 0),
+    ) ??
+    before.findLast((other) => isMovement(other.stance) && other.relative && !previous) ??
+    lastAct ??
     (next && !next.amount && !next.asked && decides(next) && !listHead ? next : undefined) ??
     (listHead?.stance === 'silent' ? undefined : listHead) ??
     clause
@@ -28,6 +31,17 @@ function findGovernor(clause: Clause, clauses: Clause[], previous: Claim | undef
 
 /** "A luz veio 180, já paguei" and "comprei um tênis, era 200": a price beside its payment. */
 function findSettlement(clause: Clause, clauses: Clause[]): Clause | undefined {
+  // "Paguei a fatura que vence dia 17: 1490".
+  const described =
+    clause.relative && !isMovement(clause.stance) ? clauses[clause.index - 1] : undefined;
+  if (
+    described &&
+    !described.amount &&
+    isMovement(described.stance) &&
+    !clauses.slice(clause.index + 1, clause.index + REACH).some((other) => other.amount)
+  )
+    return described;
+
   if (!isCue(clause.verb, 'billed', 'quoting', 'owing') || hasCue(clause.pieces, 'aside'))
     return undefined;
   const after = clauses.slice(clause.index + 1, clause.index + REACH);
@@ -40,7 +54,13 @@ function findSettlement(clause: Clause, clauses: Clause[]): Clause | undefined {
   const before = clauses.slice(Math.max(0, clause.index - 2), clause.index);
   return before.some((other) => other.amount)
     ? undefined
-    : before.find((other) => isMovement(other.stance));
+    : before.find(
+        (other) =>
+          isMovement(other.stance) ||
+          (other.stance === 'did' &&
+            clause.pieces[0]?.key === 'ta' &&
+            clause.pieces[0].previous?.kind === 'word'),
+      );
 }
 
 /** Every amount of the message, with what is said of it. */

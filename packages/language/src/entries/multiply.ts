@@ -7,12 +7,12 @@ const REACH = 14;
 function lookBack(
   from: Piece,
   isIt: (piece: Piece) => unknown,
-  stopsAt: (piece: Piece) => unknown,
+  stopsAt?: (piece: Piece) => unknown,
 ): Piece | undefined {
   let piece = from.previous;
   for (let steps = 0; piece && steps < REACH; steps += 1, piece = piece.previous) {
     if (isIt(piece)) return piece;
-    if (piece.amount ?? stopsAt(piece)) return undefined;
+    if (piece.amount ?? stopsAt?.(piece)) return undefined;
   }
   return undefined;
 }
@@ -28,12 +28,7 @@ export function installmentsPricedBy({ piece }: Claim): number | undefined {
     ({ key }) => /^(parcelas?|cada)$/.test(key),
     (other) => other.kind === 'mark',
   );
-  if (isEach || isNamedPart)
-    return lookBack(
-      piece,
-      (other) => other.installments,
-      () => false,
-    )?.installments;
+  if (isEach || isNamedPart) return lookBack(piece, (other) => other.installments)?.installments;
   if (piece.previous?.key !== 'de') return undefined;
   return lookBack(
     piece,
@@ -55,12 +50,11 @@ export function isUnitPrice({ piece, clause }: Claim): boolean {
   );
 }
 
+/** In "2 galões de 20 litros, 14 cada" it is the galões that are priced. */
 function countBefore(price: Piece): number | undefined {
-  return lookBack(
-    price,
-    (piece) => piece.count,
-    () => false,
-  )?.count;
+  const nearest = lookBack(price, (piece) => piece.count);
+  const isSize = nearest?.previous?.key === 'de' && !/^(o|por) /.test(price.next?.key ?? '');
+  return ((isSize && lookBack(nearest, (piece) => piece.count)) || nearest)?.count;
 }
 
 /** Turns the price of one unit or one instalment into the whole. */

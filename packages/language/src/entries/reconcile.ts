@@ -65,7 +65,11 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
   if (earlier.piece.next?.key === 'por' && earlier.piece.next.next === later.piece)
     return laterInstead;
   if (hasNewTerm) return null;
-  if (later.piece.previous?.key === 'por' && !hasNewLabel) return laterInstead;
+  if (
+    later.piece.previous?.key === 'por' &&
+    (!hasNewLabel || (isLabel(said[0]) && said[0]?.previous?.kind === 'word'))
+  )
+    return laterInstead;
 
   if (isCue(later.piece.previous, 'not')) return earlier;
   const isAnother = said.some(

@@ -1,7 +1,7 @@
 import type { CategoryType } from '@foiquanto/domain/categories';
 import type { Clause } from '../clauses/read-clauses.ts';
-import type { Sense } from '../lexicon/terms.ts';
-import { isLedBy, isRetracted, leadIn, type Piece } from '../pieces/piece.ts';
+import { isDecisive, type Sense } from '../lexicon/terms.ts';
+import { isCue, isLedBy, isRetracted, leadIn, type Piece } from '../pieces/piece.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
 import { isMovement, type Story } from './claim.ts';
@@ -33,14 +33,26 @@ function clauseScore(clause: Clause, { main, governor }: Story): number {
   const distance =
     0.1 * Math.abs(clause.index - main.index) + 1.4 * Math.abs(clause.sentence - main.sentence);
   if (clause === governor || isMovement(clause.stance)) return 3 - distance;
-  if (clause.stance === 'did' || clause.amount) return 1.5 - distance;
+  if (
+    clause.stance === 'did' ||
+    clause.amount ||
+    (clause.relative && clause.index === main.index + 1)
+  )
+    return 1.5 - distance;
   if (clause.stance === 'unmoved') return -2 - distance;
   return (clause.index < main.index ? 0.5 : -1.5) - distance;
 }
 
 /** What the words around a term add to it or take from it. */
 function placementScore(piece: Piece, earlier: Piece | undefined): number {
-  if (leadIn(piece)?.key === 'sem') return -4;
+  if (piece.previous?.key === 'sem' || (leadIn(piece)?.key === 'pelo' && !isDecisive(piece.term)))
+    return -4;
+  // The brands "Claro" and "Vivo" take an article, unlike the everyday words.
+  const isBareBrand =
+    !isDecisive(piece.term) &&
+    /^\p{Lu}/u.test(piece.term?.spelling ?? '') &&
+    isCue(piece.previous, 'not', 'plain', 'and');
+  if (isBareBrand) return -6;
   // "520 de tinta".
   if (leadIn(piece)?.previous?.amount && (isLedBy(piece, OF_WORDS) || isLedBy(piece, AT_WORDS)))
     return 0.8;

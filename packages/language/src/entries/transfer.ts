@@ -52,7 +52,9 @@ function findKind(story: Story): TransferKind | undefined {
   const buysSomething = pieces.some(
     ({ term, cue }) => cue === undefined && term?.expense && term.expense.category !== 'debts',
   );
-  const savings = pieces.find((piece) => piece.cue === 'savings');
+  const savings = [...story.main.pieces, ...story.governor.pieces].find(
+    (piece) => piece.cue === 'savings',
+  );
   const isSpent = hasCue(pieces, 'paid', 'bought');
 
   if (namesCardBill(story) && !buysSomething) return 'cardBill';

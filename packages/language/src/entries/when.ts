@@ -80,8 +80,13 @@ function datingClauses({ main, governor, clauses }: Story): Clause[] {
 
 /** The piece that says when the money moved. */
 export function findWhen(story: Story, today: Day): Piece | undefined {
+  const isPaid = isMovement(story.governor.stance);
   const dates = datingClauses(story).map((clause) =>
-    clause.pieces.filter((piece) => datesTheMoney(piece, story)),
+    clause.pieces.filter(
+      (piece) =>
+        datesTheMoney(piece, story) &&
+        !(isPaid && clause !== story.governor && isAhead(piece, today)),
+    ),
   );
   const standing = dates.map((inClause) => inClause.filter((piece) => !isRetracted(piece)));
   const likeliest = [...standing, ...dates].find((inClause) => inClause.length > 0) ?? [];

@@ -17,7 +17,7 @@ for (const [phrase, cue] of headingsOf(CUES)) pageFor(book, phrase.split(' ')).m
 /** A verb that no list has still shows by its ending who acted: "cortei", "atrasou", "saindo". */
 export function cueByEnding(key: string): Cue | undefined {
   if (/...(ei|amos)$/.test(key)) return 'did';
-  if (/...(ou|iu|[aei]ram)$/.test(key)) return 'happened';
+  if (/...(ou|iu|eu|[aei]ram)$/.test(key)) return 'happened';
   return /..[aei]ndo$/.test(key) ? 'plain' : undefined;
 }
 

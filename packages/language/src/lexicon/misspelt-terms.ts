@@ -5,7 +5,7 @@ import { isDecisive, oneWordTerms, stemOf, type Term } from './terms.ts';
 
 /** Spellings that a Brazilian would read aloud alike get one form: "asougue" and "açougue". */
 function soundOf(word: string): string {
-  return stemOf(fold(word.toLowerCase().replaceAll('ç', 's')))
+  return stemOf(fold(word.toLowerCase().replace(/ç|z$/g, 's')))
     .replace(/[cs]h/g, 'x')
     .replace(/c(?=[ei])|z/g, 's')
     .replace(/qu|k/g, 'c')
@@ -44,7 +44,7 @@ const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
 /** Short words have many real neighbours, so only a neighbouring key or a swap counts as a typo. */
 function isLikelyTypo(typed: string, word: string): boolean {
   if (!isOneSlipApart(typed, word)) return false;
-  if (typed.length !== word.length) return word.length >= 7;
+  if (typed.length !== word.length) return word.length >= (/[^aeiou]{3}/.test(typed) ? 5 : 7);
   const at = [...typed].findIndex((letter, index) => letter !== word[index]);
   const keysApart = Math.abs(
     KEYBOARD.indexOf(typed.charAt(at)) - KEYBOARD.indexOf(word.charAt(at)),

@@ -91,14 +91,26 @@ function isModel(piece: Piece): boolean {
 /** "Tênis 42 por 300", "ibuprofeno 600 com 20 comprimidos". */
 function isSize(piece: Piece): boolean {
   const { previous, next } = piece;
+  // Told of as bought, a shoe has its size and a bus its line; as a bare note, their price.
+  if (previous && !piece.next?.method && /^(o|um|uma)$/.test(previous.previous?.key ?? '')) {
+    if (
+      /^(tenis|sapato|bota|chuteira|sandalia|calca|chinelo)$/.test(previous.key) &&
+      /^(3[3-9]|4[0-6])$/.test(piece.text)
+    )
+      return true;
+    if (previous.key === 'onibus' && valueOf(piece) >= 100 && isCue(leadIn(previous), 'did'))
+      return true;
+  }
   const hasPackSize = next?.key === 'com' && next.next?.amount !== undefined;
   return isLabel(previous) && (hasPackSize || (hasPriceNext(piece) && next?.key !== '99'));
 }
 
 /** "Condomínio do apto 142, bloco 3". */
-function isAddress({ previous }: Piece, hasRival: boolean): boolean {
+function isAddress(piece: Piece, hasRival: boolean): boolean {
+  const { previous } = piece;
   if (/^(d[oa]|n[oa]|ao)$/.test(previous?.key ?? '')) return true;
   if (!hasRival || !previous || !ADDRESS_WORDS.has(previous.key)) return false;
+  if (previous.key === 'onibus' && valueOf(piece) >= 100 && valueOf(piece) % 10 !== 0) return true;
   return !isDecisive(previous.term) || /^[dn][oa]$/.test(previous.previous?.key ?? '');
 }
 

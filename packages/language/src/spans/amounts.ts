@@ -71,7 +71,7 @@ export const AMOUNT_RULES: Rule[] = [
   rule(String.raw`(\d(?:,\d)?) paus?`, ([figure = '']) => {
     const amount = parseAmount(figure);
     return (
-      amount && { amount: { cents: amount.cents, marked: true, otherCents: amount.cents * 1000 } }
+      amount && { amount: { cents: amount.cents * 1000, marked: true, otherCents: amount.cents } }
     );
   }),
   rule(`${CURRENCY}(?:- )?(${NUMBER})(?: ${MONEY_WORD})?`, marked),

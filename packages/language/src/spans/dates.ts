@@ -19,7 +19,9 @@ const DAY = String.raw`(3[01]|[12]\d|0?[1-9]|primeiro)(?: °)?`;
 const YEAR = String.raw`(?: (?:de|/) (20[1-3]\d)${NOT_MONEY})?`;
 const ORDINAL_USE =
   '(?! (?:parcela|prestacao|via|vez|dose|mao|sessao|parte|etapa|fase|serie|quinzena|compra|metade|semana) )';
-const WEEKDAY = `(${anyOf(WEEKDAYS.keys())})(?:(?: -)? feira)?${ORDINAL_USE}`;
+// "Dom" and "seg" are also part of names, so they count only where a date fits.
+const NOT_IN_A_NAME = String.raw`(?!(?<=[a-z]{3} )(?:dom|seg|sex|qua|qui) (?!\S+ei |n[oa] |de )[a-z])`;
+const WEEKDAY = `${NOT_IN_A_NAME}(${anyOf(WEEKDAYS.keys())})(?:(?: -)? feira)?${ORDINAL_USE}`;
 const STRETCH = String.raw`(?:exatamente |exatos |uns |umas )?(\d{1,3}|um|uma) (dia|semana|mes)(?:s|es)?`;
 
 /** A date this near ahead is a day to come, rather than the same date last year. */

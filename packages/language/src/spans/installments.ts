@@ -18,7 +18,9 @@ export const INSTALLMENT_LABEL_RULES: Rule[] = [
 
 export const INSTALLMENT_RULES: Rule[] = [
   // Sizes and scores: "piso 60x60", "foto 3x4".
-  ignore(String.raw`(?<!em )(?:(\d+) x \1|\d x \d|[3-9]0 x \d{1,2}0)${NOT_MONEY}`),
+  ignore(
+    String.raw`(?<!em )(?:(\d+) x \1|(?<=(?:turno|escala|plantao) )12 x 36|\d x \d|[3-9]0 x \d{1,2}0)${NOT_MONEY}`,
+  ),
   ignore(String.raw`\d (?:x|vezes) (?:por|na|ao|no) (?:semana|dia|mes)`),
   rule(
     String.raw`(?<=(?:paguei|quitei|adiantei|recebi) (?:as )?)(\d\d?)(?= ${PART} )`,
@@ -38,9 +40,13 @@ export const INSTALLMENT_RULES: Rule[] = [
   ),
   rule(String.raw`(?<=\d[.,]\d\d |\d{3} )x (\d\d?)`, installmentsOf),
   rule(`${COUNT} x(?: iguais| fixas)?`, installmentsOf),
+  rule(
+    String.raw`(?<=dividi (?:\S+ ){0,9}em )(\d\d?)${NOT_MONEY}(?= (?:\S+ ){0,6}(?:cartao|credito|juros|carne) )`,
+    installmentsOf,
+  ),
   // A bill is split among a few people, and a purchase into more months.
   rule(
-    String.raw`(?<=(?:dividi|fiz|passei) em )([5-9]|1[0-2]|18|24)${NOT_MONEY}(?! [a-z]+s )`,
+    String.raw`(?<=(?:dividi (?:\S+ ){0,6}|fiz |passei )em )([5-9]|1[0-2]|18|24)${NOT_MONEY}(?! [a-z]+s )`,
     installmentsOf,
   ),
   rule(

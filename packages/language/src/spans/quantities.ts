@@ -32,6 +32,6 @@ export const QUANTITY_RULES: Rule[] = [
   ignore(String.raw`(?:• •|x{2,}) \d{4}|(?:0[38]00|400[34])(?: \d{3,4}){1,2}|\( \d\d \)(?= \d)`),
   // The numbers of a numbered list.
   ignore(String.raw`(?<=^ |\n )\d [.)](?= [a-z])`),
-  // A score, or a blood pressure.
-  ignore(String.raw`\d a \d${NOT_MONEY}|(?<=pressao (?:\S+ ){0,4})\d+ por \d+`),
+  // A score, a work shift or a blood pressure.
+  ignore(String.raw`\d a \d${NOT_MONEY}|12 por 36|(?<=pressao (?:\S+ ){0,4})\d+ por \d+`),
 ];

@@ -9,5 +9,6 @@ export function normalize(text: string): string {
       // WhatsApp's marks for bold, italics and code, and quotation marks.
       .replace(/[*_`“”'’‘]/g, ' ')
       .replace(/[–—−]/g, '-')
+      .replace(/,{2,}/g, ',')
   );
 }

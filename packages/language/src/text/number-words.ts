@@ -31,6 +31,8 @@ function readGroup(tokens: Token[], from: number): Reading | null {
   for (let at = from; ; at = skipAnd(tokens, at + 1)) {
     const value = valueOf(tokens[at]);
     if (value === undefined || value >= room) return reading;
+    // "Doze e noventa um suco".
+    if (reading?.next === at && tokens[at]?.key === 'um') return reading;
     // "Cento e vinte uma bota": reais are never "uma".
     if (reading && /^(uma|duas)$/.test(tokens[at]?.key ?? '') && tokens[at + 1]?.key !== 'horas')
       return reading;

@@ -9,7 +9,7 @@ export const RELATIVE_DAYS = headingsOf({
   2: 'depois de amanha',
 });
 
-/** Sunday is 0. "Ter" and "qui" are left to the patterns that can tell them from other words. */
+/** Sunday is 0. */
 export const WEEKDAYS = headingsOf({
   0: 'domingo, dom, domingao',
   1: 'segunda, seg, segundona',

@@ -32,6 +32,14 @@ export const INCOME_FOR: Partial<Record<CategoryKey, CategoryKey>> = {
   businessCosts: 'business',
 };
 
+/** Words whose price tells what they mean: a bottle or the water bill, a phone or its plan. */
+export const WHEN_CHEAP = new Map<string, { underCents: number; category: CategoryKey }>([
+  ['agua', { underCents: 1100, category: 'food' }],
+  ['aguas', { underCents: 5000, category: 'food' }],
+  ['celular', { underCents: 20000, category: 'utilities' }],
+  ['cel', { underCents: 20000, category: 'utilities' }],
+]);
+
 /** Goods bought for one of these are a cost of business: "tintura pro salão". */
 export const WORKPLACES = setOf(`
   salao, oficina, loja, lojinha, lanchonete, barbearia, estudio, trailer, empresa, firma, fazenda,

@@ -2,7 +2,7 @@ import { setOf } from './list.ts';
 
 /** With an amount right after them, these can tell of a day's takings: "fiz 290". */
 export const EARNING_VERBS = setOf(`
-  fiz, fizemos, tirei, tiramos, fechei, fechamos, bati, levantei, consegui, rodei, fez,
+  fiz, fizemos, tirei, tiramos, fechei, fechamos, bati, levantei, consegui, rodei, fez, levei,
 `);
 
 export const GIG_APPS = setOf(

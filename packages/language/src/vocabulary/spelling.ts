@@ -30,7 +30,7 @@ export const SPELLED_OUT = headingsOf({
   pix: 'piks, pics, pixx, piquis, pixzinho',
   parcelas: 'parc, parcs',
   mensalidade: 'mens, mensalid',
-  aluguel: 'alug, alugel, alugueu',
+  aluguel: 'alug, alugel, alugueu, alugeu',
   estacionamento: 'estac, estacion',
   farmacia: 'farm, farma',
   mercado: 'merc, mcdo, mercd',
@@ -40,6 +40,8 @@ export const SPELLED_OUT = headingsOf({
   combustivel: 'comb, combust',
   oleo: 'olio',
   rendimento: 'rend, rendim',
+  luz: 'lus',
+  fatura: 'fat',
   manutencao: 'manut',
   academia: 'acad',
   conta: 'cta, cnta',
@@ -75,8 +77,9 @@ export const FORGIVEN_WORDS = list(`
 
 /** Real words that lie one slip away from a forgiven one. */
 export const LOOKALIKES = setOf(`
-  peguei, apaguei, caguei, vaguei, paguem, pagues, gostei, gaste, gastem, gastes, bastei, compre, comprem, compres,
-  comparei, recebe, receba, recebo, recebia, recebeu, ganhe, ganhem, banhei, abastece, transfere, transferiu,
-  transferir, parcele, estorna, estornou, entorno, reembolsa, reembolsou, deposito, depositos, recebida,
-  recebidos, solario, salarios, pagamentos, estornos, reembolsos
+  peguei, apaguei, caguei, vaguei, paguem, pagues, gostei, gaste, gastem, gastes, bastei, compre,
+  comprem, compres, comparei, recebe, receba, recebo, recebia, recebeu, ganhe, ganhem, banhei,
+  abastece, transfere, transferiu, transferir, parcele, estorna, estornou, entorno, reembolsa,
+  reembolsou, deposito, depositos, recebida, recebidos, solario, salarios, pagamentos, estornos,
+  reembolsos, abasteco, abasteca, abastecia, transfira, transfiro,
 `);

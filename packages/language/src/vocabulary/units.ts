@@ -14,7 +14,8 @@ export const MEASURES = list(`
   meses, semana, semanas, dias, h, hs, hr, hrs, hora, horas, min, minuto, minutos, segundos, pontos,
   pts, milhas, estrelas, vezes, pessoas, lugares, bocas, portas, fios, folhas, passos, por cento,
   porcento, robux, v - bucks, vbucks, rp, vp, gemas, diamantes, moedas, coins, seguidores, likes,
-  views, fps, lancamentos, transacoes, despesas,
+  views, fps, lancamentos, transacoes, despesas, milimetro, milimetros, centimetros, quilometro,
+  de febre, de glicose, de pressao,
 `);
 
 export const FOREIGN_MONEY = list(
@@ -27,7 +28,8 @@ export const NUMBERED_THINGS = list(`
   nsu, aut, autorizacao, autenticacao, nf, nfe, ramal, ligue, ddd, br, km, aro, tamanho, tam, fator,
   fps, versao, capitulo, pagina, episodio, temporada, salmo, versiculo, nivel, fase, top, turma,
   portao de embarque, poltrona, guiche, rodada, leito, andar, rota, ultimas, primeiras, proximos,
-  proximas, maiores, hino, artigo, lei, questao, exercicio, licao, assento, erro,
+  proximas, maiores, hino, artigo, lei, questao, exercicio, licao, assento, erro, setor, fileira,
+  escala,
 `);
 
 /** A small number after one of these is a model or a size, where a large one is a price. */

@@ -57,7 +57,7 @@ export const businessCosts: Topic = {
     saco de pão, sachê de ketchup, sachê de maionese, copo de açaí, palito de picolé,
     estufa de salgado, chapa de lanche, balcão refrigerado, câmara fria, seladora, gás P45,
     carrinho de lanche, carrinho de pipoca, moenda, cardápio digital, bloco de comanda,
-    bloco de pedido, talão de recibo, carimbo, crachá, etiquetadora, gôndola, vitrine,
+    bloco de pedido, talão de recibo, carimbo, crachá, etiquetadora, gôndola,
 
     fita de empacotar, filme stretch, caixa de envio, saco de envio, papel de seda, papel kraft,
     celofane, adesivo personalizado, tag de roupa, taxa do Mercado Livre, tarifa do Mercado Livre,
@@ -141,5 +141,7 @@ export const businessCosts: Topic = {
     galinheiro, chiqueiro, apiário, agrícola, clientela, portfólio, estande, consignação, designer,
     programador, freelancer, plugin, preset, catálogo, brinde, escritório, minha empresa,
     minha barbearia,
+
+    salário, secretária, recepcionista, garçom extra, vitrine,
   `,
 };

@@ -80,6 +80,8 @@ export const food: Topic = {
     macchiato, mocha, latte, matcha, soda italiana, kombucha, isotônico, Monster, Del Valle, Sukita,
     Kuat, Itubaína, Moscow Mule, negroni, margarita, cuba libre, coquetel, copão, taça de vinho,
     balde de cerveja, taxa de rolha,
+
+    dindin de coco,
   `,
   places: `
     restaurante, restaurant, restaurante universitário, bandejão, refeitório, cantina, lanchonete,

@@ -182,5 +182,7 @@ export const housing: Topic = {
     suculenta, samambaia, cacto, cupim, mofo, rachadura, elétrica, mangueira, vidro, terreno,
     prédio, edifício, residencial, barraco, roçar, podar, rebocar, desentupir, dedetizar,
     engenharia,
+
+    garagem,
   `,
 };

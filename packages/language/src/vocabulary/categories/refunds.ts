@@ -18,9 +18,11 @@ export const refunds: Topic = {
 
     Méliuz, Cuponomia, ressarciram, reembolsado, restituído, devolvida, extornou, extornaram,
     cobrança indevida, cobrança duplicada, cobrado a mais, compra cancelada,
+
+    voltou, voltaram,
   `,
   hints: `
-    devia, devendo, emprestei, emprestado, parte, metade, racha, rateio, voltou, voltaram,
+    devia, devendo, emprestei, emprestado, parte, metade, racha, rateio,
 
     devolvi, cancelado, cancelada, cancelaram, cancelou, dívida,
 

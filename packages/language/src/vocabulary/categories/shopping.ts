@@ -129,6 +129,8 @@ export const shopping: Topic = {
     chave Philips, jogo de chaves, marreta, talhadeira, formão, facão, foice, picareta, rastelo,
     cavadeira, regador, tesoura de poda, soprador, estilete, cola quente, Super Bonder, viés,
     velcro, entretela, tricoline, viscose, linha de costura,
+
+    peita,
   `,
   places: `
     shopping, loja de roupa, loja de calçados, loja de departamento, loja de móveis,
@@ -198,5 +200,9 @@ export const shopping: Topic = {
     botão, agulha, pano, vaso, pote, vasilha, louça, bandeja, garrafa, balança, cabo, console,
     gabinete, rádio, split, prancha, piano, gaita, viola, pipa, gadget, tranqueira, muamba,
     achadinho, Black Friday, liquidação, Stanley, Melissa,
+
+    manto,
+
+    rede,
   `,
 };

@@ -148,7 +148,7 @@ export const transport: Topic = {
   `,
   hints: `
     carro, moto, motoca, caminhão, caminhonete, van, kombi, perua, veículo, trem, barca, coletivo,
-    passagem, corrida, motorista, cobrador, garagem, tanque, revisão, motor, suspensão, farol,
+    passagem, corrida, motorista, cobrador, tanque, revisão, motor, suspensão, farol,
     polimento, geometria, abasteci, abastecer, abasteceu, abastecemos, abastecida, estacionei,
     estacionar, Sem Parar, SemParar, Petrobras, Honda, Yamaha, Fiat, Chevrolet, Volkswagen,
     Toyota, Hyundai, Renault, HB20, Onix, Corolla, Kwid, Saveiro, Hilux, Fusca, Biz,

@@ -19,6 +19,7 @@ export const MOVEMENT_CUES = {
     me depenou, ressarci, restitui, indenizei, cobri, pagamento de fatura recebido,
     pagamento da fatura recebido, fiz o reembolso, fiz um reembolso, fiz o estorno, fiz um estorno,
     fiz a devolucao do dinheiro, fiz o repasse, fiz um adiantamento, fiz o acerto,
+    quem pagou fui eu, fui eu que paguei, por minha conta,
   `,
   /** The same, but a number right after may count the goods. */
   bought: `
@@ -64,7 +65,7 @@ export const MOVEMENT_CUES = {
     fez pix, fizeram um pix, fez uma transferencia, fez um deposito, restituiu, restituiram,
     pixaram, adiantaram, fizeram o pix, fez uma ted, fez a transferencia, fez o deposito,
     fez o pagamento, efetuou o pagamento, quitou, quitaram, indenizou, indenizaram, premiou,
-    bonificou,
+    bonificou, ressarciram,
   `,
   /** Someone paid: their own affair, unless they paid the sender. */
   theyPaid: `
@@ -73,8 +74,8 @@ export const MOVEMENT_CUES = {
   `,
   theirMoney: `
     gastou, gastaram, torrou, ganhou, ganharam, recebeu, receberam, vendeu, venderam, perdeu,
-    bancou, tirou, financiou, quem pagou, por conta dele, por conta dela, por conta da empresa,
-    desistiu, cancelou, desmarcou, deu calote, nao veio, pagam, gastam, ganham,
+    bancou, tirou, financiou, desistiu, cancelou, desmarcou, deu calote, nao veio, pagam, gastam,
+    ganham, quem pagou foi,
   `,
   /** Still to happen, unless a `managed` cue comes first. */
   toPay: `
@@ -91,6 +92,7 @@ export const MOVEMENT_CUES = {
   outflow: `
     gasto, gastos, despesa, despesas, saida, saidas, compra, compras, pagamento, cobranca, custo,
   `,
+  /** These also say that the payment is over. */
   settled: `
     pago, paga, pagos, pagas, ta pago, ta paga, foi pago, foi paga, quitado, quitada, enviado,
     enviada, debitado, debitada, cobrado, cobrada, descontado, comprado, comprada, renovada,
@@ -106,6 +108,11 @@ export const MOVEMENT_CUES = {
     recebidas, reembolsado, reembolsados, faturado, pago pelo cliente, paga pelo cliente,
     pago pela cliente, paga pela cliente, foi paga pelo cliente, foi pago pelo cliente,
     foi paga pela cliente, foi pago pela cliente,
+  `,
+  /** How a notice says that something went through, in either direction. */
+  done: `
+    com sucesso, efetuado, efetuada, realizado, realizada, confirmado, confirmada, concluido,
+    concluida,
   `,
   saved: 'guardei, guardamos, poupei, apliquei, investi, aportei, separei, juntei',
   redeemed: 'resgatei, resgatamos, resgate',

@@ -21,6 +21,7 @@ export const NO_MOVEMENT_CUES = {
     sera, serao, compro, recebo, ganho, eu pago, eu gasto, costumo, ganha, gasta, recebe, vendo,
     cobro, cai, entra, chega, tentei, tentamos, tentando, tentaram, tentou, iamos, queriamos,
     iremos, pensamos em, pretendemos, precisamos, cogitando, cogitei, planejava, pretendia, dou,
+    abasteco, mando, transfiro, coloco, boto, deixo, faco,
   `,
   /** Bills still open. */
   owing: `
@@ -70,7 +71,8 @@ export const NO_MOVEMENT_CUES = {
     nao tive coragem, devolvi pra prateleira, deixei na loja, fui embora, vim embora,
     ficou pra depois, deixei no carrinho, no carrinho, nao finalizei, nao conclui, nao fui,
     nao pedi, deixei quieto, passei reto, resisti, me segurei, cancelaram, compra cancelada,
-    foi cancelada, pagamento cancelado, pix cancelado,
+    foi cancelada, pagamento cancelado, pix cancelado, foi por conta, ficou por conta,
+    por conta da casa, por conta da empresa, por conta dele, por conta dela,
   `,
   /** Something asked of the assistant, other than recording. */
   request: `
@@ -90,7 +92,7 @@ export const NO_MOVEMENT_CUES = {
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,
     como ta, como funciona, o que e, o que foi, com o que, em que, queria saber, quero saber,
     gostaria de saber, quando foi que, quando que, quando e que, que dia, onde foi que, onde que,
-    onde eu,
+    onde eu, foi de que, foram de que, foi com o que, foi pra que, e de que,
   `,
   /** These ask only when they open the sentence. */
   wondering: 'compensa, vale a pena, da pra, tem como, consigo, por que',

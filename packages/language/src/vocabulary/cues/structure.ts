@@ -44,5 +44,5 @@ export const STRUCTURE_CUES = {
     investimentos, cdb, lci, lca, tesouro, tesouro direto, tesouro selic, renda fixa, acoes, fii,
     fiis, corretora, bitcoin, cripto, previdencia, aporte, aplicacao,
   `,
-  downPayment: 'de entrada, entrada de, de sinal',
+  downPayment: 'de entrada, entrada de, de sinal, o sinal de, um sinal de',
 } as const;
