@@ -99,6 +99,27 @@ test('a dictation shows its transcript and fills the form', async () => {
   expect(await saved()).toEqual([]);
 });
 
+test('a receipt scanned in the chat waits in the form', async () => {
+  const { saved } = await open('/chat');
+
+  await tap('Ler comprovante');
+  await tap('Tirar foto');
+
+  await see('Confirmar');
+  await screen.findByDisplayValue(/87,40/);
+  expect(await saved()).toEqual([]);
+});
+
+test('a dictation in the chat lands in the composer', async () => {
+  const { server } = await open('/chat');
+  await server.fakes.speech.willHear('Paguei 150 de luz.');
+
+  await tap('Ditar');
+  await tap('Concluir');
+
+  await screen.findByDisplayValue('Paguei 150 de luz.');
+});
+
 test('a recording ends by itself before two minutes', async () => {
   const { server } = await open();
   await tap('Ditar');

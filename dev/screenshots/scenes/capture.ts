@@ -23,6 +23,16 @@ async function scanCoupon({ page, tap }: Stage): Promise<void> {
   await page.getByText('Ver foto').waitFor({ timeout: OCR_TIMEOUT_MS });
 }
 
+async function showItems(stage: Stage): Promise<void> {
+  await scanCoupon(stage);
+  await stage.page.getByText('Queijo Minas').scrollIntoViewIfNeeded();
+}
+
+async function showPhoto(stage: Stage): Promise<void> {
+  await scanCoupon(stage);
+  await stage.tap('Ver foto');
+}
+
 function sheetScene(name: string, taps: string[], phoneScript = ''): Scene {
   async function act({ page, tap }: Stage): Promise<void> {
     await page.evaluate(phoneScript);
@@ -34,28 +44,9 @@ function sheetScene(name: string, taps: string[], phoneScript = ''): Scene {
 export const scenes: Scene[] = [
   sheetScene('capture-camera', ['Ler comprovante']),
   sheetScene('capture-denied', ['Ler comprovante'], 'phone.camera.permission.granted = false'),
-  sheetScene(
-    'capture-refused',
-    ['Ler comprovante', 'Escolher da galeria'],
-    'phone.camera.gallery.photo = new Uint8Array(8)',
-  ),
   sheetScene('capture-recording', ['Ditar']),
   sheetScene('capture-dictated', ['Ditar', 'Concluir']),
   { name: 'capture-scanned', path, act: scanCoupon },
-  {
-    name: 'capture-items',
-    path,
-    async act(stage) {
-      await scanCoupon(stage);
-      await stage.page.getByText('Queijo Minas').scrollIntoViewIfNeeded();
-    },
-  },
-  {
-    name: 'capture-photo',
-    path,
-    async act(stage) {
-      await scanCoupon(stage);
-      await stage.tap('Ver foto');
-    },
-  },
+  { name: 'capture-items', path, act: showItems },
+  { name: 'capture-photo', path, act: showPhoto },
 ];

@@ -6,6 +6,8 @@ const MEDIAN_WINDOW = 15;
 const NUDGES = [-2, 2].flatMap((left) => [-2, 2].map((top) => ({ left, top })));
 /** Anything nearly as light as its background is grain, not ink. */
 const GRAIN_SHARE = 0.95;
+/** A screenshot is nearly all one colour, while a camera never gives the same value for long. */
+const MAX_SCREENSHOT_ENTROPY = 2.5;
 const UNCOMPRESSED = { compressionLevel: 0 };
 
 /** The photo without its print: only paper, table and the light that falls on them. */
@@ -23,6 +25,10 @@ async function backgroundOf(photo: Buffer): Promise<Buffer> {
 
 /** Divides the photo by its background, which leaves print on white under any shadow. */
 export async function removeShadows(photo: Buffer): Promise<Buffer> {
+  // A screenshot has no shadows, and would lose its headline figure or its white-on-black text.
+  const { entropy } = await sharp(photo).stats();
+  if (entropy <= MAX_SCREENSHOT_ENTROPY) return photo;
+
   const { width, height } = await sharp(photo).metadata();
   const divisor = await sharp(await backgroundOf(photo))
     .resize(width, height, { fit: 'fill' })

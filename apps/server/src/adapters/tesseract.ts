@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import type { Ocr } from '../features/receipts/ocr.ts';
@@ -9,6 +10,8 @@ const LANGUAGE_FILE = '@tesseract.js-data/por/4.0.0_best_int/por.traineddata.gz'
 
 /** Tesseract's slips change with the size of the letters, so each pass has a size of its own. */
 const PASS_WIDTHS = [1700, 1200];
+/** A busy picture can take Tesseract minutes, and would hold up every photo behind it. */
+const TIME_LIMIT_MS = 45_000;
 
 function scaleTo(page: Buffer, width: number): Promise<Buffer> {
   return sharp(page)
@@ -26,19 +29,29 @@ function startWorker(): Promise<Worker> {
   });
 }
 
+async function recognizeEach(worker: Worker, pages: Buffer[]): Promise<string[]> {
+  await worker.setParameters({
+    // Keeps a label and its amount on one line, however far apart they are printed.
+    tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+    debug_file: '/dev/null',
+  });
+  const texts: string[] = [];
+  for (const page of pages) {
+    const { data } = await worker.recognize(page, { rotateAuto: true });
+    texts.push(data.text);
+  }
+  return texts;
+}
+
 /** Each photo gets a thread of its own, since Tesseract gives memory back only when it ends. */
 export const tesseractOcr: Ocr = {
   async read(photo) {
     const page = await removeShadows(photo);
+    const passes = await Promise.all(PASS_WIDTHS.map((width) => scaleTo(page, width)));
     const worker = await startWorker();
     try {
-      await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK });
-      const texts: string[] = [];
-      for (const width of PASS_WIDTHS) {
-        const { data } = await worker.recognize(await scaleTo(page, width), { rotateAuto: true });
-        texts.push(data.text);
-      }
-      return texts;
+      const givingUp = setTimeout<string[]>(TIME_LIMIT_MS, [], { ref: false });
+      return await Promise.race([recognizeEach(worker, passes), givingUp]);
     } finally {
       await worker.terminate();
     }

@@ -7,7 +7,7 @@ const MAX_NAME_LENGTH = 60;
 const HEADER_LINES = 8;
 const PARTY_LINES = 3;
 const OPENING_LENGTH = 4;
-const PARTICLES = new Set(['com', 'da', 'das', 'de', 'do', 'dos', 'e']);
+const PARTICLES = new Set(['a', 'com', 'da', 'das', 'de', 'do', 'dos', 'e']);
 
 const TAX_NUMBERS = /\bcnpj\S*|\w\w\.\w{3}\.\w{3}\/\S*|\bi\.?e\b[\d.: ]*/gi;
 const LEGAL_FORM = / (ltda|eireli|epp|mei?|s[./]a)\b.*/i;
@@ -15,7 +15,7 @@ const ITEM_CODES = /^\P{L}*\s(?=\p{L})/u;
 const NOT_A_MERCHANT = [
   /^\W*(cielo|rede|stone|getnet|pagbank|pagseguro|sumup|safrapay|mercado pago|infinitepay)\W*$/,
   /\bvia\W+(d[ao] )?(cliente|loja|estab)|\b(visa|mastercard|maestro|credito|debito)\b/,
-  /comprovante|documento|nota fiscal|cupom|danfe|extrato|bem.vindo/,
+  /comprov|documento|nota fiscal|cupom|danfe|extrato|bem.vindo/,
   /^\W*(rua|r\.|av|avenida|rod|rodovia|alameda|praca|travessa)\b/,
   // The asterisks that mask a card's number come out as a run of one letter.
   /([a-z*])\1\1/,
@@ -23,7 +23,7 @@ const NOT_A_MERCHANT = [
 
 const PARTY_HEADINGS = {
   expense:
-    /^\W*(dados d[eo] )?(para|destino|destinat.rio|recebedor|favorecido|benefici.rio|quem recebeu)\b/i,
+    /^\W*(dados d[eo] |pago |enviado )?(para|destino|destinat.rio|recebedor|favorecido|benefici.rio|quem recebeu)\b/i,
   income: /^\W*(dados d[eo] )?(de|origem|pagador|remetente|quem (pagou|enviou))\b/i,
 };
 

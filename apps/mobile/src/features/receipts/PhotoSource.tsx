@@ -50,7 +50,7 @@ export function PhotoSource({ onPhoto, onType }: PhotoSourceProps): ReactNode {
             {permission === 'granted' && <camera.Viewfinder onReady={setShutter} />}
           </View>
           <Text variant="note" align="center">
-            Enquadre o comprovante inteiro, de perto e com boa luz.
+            Enquadre o comprovante inteiro, de perto.
           </Text>
           <Button
             label="Tirar foto"

@@ -23,6 +23,6 @@ export function receiptRoutes(ctx: Context): Hono<SignedIn> {
     .get('/receipts/:id/photo', async (c) => {
       const { receiptKey } = requireReceipt(ctx, c.var.user, c.req.param('id'));
       const photo = await readReceiptFile(ctx, c.var.user.id, receiptKey);
-      return c.body(photo, 200, { 'content-type': 'image/jpeg', 'cache-control': 'no-store' });
+      return c.body(photo, 200, { 'content-type': 'image/jpeg' });
     });
 }

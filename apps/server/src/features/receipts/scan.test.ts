@@ -31,8 +31,13 @@ test('an unsure total is left out, with a warning', async () => {
   expect(scan.warning).toMatch(/87,40 ou .*37,40/);
 });
 
-function hugePicture() {
-  return sharp(blankPhoto()).resize(8001, 8000, { kernel: 'nearest' }).jpeg().toBuffer();
+/** Only its header is huge, which is all that may be read of it. */
+async function hugePicture() {
+  const jpeg = await sharp(blankPhoto()).jpeg().toBuffer();
+  const frameHeader = jpeg.indexOf('ffc0', 0, 'hex');
+  jpeg.writeUInt16BE(8000, frameHeader + 5);
+  jpeg.writeUInt16BE(8001, frameHeader + 7);
+  return jpeg;
 }
 
 async function cutOffJpeg() {
