@@ -5,6 +5,13 @@ import type { Browser, Page, Route } from 'playwright-core';
 const FONTS = { 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold' };
 const BUNDLE_FOLDERS = /^\/(_expo|assets)\//;
 
+/** Undoes what a browser adds to controls and a phone does not. */
+const PHONE_CONTROLS = `
+  * { outline: none }
+  input, textarea { min-width: 0 }
+  textarea { field-sizing: content }
+  [type=checkbox]:not(:checked) + div { background: none }`;
+
 /** Serves the bundle on the server's own origin, and lets the API's requests through. */
 async function serveBundle(route: Route, bundleDir: string): Promise<void> {
   const { pathname } = new URL(route.request().url());
@@ -19,11 +26,7 @@ async function serveBundle(route: Route, bundleDir: string): Promise<void> {
 
 /** Inter stands in for the phone's typeface, under a name that react-native-web asks for. */
 export async function dressAsPhone(page: Page): Promise<void> {
-  const rules = [
-    '* { outline: none }',
-    'input, textarea { min-width: 0 }',
-    'textarea { field-sizing: content }',
-  ];
+  const rules = [PHONE_CONTROLS];
   for (const [weight, style] of Object.entries(FONTS)) {
     const file = `@expo-google-fonts/inter/${weight}${style}/Inter_${weight}${style}.ttf`;
     const path = fileURLToPath(import.meta.resolve(file));

@@ -22,6 +22,7 @@ export function createFakePhone({ apiUrl, clock }: Pick<Services, 'apiUrl' | 'cl
     secureStore: createMemoryStore(),
     storage: createMemoryStore(),
     shareFile: async (file) => void sharedFiles.push(file),
+    forgetSharedFile: () => void sharedFiles.splice(0),
     async openSettings() {
       systemSettings.opened = true;
     },

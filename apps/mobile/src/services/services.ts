@@ -32,6 +32,7 @@ export interface Services {
   /** Sealed with AES-256-GCM. It outlives a sign-out, so a user's keys carry the user's id. */
   storage: KeyValueStore;
   shareFile: (file: SharedFile) => Promise<void>;
+  forgetSharedFile: () => void;
   openSettings: () => Promise<void>;
   createBilling: (api: Api) => BillingService;
   camera: Camera;

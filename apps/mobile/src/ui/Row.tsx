@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   hairline: { position: 'absolute', top: 0, left: space.l, right: 0, borderTopWidth: 1 },
   afterTile: { left: space.l + size.tile + space.m },
   line: { rowGap: space.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '46%' },
   wholeLine: { flexBasis: '100%' },
 });

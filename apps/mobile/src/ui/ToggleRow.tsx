@@ -39,5 +39,5 @@ export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactNod
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
-  box: { width: 24, height: 24, borderRadius: radius.tight, backgroundColor: 'transparent' },
+  box: { width: 24, height: 24, borderRadius: radius.tight },
 });

@@ -7,7 +7,7 @@ const TOKEN_KEY = 'session-token';
 const USER_KEY = 'session-user';
 export const LAST_DATA_KEY = 'last-data';
 
-type Stores = Pick<Services, 'secureStore' | 'storage'>;
+type Stores = Pick<Services, 'secureStore' | 'storage' | 'forgetSharedFile'>;
 
 export interface SessionState {
   /** False until the phone has been asked who was signed in. */
@@ -38,12 +38,13 @@ async function loadSession({ secureStore, storage }: Stores): Promise<Session | 
   return sessionSchema.parse({ token, user });
 }
 
-async function forgetSession({ secureStore, storage }: Stores): Promise<void> {
+async function forgetSession({ secureStore, storage, forgetSharedFile }: Stores): Promise<void> {
   await Promise.all([
     secureStore.removeItem(TOKEN_KEY),
     storage.removeItem(USER_KEY),
     storage.removeItem(LAST_DATA_KEY),
   ]);
+  forgetSharedFile();
 }
 
 export function createSessionStore(stores: Stores): StoreApi<SessionState> {

@@ -13,7 +13,7 @@ import {
 } from '@foiquanto/test/app';
 import { createFakeSocket } from '@foiquanto/test/fakes/app/socket';
 import { createClient } from '@foiquanto/test/support/client';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { LAST_DATA_KEY } from './session-store.ts';
@@ -178,10 +178,13 @@ describe('the end of a session', () => {
 
     await tap('Mais');
     await tap('Ajustes');
+    await tap(/^Exportar/);
+    await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
     await tap('Sair da conta');
     await tap('Sair');
     await tap('Já tenho conta');
     expect(await phone.storage.getItem(LAST_DATA_KEY)).toBeNull();
+    expect(phone.sharedFiles).toEqual([]);
     await enterLogin('Entrar');
 
     await see(EMPTY_DASHBOARD);

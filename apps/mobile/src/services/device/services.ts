@@ -7,7 +7,7 @@ import { deviceConsentBrowser } from './consent-browser.ts';
 import { createDeviceNetwork } from './network.ts';
 import { deviceNotifications } from './notifications.ts';
 import { deviceRecorder } from './recorder.ts';
-import { shareFile } from './share-file.ts';
+import { forgetSharedFile, shareFile } from './share-file.ts';
 import { createSealedStorage, secureStore } from './storage.ts';
 
 /** What the phone itself provides. An entry point adds the server's address and the billing. */
@@ -19,6 +19,7 @@ export function createDeviceServices(): Omit<Services, 'apiUrl' | 'createBilling
     secureStore,
     storage: createSealedStorage(),
     shareFile,
+    forgetSharedFile,
     openSettings: () => Linking.openSettings(),
     camera: deviceCamera,
     recorder: deviceRecorder,
