@@ -61,7 +61,10 @@ export function splitAtPauses(sentence: Piece[]): Piece[][] {
   return cut(
     sentence,
     (piece, previous) =>
-      previous.kind === 'mark' && !/^[-:=.$"~>→]$/.test(previous.key) && piece.kind !== 'mark',
+      previous.kind === 'mark' &&
+      !(previous.term && piece.amount) &&
+      !/^[-:=.$"~>→]$/.test(previous.key) &&
+      piece.kind !== 'mark',
   );
 }
 

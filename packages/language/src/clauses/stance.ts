@@ -87,7 +87,12 @@ function isOwnPurchase(pieces: Piece[]): boolean {
 function stanceOfOthers(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {
   // "Me mandou comprar pão".
   if (verb.next?.cue === 'toPay') return 'remark';
-  if (!MONEY_ONLY_VERBS.test(verb.key) && !pieces.some(isMoney) && verb.next?.key !== 'pra mim')
+  if (
+    !MONEY_ONLY_VERBS.test(verb.key) &&
+    !pieces.some(isMoney) &&
+    verb.next?.key !== 'pra mim' &&
+    verb.next?.text !== 'é'
+  )
     return 'silent';
   if (isGoods(verb) && !hasCue(pieces, 'payer')) return 'unmoved';
   if (verb.cue === 'theyPaid' && isOwnPurchase(pieces)) return 'unmoved';
@@ -128,7 +133,9 @@ function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance 
     case 'arrived':
       return pieces.some(isMoney) ? 'in' : 'silent';
     case 'billed':
-      return pieces.some((piece) => piece.method === 'pix' || isIncomeByItself(piece))
+      return pieces.some(
+        (piece) => piece.method === 'pix' || (piece.term?.income?.rank ?? 'hint') !== 'hint',
+      )
         ? 'in'
         : 'remark';
     case 'theySent':

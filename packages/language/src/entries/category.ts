@@ -79,8 +79,8 @@ function inferIncome({ governor, pieces }: Story): CategoryKey {
   );
   // Selling one's own things is not a business.
   if (sold)
-    return /^((o )?meus?|minhas?|noss[oa]|o|a|aquel[ea])$/.test(sold.next?.key ?? '') ||
-      (/^uma?$/.test(sold.next?.key ?? '') &&
+    return /^((o )?meus?|minhas?|noss[oa]|aquel[ea])$/.test(sold.next?.key ?? '') ||
+      (/^(uma?|o|a)$/.test(sold.next?.key ?? '') &&
         /shopping|transport/.test(sold.next?.next?.term?.expense?.category ?? ''))
       ? 'otherIncome'
       : 'business';

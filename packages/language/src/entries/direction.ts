@@ -130,6 +130,9 @@ export function directionOf(story: Story): Direction {
   const nearest = told.findLast((clause) => clause.index < main.index) ?? told[0];
   if (nearest && !hasCue(main.pieces, 'outflow', 'settled', 'inflow'))
     return directionOfClause(nearest);
+  // An unknown verb after "me" may give or take.
+  if (main.pieces.some((piece) => piece.cue === 'happened' && piece.previous?.key === 'me'))
+    return null;
   if (clauses.some(isWorkForCustomer)) return 'income';
   if (!isCue(governor.verb, 'did', 'cost', 'managed')) return directionOfNote(story);
   const namesExpense = main.pieces.some((piece) => piece.term?.expense);

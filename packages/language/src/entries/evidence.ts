@@ -18,7 +18,8 @@ function isTakenBack({ main, clauses, pieces }: Story, claim: Claim): boolean {
   if (
     pieces.some(
       (piece) =>
-        piece.cue === 'denied' && (piece.key !== 'mentira' || piece.start > claim.piece.start),
+        piece.cue === 'denied' &&
+        (!/^(mentira|so que nao|sqn)$/.test(piece.key) || piece.start > claim.piece.start),
     )
   )
     return true;

@@ -1,5 +1,6 @@
 import { piecesOf, type Clause } from '../clauses/read-clauses.ts';
-import { hasCue, isCue, isKnownLabel, isLabel, type Piece } from '../pieces/piece.ts';
+import { isVerb } from '../clauses/split.ts';
+import { hasCue, isCue, isLabel, type Piece } from '../pieces/piece.ts';
 import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
 import { isMovement, type Claim } from './claim.ts';
 import { installmentsPricedBy, isUnitPrice } from './multiply.ts';
@@ -35,7 +36,11 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
   const hasNewTerm = namesSomethingNew(
     said,
     earlier,
-    (piece) => isKnownLabel(piece) || NOUN_OF_VERB.has(piece.key),
+    (piece) =>
+      (piece.term !== undefined &&
+        !isVerb(piece) &&
+        (isLabel(piece) || piece.next?.amount !== undefined)) ||
+      NOUN_OF_VERB.has(piece.key),
   );
   const hasNewLabel = namesSomethingNew(later.clause.pieces, earlier, isLabel);
   const laterInstead = isMovement(later.stance)
@@ -83,7 +88,10 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
   // "Comprei um tênis 42, paguei 300".
   const isPartOfName =
     !earlier.marked && !isCue(earlier.piece.previous, 'paid', 'cost', 'received');
-  if (isPartOfName && (later.marked || isCue(later.clause.verb, 'paid', 'cost', 'received')))
+  if (
+    isPartOfName &&
+    (later.marked || earlier.cents < 1000 || isCue(later.clause.verb, 'paid', 'cost', 'received'))
+  )
     return laterInstead;
   if (earlier.stance === 'cost' && isMovement(later.clause.stance)) return later;
   if (later.piece.previous?.key === '+' || said.some((piece) => piece.method)) return null;
@@ -93,7 +101,7 @@ function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim | null {
 /** Beside an amount in "R$", as in a bank's notice, a plain number is a card, a code or a phone. */
 function withoutStrayNumbers(claims: Claim[], clauses: Clause[]): Claim[] {
   const isNotice = piecesOf(clauses).some(
-    (piece) => isCue(piece, 'settled', 'inflow') || /^(compra|voce .*)$/.test(piece.key),
+    (piece) => isCue(piece, 'settled', 'inflow') || /^(compra|pagamento|voce .*)$/.test(piece.key),
   );
   const hasCentavos = (claim: Claim): boolean => /,\d\d$/.test(claim.piece.key);
   const isItemised = claims.some(hasCentavos);

@@ -79,7 +79,7 @@ export function findSubject(story: Story, type: CategoryType): Piece | undefined
       if (!sense) continue;
       let score =
         termScore(piece, sense) + clauseScore(clause, story) + placementScore(piece, best?.piece);
-      if (mentions.get(sense.category) !== 1) score += 0.6;
+      score += 0.6 * Math.min(mentions.get(sense.category) ?? 1, 3) - 0.6;
       if (retracted.has(piece.key)) score -= 8;
       if (!best || score > best.score) best = { piece, score };
     }

@@ -71,7 +71,7 @@ function sharesTheDay(clause: Clause, main: Clause): boolean {
 function datingClauses({ main, governor, clauses }: Story): Clause[] {
   const others = clauses.filter((clause) => clause !== main && sharesTheDay(clause, main));
   return [
-    main,
+    ...(main.stance === 'unmoved' ? [] : [main]),
     ...clauses.filter((clause) => clause === governor),
     ...others.filter((clause) => clause.index < main.index).toReversed(),
     ...others.filter((clause) => clause.index > main.index),

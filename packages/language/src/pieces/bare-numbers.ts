@@ -101,6 +101,11 @@ function isSize(piece: Piece): boolean {
     if (previous.key === 'onibus' && valueOf(piece) >= 100 && isCue(leadIn(previous), 'did'))
       return true;
   }
+  const isMedicine =
+    previous?.term?.expense?.category === 'health' &&
+    /(ol|ona|ina|eno|ida|ana)$/.test(previous.key) &&
+    !/^(vacina|creatina|insulina)/.test(previous.key);
+  if (isMedicine && /^(400|500|600|750|850|875)$/.test(piece.text)) return true;
   const hasPackSize = next?.key === 'com' && next.next?.amount !== undefined;
   return isLabel(previous) && (hasPackSize || (hasPriceNext(piece) && next?.key !== '99'));
 }

@@ -28,6 +28,7 @@ export const QUANTITY_RULES: Rule[] = [
   ignore(`(?<=${anyOf(MOTORBIKES)} )(?:110|125|150|160|190|250|300)${NOT_MONEY}`),
   ignore(String.raw`ultimos \d+(?= gastos | $)|\d+(?= (?:ultimos|maiores) )`),
   ignore('(?<=loj\\S+ de )1,99'),
+  ignore(`(?<=(?:botijao|bujao|gas) de )(?:13|45)${NOT_MONEY}`),
   // A masked card and a phone number.
   ignore(String.raw`(?:• •|x{2,}) \d{4}|(?:0[38]00|400[34])(?: \d{3,4}){1,2}|\( \d\d \)(?= \d)`),
   // The numbers of a numbered list.

@@ -22,6 +22,7 @@ export interface ContextRule {
 /** Money that comes in for a meal is likely a friend's share; for a repair or a haircut, pay. */
 export const INCOME_FOR: Partial<Record<CategoryKey, CategoryKey>> = {
   food: 'refunds',
+  groceries: 'refunds',
   delivery: 'refunds',
   subscriptions: 'refunds',
   utilities: 'refunds',

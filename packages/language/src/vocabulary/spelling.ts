@@ -42,6 +42,8 @@ export const SPELLED_OUT = headingsOf({
   rendimento: 'rend, rendim',
   luz: 'lus',
   fatura: 'fat',
+  banco: 'bco',
+  dizimo: 'dizmo',
   manutencao: 'manut',
   academia: 'acad',
   conta: 'cta, cnta',

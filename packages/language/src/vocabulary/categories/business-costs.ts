@@ -143,5 +143,7 @@ export const businessCosts: Topic = {
     minha barbearia,
 
     salário, secretária, recepcionista, garçom extra, vitrine,
+
+    minhas obras,
   `,
 };

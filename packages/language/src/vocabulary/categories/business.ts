@@ -42,5 +42,7 @@ export const business: Topic = {
     bordado, revenda, Natura, Avon, feira, leite, queijo, ovos, bezerro, boi, soja, milho, colheita,
     arroba, reciclagem, design, arte, filmagem, locução, patrocínio, comprador, compradora,
     clientela, balcão, comanda, pedido,
+
+    dono, assentei, instalei, consertei, pintei, montei,
   `,
 };

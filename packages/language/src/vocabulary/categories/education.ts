@@ -82,5 +82,7 @@ export const education: Topic = {
 
     ensino, educacional, idiomas, estudar, disciplina, módulo, tese, dissertação, acadêmico,
     universitário, leitura, imprimir, imprimi, cópia, imersão, coach,
+
+    período, mensalidade,
   `,
 };

@@ -169,5 +169,7 @@ export const transport: Topic = {
     Sprinter, Ducato, carreta, bitrem, picape, automóvel, carango, possante, auto, automotivo,
     automotiva, veicular, rodovia, mobilidade, roda, aro, volante, marcha, ignição, lubrificante,
     aditivo, graxa, calibrar, alinhar, guinchar,
+
+    Gol,
   `,
 };

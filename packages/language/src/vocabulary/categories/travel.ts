@@ -52,10 +52,12 @@ export const travel: Topic = {
     Air Canada, Aeroméxico, ITA Airways, Rentcars, Hertz, Viação Catarinense, Viação 1001,
     Viação Ouro e Prata, Eucatur, Real Expresso, Expresso do Sul, Pássaro Marron, Guichê Virtual,
     DeÔnibus,
+
+    voo da Gol,
   `,
   hints: `
     viagem, viajem, viajei, viajar, viajamos, viajando, férias, turismo, avião, aéreo, cruzeiro,
-    navio, milhas, transfer, tour, bate e volta, Azul, Gol, TAM, TAP,
+    navio, milhas, transfer, tour, bate e volta, Azul, TAM, TAP,
 
     Localiza, Unidas, ✈, 🏨,
 

@@ -71,6 +71,7 @@ export const MOVEMENT_CUES = {
   theyPaid: `
     pagou, pagaram, deixou, emprestou, comprou, compraram, soltou, arrumou, arranjou, descolou,
     ajudou, presenteou, doou, entregou, botou, colocou, abencoou, trouxeram, deixaram, contribuiu,
+    salvou, socorreu, fortaleceu,
   `,
   theirMoney: `
     gastou, gastaram, torrou, ganhou, ganharam, recebeu, receberam, vendeu, venderam, perdeu,

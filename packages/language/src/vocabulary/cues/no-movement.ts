@@ -8,7 +8,7 @@ export const NO_MOVEMENT_CUES = {
     ja pensou, deixei de, esqueci de, desisti de, evitei, em vez de, ao inves de, escapei de,
     escapei da, escapei do, me livrei de, me livrei da, me livrei do, me safei de, fugi de,
     me recusei a, recusei, nem cheguei a, nao cheguei a, nunca que, ate parece que, nem morto que,
-    nem a pau que, ve se,
+    nem a pau que, ve se, faz de conta que, faca de conta que, vamos supor que, imagina que, e se,
   `,
   /** Wishes, plans and habits. */
   intending: `
@@ -40,7 +40,7 @@ export const NO_MOVEMENT_CUES = {
     fiquei com, fiquei, recebi um orcamento, recebi o orcamento, recebi uma proposta,
     recebi proposta, recebi uma oferta, fiz um orcamento, fiz orcamento, fiz o orcamento,
     pedi um orcamento, pedi orcamento, to com, to a, to pagando, to gastando, to ganhando,
-    to vendendo, to recebendo, to fazendo, to no, to na, to em, to sem,
+    to vendendo, to recebendo, to fazendo, to no, to na, to em, to sem, somos, eramos, estamos em,
   `,
   /** A bill that came, which is not yet a bill that was paid. */
   billed: `
