@@ -6,13 +6,13 @@ import {
   type CategoryType,
 } from '@foiquanto/domain/categories';
 import { fold } from '@foiquanto/domain/text';
+import { storyOf } from './claims/stories.ts';
 import { readClauses } from './clauses/read-clauses.ts';
 import { categoryOf } from './entries/category.ts';
 import { findNamed } from './entries/own-category.ts';
-import { storyOf } from './entries/stories.ts';
 import { findSubject } from './entries/subject.ts';
 import { guessMisspelt } from './pieces/misspellings.ts';
-import { isLabel, type Piece } from './pieces/piece.ts';
+import { isLabel, isRunOn, type Piece } from './pieces/piece.ts';
 import { readPieces } from './pieces/read-pieces.ts';
 import type { Mentions, Sender, Tense } from './reading.ts';
 
@@ -33,9 +33,7 @@ function findTopic(
 function withoutDates(pieces: Piece[]): string {
   return pieces
     .filter((piece) => piece.date === undefined && !piece.period && !piece.time)
-    .map(({ text, start, previous }) =>
-      previous && previous.start + previous.text.length === start ? text : ` ${text}`,
-    )
+    .map((piece) => (isRunOn(piece) ? piece.text : ` ${piece.text}`))
     .join('')
     .trim();
 }

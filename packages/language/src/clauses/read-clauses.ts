@@ -1,90 +1,62 @@
-import { hasCue, isCue, isLabel, type Piece } from '../pieces/piece.ts';
+import { hasCue, is, isCue, isIn, isLabel, type Piece } from '../pieces/piece.ts';
+import { QUESTION_TAGS } from '../vocabulary/grammar.ts';
+import { CREDITOR_VERBS } from '../vocabulary/verbs.ts';
+import { isMovement, type Clause } from './clause.ts';
 import { isVerb, splitAtPauses, splitClauses, splitSentences } from './split.ts';
-import { stanceOf, verbOf, type Stance } from './stance.ts';
+import { stanceOf, verbOf } from './stance.ts';
 
-export interface Clause {
-  pieces: Piece[];
-  /** Its place among the message's clauses, and that of its sentence. */
-  index: number;
-  sentence: number;
-  amount: Piece | undefined;
-  verb: Piece | undefined;
-  stance: Stance;
-  /** Opened by "que", so it mostly describes a thing: "a conta que venceu ontem". */
-  relative: boolean;
-  asked: boolean;
-}
+type Placed = Pick<Clause, 'pieces' | 'sentence' | 'asked'>;
 
 /** A tag such as "tá?" or "anota aí?" asks nothing. */
 function isRealQuestion(phrase: Piece[]): boolean {
-  const mark = phrase.find((piece) => piece.key === '?');
-  if (!mark || hasCue(phrase, 'note')) return false;
-  if (/^(ta|ne|viu|ok|beleza|certo|hein|ta bom|visse)$/.test(mark.previous?.key ?? ''))
-    return false;
+  const mark = phrase.find((piece) => is(piece, '?'));
+  if (!mark || hasCue(phrase, 'note') || isIn(mark.previous, QUESTION_TAGS)) return false;
   return phrase.some((piece) => piece.amount ?? (isLabel(piece) || isVerb(piece)));
 }
 
-/** What the rest of the message tells about any one clause. */
-interface Background {
-  isReceipt: boolean;
-  /** Someone is named who would pay the sender: a customer, a buyer, a debtor. */
-  hasDebtor: boolean;
-}
-
-function backgroundOf(message: Piece[]): Background {
-  const isOwed = (piece: Piece): boolean => /^(devia|devendo|emprestei|anunciei)$/.test(piece.key);
-  return {
-    isReceipt: hasCue(message, 'settled', 'done'),
-    hasDebtor: hasCue(message, 'payer', 'sold') || message.some(isOwed),
-  };
-}
-
-function stanceInMessage(
-  { pieces, amount, verb }: Pick<Clause, 'pieces' | 'amount' | 'verb'>,
-  before: Clause | undefined,
-  background: Background,
-): Stance {
-  const stance = stanceOf(pieces, amount, background.hasDebtor);
-  // A receipt gives the due date of the bill that it settled.
-  if (background.isReceipt && !amount && verb?.cue === 'owing') return 'remark';
-  // "Me mostra o que passou de 100" is all one request.
-  const continuesUnmoved = isCue(pieces[0], 'that') && before?.stance === 'unmoved';
-  return continuesUnmoved && stance !== 'out' && stance !== 'in' ? 'unmoved' : stance;
+/** A question runs from where it starts to the end of its sentence. */
+function placeClauses(sentencePieces: Piece[], sentence: number): Placed[] {
+  const isRhetorical = hasCue(sentencePieces, 'rhetorical');
+  const hasMark = sentencePieces.some((piece) => is(piece, '?'));
+  const placed: Placed[] = [];
+  let asked = isCue(sentencePieces[0], 'wondering');
+  for (const phrase of splitAtPauses(sentencePieces)) {
+    asked ||= !isRhetorical && isRealQuestion(phrase);
+    for (const pieces of splitClauses(phrase)) {
+      // "Nem sei quanto foi o uber, mas o almoço deu 30."
+      if (!hasMark && isCue(pieces[0], 'but')) asked = false;
+      asked ||= hasCue(pieces, 'asking');
+      placed.push({ pieces, sentence, asked });
+    }
+  }
+  return placed;
 }
 
 export function readClauses(message: Piece[]): Clause[] {
-  const clauses: Clause[] = [];
-  const background = backgroundOf(message);
-  splitSentences(message).forEach((sentencePieces, sentence) => {
-    const isRhetorical = hasCue(sentencePieces, 'rhetorical');
-    const hasMark = sentencePieces.some((piece) => piece.key === '?');
-    let asked = isCue(sentencePieces[0], 'wondering');
-    for (const phrase of splitAtPauses(sentencePieces)) {
-      asked ||= !isRhetorical && isRealQuestion(phrase);
-      for (const pieces of splitClauses(phrase)) {
-        // "Nem sei quanto foi o uber, mas o almoço deu 30."
-        if (!hasMark && isCue(pieces[0], 'but')) asked = false;
-        asked ||= hasCue(pieces, 'asking');
-        const amount = pieces.find((piece) => piece.amount);
-        const verb = verbOf(pieces, amount);
-        clauses.push({
-          pieces,
-          index: clauses.length,
-          sentence,
-          amount,
-          verb,
-          stance: stanceInMessage({ pieces, amount, verb }, clauses.at(-1), background),
-          relative: isCue(pieces[0], 'that'),
-          asked,
-        });
-      }
-    }
-  });
-  return clauses;
-}
+  const isReceipt = hasCue(message, 'settled', 'done');
+  const hasDebtor =
+    hasCue(message, 'payer', 'sold') || message.some((piece) => isIn(piece, CREDITOR_VERBS));
 
-export function piecesOf(clauses: readonly Clause[]): Piece[] {
-  const pieces: Piece[] = [];
-  for (const clause of clauses) pieces.push(...clause.pieces);
-  return pieces;
+  const clauses: Clause[] = [];
+  for (const { pieces, sentence, asked } of splitSentences(message).flatMap(placeClauses)) {
+    const amount = pieces.find((piece) => piece.amount);
+    const verb = verbOf(pieces, amount);
+    const relative = isCue(pieces[0], 'that');
+    let stance = stanceOf({ pieces, amount, verb }, hasDebtor);
+    // A receipt gives the due date of the bill that it settled.
+    if (isReceipt && !amount && verb?.cue === 'owing') stance = 'remark';
+    // "Me mostra o que passou de 100" is all one request.
+    if (relative && clauses.at(-1)?.stance === 'unmoved' && !isMovement(stance)) stance = 'unmoved';
+    clauses.push({
+      pieces,
+      index: clauses.length,
+      sentence,
+      amount,
+      verb,
+      stance,
+      relative,
+      asked,
+    });
+  }
+  return clauses;
 }

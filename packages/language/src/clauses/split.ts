@@ -1,5 +1,6 @@
 import type { Cue } from '../lexicon/cues.ts';
-import { isCue, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
+import { isCue, isIn, isLabel, type Piece } from '../pieces/piece.ts';
+import { SMALL_WORDS } from '../vocabulary/grammar.ts';
 
 const VERBS = new Set<Cue | undefined>([
   'paid',
@@ -99,7 +100,7 @@ function splitAtVerbs(pieces: Piece[]): Piece[][] {
 /** In "uber 14 no pix almoço 31", the next item starts at "almoço". */
 function nextLabel(amount: Piece): Piece | undefined {
   let piece = amount.next;
-  while (piece && !piece.amount && (piece.kind !== 'word' || isSmallWord(piece)))
+  while (piece && !piece.amount && (piece.kind !== 'word' || isIn(piece, SMALL_WORDS)))
     piece = piece.next;
   return piece;
 }

@@ -1,9 +1,9 @@
 import { LIMITS } from '@foiquanto/domain/limits';
 import { capitalize, fold } from '@foiquanto/domain/text';
-import { isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
-import { OF_WORDS } from '../vocabulary/grammar.ts';
+import type { Story } from '../claims/claim.ts';
+import { isIn, isLabel, type Piece } from '../pieces/piece.ts';
+import { OF_WORDS, SMALL_WORDS } from '../vocabulary/grammar.ts';
 import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
-import type { Story } from './claim.ts';
 
 const MOST_LABELS = 4;
 
@@ -37,7 +37,7 @@ function stepFrom(label: Piece, side: 'previous' | 'next', within: Set<Piece>): 
     if (isLabel(piece)) return !isList || (piece.term && label.term) ? step : [];
     const links =
       side === 'next'
-        ? isSmallWord(piece) && piece.key !== 'por'
+        ? isIn(piece, SMALL_WORDS) && piece.key !== 'por'
         : OF_WORDS.has(piece.key) || /^n[oa]$/.test(piece.key);
     if (!links && piece.key !== 'e' && piece.key !== ',') break;
   }

@@ -1,7 +1,7 @@
+import { isMovement } from '../clauses/clause.ts';
 import type { Piece } from '../pieces/piece.ts';
 import type { Entry, PaymentMethod, Sender } from '../reading.ts';
 import { categoryOf } from './category.ts';
-import { isMovement } from './claim.ts';
 import { describe } from './description.ts';
 import { directionOf } from './direction.ts';
 import { findDoubt } from './doubt.ts';
@@ -29,11 +29,12 @@ function methodOf(how: Piece[]): PaymentMethod | null {
 export function toEntry(told: Told, sender: Sender): Entry {
   const { story, claim, when, how, purpose } = told;
   const direction = directionOf(story);
-  const type = direction ?? 'expense';
+  const type = direction === 'unclear' ? 'expense' : direction;
   const subject = findSubject(purpose, type);
   const date = dayOf(when, sender.today);
   const transfer = type === 'expense' ? readTransfer(story) : null;
-  const doubt = findDoubt(told, direction !== null || transfer !== null, date);
+  const categoryKey = categoryOf(purpose, type, subject);
+  const doubt = findDoubt(told, { direction: transfer ? type : direction, date, categoryKey });
   const certainty = isMovement(story.governor.stance) ? CONFIDENCE.stated : CONFIDENCE.implied;
   const installments = story.pieces.findLast((piece) => piece.installments)?.installments ?? 1;
 
@@ -41,7 +42,7 @@ export function toEntry(told: Told, sender: Sender): Entry {
     type,
     amountCents: claim?.cents ?? null,
     description: describe(purpose, subject),
-    categoryKey: categoryOf(purpose, type, subject),
+    categoryKey,
     ownCategoryId: findNamed(purpose.pieces, sender.ownCategories)?.id ?? null,
     date: date ?? sender.today,
     installments: type === 'expense' && !transfer ? installments : 1,

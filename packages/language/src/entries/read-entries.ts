@@ -1,16 +1,17 @@
-import { readClauses, type Clause } from '../clauses/read-clauses.ts';
+import type { Claim, Telling } from '../claims/claim.ts';
+import { isBelievable } from '../claims/evidence.ts';
+import { findClaims } from '../claims/find-claims.ts';
+import { multiply } from '../claims/multiply.ts';
+import { reconcile } from '../claims/reconcile.ts';
+import { storyOf, tellStories } from '../claims/stories.ts';
+import { isMovement, type Clause } from '../clauses/clause.ts';
+import { readClauses } from '../clauses/read-clauses.ts';
 import { guessMisspelt } from '../pieces/misspellings.ts';
 import type { Piece } from '../pieces/piece.ts';
 import { readPieces } from '../pieces/read-pieces.ts';
 import type { Entry, Sender } from '../reading.ts';
-import { isMovement, type Claim, type Telling } from './claim.ts';
 import { toEntry } from './entry.ts';
-import { isBelievable } from './evidence.ts';
-import { findClaims } from './find-claims.ts';
-import { multiply } from './multiply.ts';
-import { reconcile } from './reconcile.ts';
 import { shareDetails } from './shared-details.ts';
-import { storyOf, tellStories } from './stories.ts';
 import { findOtherPayment, findPaymentWithoutAmount, mayHaveBeenPaid } from './unfinished.ts';
 import { isAhead } from './when.ts';
 

@@ -1,6 +1,7 @@
 import type { Day } from '@foiquanto/domain/calendar';
-import { hasCue, isLabel, type Piece } from '../pieces/piece.ts';
-import type { Story, Telling } from './claim.ts';
+import type { Story, Telling } from '../claims/claim.ts';
+import { hasCue, isIn, isLabel, type Piece } from '../pieces/piece.ts';
+import { PART_WORDS } from '../vocabulary/grammar.ts';
 import { findWhen } from './when.ts';
 
 export interface Told extends Telling {
@@ -12,9 +13,7 @@ export interface Told extends Telling {
 }
 
 function namesPurpose(piece: Piece): boolean {
-  return (
-    piece.term !== undefined || (isLabel(piece) && !/^(ida|volta|voltar|resto)$/.test(piece.key))
-  );
+  return (piece.term !== undefined || isLabel(piece)) && !isIn(piece, PART_WORDS);
 }
 
 function comesFirst(piece: Piece | undefined, { claim }: Telling): boolean {

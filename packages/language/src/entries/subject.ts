@@ -1,10 +1,11 @@
 import type { CategoryType } from '@foiquanto/domain/categories';
-import type { Clause } from '../clauses/read-clauses.ts';
+import type { Story } from '../claims/claim.ts';
+import { isMovement, type Clause } from '../clauses/clause.ts';
 import { isDecisive, type Sense } from '../lexicon/terms.ts';
-import { isCue, isLedBy, isRetracted, leadIn, type Piece } from '../pieces/piece.ts';
+import { is, isCue, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
+import { isRetracted } from '../pieces/signs.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
-import { isMovement, type Story } from './claim.ts';
 
 const RANK_SCORE: Record<Sense['rank'], number> = { thing: 6, place: 5, hint: 2 };
 
@@ -16,14 +17,15 @@ function isCapitalized(piece: Piece | undefined): boolean {
 function isProperName({ text, term, previous }: Piece): boolean {
   if (!/^\p{Lu}\p{Ll}/u.test(text) || !/^\p{Ll}/u.test(term?.spelling ?? '')) return false;
   return (
-    /^(em|a|o|pra|dona|seu)$/.test(previous?.key ?? '') ||
+    is(previous, 'em', 'a', 'o', 'pra', 'dona', 'seu') ||
     (previous?.previous !== undefined && isCapitalized(previous))
   );
 }
 
 function termScore(piece: Piece, { rank }: Sense): number {
   // "Abasteci" says as much as "gasolina".
-  if (NOUN_OF_VERB.has(piece.key) && piece.cue !== 'sold') return RANK_SCORE.thing + 1;
+  if (NOUN_OF_VERB.has(piece.key) && !isCue(piece, 'sold') && piece.key !== 'rendeu')
+    return RANK_SCORE.thing + 1;
   return RANK_SCORE[rank === 'thing' && isProperName(piece) ? 'hint' : rank];
 }
 
@@ -65,7 +67,9 @@ function placementScore(piece: Piece, earlier: Piece | undefined): number {
 
 /** The term that says best what the money was for. */
 export function findSubject(story: Story, type: CategoryType): Piece | undefined {
-  const retracted = new Set(story.pieces.filter(isRetracted).map((piece) => piece.key));
+  const retracted = new Set(
+    story.pieces.filter((piece) => piece.term && isRetracted(piece)).map((piece) => piece.key),
+  );
   const mentions = new Map<string | undefined, number>();
   for (const { term } of story.pieces) {
     const category = term?.[type]?.category;
@@ -85,5 +89,5 @@ export function findSubject(story: Story, type: CategoryType): Piece | undefined
     }
   }
   // For income a faint hint is worse than none, since the verb says more.
-  return best && (type === 'expense' || best.score > 2.5) ? best.piece : undefined;
+  return best && (type === 'expense' || best.score > RANK_SCORE.hint) ? best.piece : undefined;
 }

@@ -1,7 +1,8 @@
-import { hasCue, isCue, isLabel, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
+import type { Story } from '../claims/claim.ts';
+import { hasCue, is, isCue, isIn, isLabel, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
 import type { Entry, TransferKind } from '../reading.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
-import type { Story } from './claim.ts';
+import { KEEPING_VERBS } from '../vocabulary/verbs.ts';
 
 const DESCRIPTIONS: Record<TransferKind, string> = {
   cardBill: 'Fatura do cartão',
@@ -13,90 +14,86 @@ const DESCRIPTIONS: Record<TransferKind, string> = {
 
 /** The preposition before an account, past "conta" or "cartão": "da conta PJ". */
 function isAccountLedBy(account: Piece, words: ReadonlySet<string>): boolean {
-  const { previous } = account;
-  const noun = OF_WORDS.has(previous?.key ?? '') ? previous?.previous : previous;
-  const isNamedNoun =
+  const noun = isIn(account.previous, OF_WORDS) ? account.previous?.previous : account.previous;
+  if (is(noun, 'pra minha conta')) return words === TO_WORDS;
+  const isItsNoun =
     noun && (noun.key === 'conta' || noun.method === 'credit' || noun.cue === 'savings');
-  if (noun?.key === 'pra minha conta') return words === TO_WORDS;
-  return isLedBy(isNamedNoun ? noun : account, words);
+  return isLedBy(isItsNoun ? noun : account, words);
 }
 
-/** "Paguei a fatura", "paguei o Nubank", "800 do cartão". */
-function namesCardBill({ pieces }: Story): boolean {
-  return pieces.some((piece) => {
-    if (/^fatura( d[oe]( meu)? cartao| cartao)?$/.test(piece.key)) return true;
-    const isCard = piece.method === 'credit' || piece.accountIds !== undefined;
-    const isAllThatIsNamed =
-      !pieces.some(isLabel) &&
-      piece.key.startsWith('cartao') &&
-      !isLedBy(piece, AT_WORDS) &&
-      !hasCue(pieces, 'outflow', 'did') &&
-      leadIn(piece)?.key !== 'com';
-    if (
-      isAllThatIsNamed ||
-      (isCard &&
-        piece.previous?.key === 'do' &&
-        (piece.previous.previous?.amount ?? piece.previous.previous?.key === 'pagamento'))
-    )
-      return !hasCue(pieces, 'did', 'withdrew', 'redeemed');
-    return (
-      isCard &&
-      /^(o|meu|o meu)$/.test(piece.previous?.key ?? '') &&
-      isCue(piece.previous?.previous, 'paid', 'toPay')
-    );
-  });
-}
-
-function findKind(story: Story): TransferKind | undefined {
-  const { pieces } = story;
-  const buysSomething = pieces.some(
+function buysSomething({ pieces }: Story): boolean {
+  return pieces.some(
     ({ term, cue }) => cue === undefined && term?.expense && term.expense.category !== 'debts',
   );
-  const savings = [...story.main.pieces, ...story.governor.pieces].find(
-    (piece) => piece.cue === 'savings',
-  );
-  const isSpent = hasCue(pieces, 'paid', 'bought');
+}
 
-  if (namesCardBill(story) && !buysSomething) return 'cardBill';
+/** "Paguei o Nubank" and "800 do cartão", where "no cartão" is only how something was paid. */
+function isWhatWasPaid(card: Piece, isAllThatIsNamed: boolean): boolean {
+  const { previous } = card;
+  if (is(previous, 'o', 'meu', 'o meu')) return isCue(previous?.previous, 'paid', 'toPay');
+  if (is(previous, 'do'))
+    return previous?.previous?.amount !== undefined || is(previous?.previous, 'pagamento');
+  return (
+    isAllThatIsNamed &&
+    card.key.startsWith('cartao') &&
+    !isLedBy(card, AT_WORDS) &&
+    !is(previous, 'com')
+  );
+}
+
+function paysCardBill(story: Story): boolean {
+  const { pieces } = story;
+  if (buysSomething(story)) return false;
+  if (pieces.some(({ key }) => key === 'fatura' || /^fatura .*cartao$/.test(key))) return true;
+  if (hasCue(pieces, 'did', 'withdrew', 'redeemed') && !hasCue(pieces, 'paid')) return false;
+  const isAllThatIsNamed = !pieces.some(isLabel) && !hasCue(pieces, 'outflow');
+  return pieces.some(
+    (piece) =>
+      (piece.method === 'credit' || piece.accountIds) && isWhatWasPaid(piece, isAllThatIsNamed),
+  );
+}
+
+/** "Tirei 300 da poupança" and "pus 150 na reserva", but not "paguei a reserva do hotel". */
+function bySavings(story: Story): TransferKind | undefined {
+  const { main, governor, pieces } = story;
   if (hasCue(pieces, 'redeemed')) return 'fromSavings';
-  if (
-    savings &&
-    !isSpent &&
-    isLedBy(savings, OF_WORDS) &&
-    !isLabel(leadIn(savings)?.previous) &&
-    leadIn(savings)?.key !== 'de'
-  )
-    return 'fromSavings';
-  if (savings && !isSpent && (isLedBy(savings, AT_WORDS) || isLedBy(savings, TO_WORDS)))
-    return 'toSavings';
-  if (
-    pieces.some(
-      (piece) =>
-        piece.cue === 'saved' && (!buysSomething || /^(guard|poup|separ|junt)/.test(piece.key)),
-    )
-  )
-    return 'toSavings';
-  if (buysSomething) return undefined;
-  if (savings && savings.key !== 'caixinha') return 'toSavings';
+  const savings = [...main.pieces, ...governor.pieces].find((piece) => piece.cue === 'savings');
+  if (savings && !hasCue(pieces, 'paid', 'bought')) {
+    if (is(leadIn(savings), 'do', 'da', 'dos', 'das') && !isLabel(leadIn(savings)?.previous))
+      return 'fromSavings';
+    if (isLedBy(savings, AT_WORDS) || isLedBy(savings, TO_WORDS)) return 'toSavings';
+  }
+  if (pieces.some((piece) => isIn(piece, KEEPING_VERBS))) return 'toSavings';
+  // A "caixinha" that is given, not filled, is a tip.
+  const isInvested =
+    hasCue(pieces, 'saved') || (savings !== undefined && savings.key !== 'caixinha');
+  return isInvested && !buysSomething(story) ? 'toSavings' : undefined;
+}
+
+function byAccounts(story: Story): TransferKind | undefined {
+  const { pieces } = story;
+  if (buysSomething(story)) return undefined;
   if (hasCue(pieces, 'withdrew')) return 'toCash';
   const hasDestination = pieces.some(
     (piece) => piece.accountIds && isAccountLedBy(piece, TO_WORDS),
   );
-  return hasDestination && !isSpent ? 'betweenAccounts' : undefined;
+  return hasDestination && !hasCue(pieces, 'paid', 'bought') ? 'betweenAccounts' : undefined;
 }
 
 function isSource(account: Piece, kind: TransferKind): boolean {
   if (kind === 'toCash') return true;
-  if (kind === 'cardBill')
-    return isAccountLedBy(account, AT_WORDS) || leadIn(account)?.key === 'com';
+  if (kind === 'cardBill') return isAccountLedBy(account, AT_WORDS) || is(leadIn(account), 'com');
   return isAccountLedBy(account, OF_WORDS);
 }
 
+type TransferFields = Pick<
+  Entry,
+  'type' | 'transfer' | 'accountIds' | 'description' | 'categoryKey'
+>;
+
 /** The fields of an entry that moves money between the sender's own accounts. */
-export function readTransfer(
-  story: Story,
-): Pick<Entry, 'type' | 'transfer' | 'accountIds' | 'description' | 'categoryKey'> | null {
-  const kind = findKind(story);
+export function readTransfer(story: Story): TransferFields | null {
+  const kind = paysCardBill(story) ? 'cardBill' : (bySavings(story) ?? byAccounts(story));
   if (!kind) return null;
   const accounts = story.pieces.filter((piece) => piece.accountIds);
   return {

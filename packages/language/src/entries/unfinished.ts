@@ -1,11 +1,12 @@
-import type { Clause } from '../clauses/read-clauses.ts';
+import type { Claim, Story } from '../claims/claim.ts';
+import type { Clause } from '../clauses/clause.ts';
 import { isDecisive } from '../lexicon/terms.ts';
-import { hasCue, isCue, isKnownLabel, isLabel, isSmallWord, type Piece } from '../pieces/piece.ts';
-import { PARTNERS } from '../vocabulary/earning.ts';
-import type { Claim, Story } from './claim.ts';
+import { hasCue, isCue, isIn, isKnownLabel, isLabel, type Piece } from '../pieces/piece.ts';
+import { SMALL_WORDS } from '../vocabulary/grammar.ts';
+import { PARTNERS } from '../vocabulary/people.ts';
 
 function fitsInName(piece: Piece): boolean {
-  if (piece.kind === 'mark' || isSmallWord(piece) || isCue(piece, 'outflow', 'settled'))
+  if (piece.kind === 'mark' || isIn(piece, SMALL_WORDS) || isCue(piece, 'outflow', 'settled'))
     return true;
   return (
     Boolean(isLabel(piece) ? piece.term : piece.method) || /^(hoje|ontem|\d{4})$/.test(piece.key)

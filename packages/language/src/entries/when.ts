@@ -1,70 +1,55 @@
 import type { Day } from '@foiquanto/domain/calendar';
-import type { Clause } from '../clauses/read-clauses.ts';
-import {
-  hasCue,
-  isKnownLabel,
-  isLabel,
-  isLedBy,
-  isRetracted,
-  type Piece,
-} from '../pieces/piece.ts';
+import type { Story } from '../claims/claim.ts';
+import { isMovement, type Clause } from '../clauses/clause.ts';
+import { hasCue, is, isIn, isKnownLabel, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
+import { isFlow, isRetracted } from '../pieces/signs.ts';
 import { OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
-import { isMovement, type Story } from './claim.ts';
+import { OUTING_VERBS } from '../vocabulary/verbs.ts';
 
 /** In "paguei a faxina de segunda" the day is the cleaning's, and in "pra sábado" it is to come. */
 function datesTheMoney(piece: Piece, { governor }: Story): boolean {
   if (piece.date === undefined && !piece.period) return false;
-  if (isLedBy(piece, TO_WORDS) || piece.previous?.key === 'desde') return false;
+  if (isLedBy(piece, TO_WORDS) || is(piece.previous, 'desde')) return false;
+  // "Aluguel de dezembro" and "aluguel dezembro" say which rent it was.
   if (piece.period)
-    return (
-      (!isLedBy(piece, OF_WORDS) && !isLabel(piece.previous)) ||
-      (/passad/.test(piece.key) && !isLedBy(piece, OF_WORDS))
-    );
-  if (!isLedBy(piece, OF_WORDS) || !isLabel(piece.previous?.previous)) return true;
-  return !isMovement(governor.stance) || /^gast|^torr|^me (?!pag)/.test(governor.verb?.key ?? '');
+    return !isLedBy(piece, OF_WORDS) && (!isLabel(piece.previous) || piece.key.includes('passad'));
+  const describesThing = isLedBy(piece, OF_WORDS) && isLabel(piece.previous?.previous);
+  return !describesThing || !isMovement(governor.stance) || isIn(governor.verb, OUTING_VERBS);
 }
 
 /** "Ontem o pneu furou, paguei 40", but not "ela faz anos sábado, comprei um bolo". */
 function setsTheScene({ stance, pieces }: Clause): boolean {
-  const date = pieces.find((piece) => piece.date ?? piece.period);
+  if (stance === 'did' || isMovement(stance)) return true;
+  const at = pieces.findIndex((piece) => piece.date ?? piece.period);
   // "Tô sem fogão faz 10 dias" is how long, not when.
-  if (/^(faz|ha|tem) /.test(date?.key ?? '')) return stance === 'did' || isMovement(stance);
-  const isPast = hasCue(
-    pieces,
-    'did',
-    'cost',
-    'happened',
-    'settled',
-    'outflow',
-    'inflow',
-    'billed',
-    'arrived',
-    'managed',
-  );
+  if (/^(faz|ha|tem) /.test(pieces[at]?.key ?? '')) return false;
+  const isPast = hasCue(pieces, 'cost', 'happened', 'billed', 'arrived') || pieces.some(isFlow);
+  return isPast || at <= 2 || pieces.some(isKnownLabel);
+}
+
+/** "Foi ontem", but not "o retorno é dia 28", whose subject is in the clause before. */
+function isOnlyADate({ pieces, verb, stance }: Clause): boolean {
+  const continuesSubject = is(pieces[0], 'e') && isLabel(pieces[0]?.previous) && !verb;
+  return stance !== 'remark' && !pieces.some(isLabel) && !continuesSubject;
+}
+
+/** A notice ends with its stamp: "em 13/01 às 23:48". */
+function hasStamp({ pieces, stance, sentence }: Clause, main: Clause): boolean {
+  const stamp = pieces.find(({ date, key }) => date && key.includes('/'));
   return (
-    isPast ||
-    isMovement(stance) ||
-    pieces.slice(0, 3).some((piece) => piece === date) ||
-    pieces.some(isKnownLabel)
+    stamp !== undefined &&
+    stance === 'silent' &&
+    (stamp.next?.time !== undefined || sentence === main.sentence)
   );
 }
 
 /** Whether a clause beside the payment tells of the same day. */
 function sharesTheDay(clause: Clause, main: Clause): boolean {
-  const { stance, relative, verb, pieces } = clause;
-  if (stance === 'unmoved' || verb?.cue === 'owing' || verb?.key.startsWith('venc')) return false;
+  const { stance, relative, verb } = clause;
+  if (stance === 'unmoved' || verb?.cue === 'owing' || is(verb, 'venceu', 'vencia')) return false;
   if (stance === 'remark' && (relative || verb?.cue === 'intending')) return false;
-
-  // "O retorno é dia 28" has its subject in the clause before.
-  const hasSubject =
-    pieces.some(isLabel) || (pieces[0]?.key === 'e' && isLabel(pieces[0].previous) && !verb);
-  const isOnlyADate = !hasSubject && stance !== 'remark';
-  if (clause.index < main.index) return isOnlyADate || setsTheScene(clause);
-
-  // A notice ends with its stamp: "em 13/01 às 23:48".
-  const isStamp = ({ date, key, next }: Piece): boolean =>
-    Boolean(date && key.includes('/') && (next?.time ?? clause.sentence === main.sentence));
-  return (isOnlyADate && !relative) || (stance === 'silent' && pieces.some(isStamp));
+  if (clause.index < main.index) return isOnlyADate(clause) || setsTheScene(clause);
+  return (isOnlyADate(clause) && !relative) || hasStamp(clause, main);
 }
 
 /** The clauses whose dates can be the money's, likeliest first. */
@@ -78,30 +63,34 @@ function datingClauses({ main, governor, clauses }: Story): Clause[] {
   ];
 }
 
-/** The piece that says when the money moved. */
-export function findWhen(story: Story, today: Day): Piece | undefined {
-  const isPaid = isMovement(story.governor.stance);
-  const dates = datingClauses(story).map((clause) =>
-    clause.pieces.filter(
-      (piece) =>
-        datesTheMoney(piece, story) &&
-        !(isPaid && clause !== story.governor && isAhead(piece, today)),
-    ),
-  );
-  const standing = dates.map((inClause) => inClause.filter((piece) => !isRetracted(piece)));
-  const likeliest = [...standing, ...dates].find((inClause) => inClause.length > 0) ?? [];
-  const past = likeliest.filter((piece) => piece.date && piece.date <= today);
-  // "Sexta, dia 8" is exact in its number, and "agora" is often only a manner of speaking.
+export function isAhead({ date, period }: Piece, today: Day): boolean {
+  return (date ?? period?.from ?? today) > today;
+}
+
+/** "Sexta, dia 8" is exact in its number, and "agora" is often only a manner of speaking. */
+function mostExact(dates: Piece[], today: Day): Piece | undefined {
+  const past = dates.filter(({ date }) => date && date <= today);
   return (
-    past.find((piece) => /\d/.test(piece.key)) ??
-    past.find((piece) => piece.key !== 'agora') ??
+    past.find(({ key }) => /\d/.test(key)) ??
+    past.find(({ key }) => key !== 'agora') ??
     past[0] ??
-    likeliest[0]
+    dates[0]
   );
 }
 
-export function isAhead({ date, period }: Piece, today: Day): boolean {
-  return (date ?? period?.from ?? today) > today;
+/** The piece that says when the money moved. */
+export function findWhen(story: Story, today: Day): Piece | undefined {
+  if (!story.pieces.some((piece) => datesTheMoney(piece, story))) return undefined;
+  const { governor } = story;
+  const byClause = datingClauses(story).map((clause) => {
+    // "Tenho entrevista amanhã, paguei 42 no barbeiro."
+    const isAside = isMovement(governor.stance) && clause !== governor;
+    return clause.pieces.filter(
+      (piece) => datesTheMoney(piece, story) && !(isAside && isAhead(piece, today)),
+    );
+  });
+  const standing = byClause.map((dates) => dates.filter((piece) => !isRetracted(piece)));
+  return mostExact([...standing, ...byClause].find((dates) => dates.length > 0) ?? [], today);
 }
 
 /** Null when the message names no one day that has come: "mês passado", "31/02". */

@@ -1,6 +1,6 @@
 import { fold } from '@foiquanto/domain/text';
-import { COMMON_WORDS } from '../vocabulary/common-words.ts';
 import { isOneSlipApart } from '../text/respell.ts';
+import { COMMON_WORDS } from '../vocabulary/common-words.ts';
 import { isDecisive, oneWordTerms, stemOf, type Term } from './terms.ts';
 
 /** Spellings that a Brazilian would read aloud alike get one form: "asougue" and "açougue". */
@@ -55,7 +55,7 @@ function isLikelyTypo(typed: string, word: string): boolean {
 /** The term that an unknown word was most likely meant to be. */
 export function guessTerm(word: string): Term | undefined {
   const stem = stemOf(fold(word));
-  if (stem.length < 3 || COMMON_WORDS.has(stem)) return undefined;
+  if (stem.length < 4 || COMMON_WORDS.has(stem)) return undefined;
   const unjoined = byStem.get(stem.replace(/^(?:n[oa]|d[eoa]|pr[oa])(?=.{4}|luz|gas)/, ''));
   const alike = undiminished(stem) ?? bySound.get(soundOf(word)) ?? unjoined;
   if (alike) return alike;

@@ -1,5 +1,3 @@
-import { WEEKDAY_NAMES } from '@foiquanto/domain/day-labels';
-import { fold } from '@foiquanto/domain/text';
 import {
   addDays,
   addMonths,
@@ -10,6 +8,8 @@ import {
   weekOf,
   type Day,
 } from '@foiquanto/domain/calendar';
+import { WEEKDAY_NAMES } from '@foiquanto/domain/day-labels';
+import { fold } from '@foiquanto/domain/text';
 import { HOLIDAYS, MONTHS, RELATIVE_DAYS, WEEKDAYS } from '../vocabulary/calendar.ts';
 import { anyOf } from '../vocabulary/list.ts';
 import { MONTH, NOT_AFTER_CURRENCY, NOT_MONEY } from './shapes.ts';

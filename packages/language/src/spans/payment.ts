@@ -50,7 +50,7 @@ export const PAYMENT_RULES: Rule[] = [
   ),
   // A notice opens with its bank's name, which says nothing of the purchase.
   rule(
-    String.raw`(?<=^ |\[ )(?:banco|cooperativa|carteira|beneficio) [a-z]+(?= [:\]-] | informa | \d\d/)`,
+    String.raw`(?<=^ |\[ )(?:banco|coop|cooperativa|carteira|beneficio) [a-z]+(?= [:\]-] | informa | \d\d/)`,
     () => idsOf([]),
   ),
   rule('(?<=^ cartao )[a-z]+(?= : )', () => idsOf([])),

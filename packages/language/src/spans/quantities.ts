@@ -23,8 +23,8 @@ export const QUANTITY_RULES: Rule[] = [
   ignore(String.raw`(?:${anyOf(NUMBERED_THINGS)}|nao °|#)(?: [:.°-])? \d[\d./-]*${NOT_MONEY}`),
   ignore(String.raw`(?:cpf|cnpj|cep|rg|conta|tel|telefone|fone|zap|whatsapp)(?: [:.])? \d{5,}`),
   ignore(String.raw`(?<=^ )dia \d+(?= d[oae] )`),
-  // An oil grade and a motorbike's engine.
-  ignore(String.raw`\d+ w\d+`),
+  // An oil grade, a 3D film and a motorbike's engine.
+  ignore(String.raw`\d+ w\d+|(?<=(?:cinema|filme|sessao) )[234] de`),
   ignore(`(?<=${anyOf(MOTORBIKES)} )(?:110|125|150|160|190|250|300)${NOT_MONEY}`),
   ignore(String.raw`ultimos \d+(?= gastos | $)|\d+(?= (?:ultimos|maiores) )`),
   ignore('(?<=loj\\S+ de )1,99'),

@@ -24,23 +24,31 @@ function roomAfter(value: number): number {
   return value >= 20 ? 10 : 0;
 }
 
+/** Whether a number word starts something new rather than adding to the one before. */
+function standsApart(tokens: Token[], at: number): boolean {
+  const key = tokens[at]?.key;
+  // Reais are never "uma": "cento e vinte uma bota". And "doze e noventa um suco" lacks its "e".
+  if (key === 'uma' || key === 'duas') return tokens[at + 1]?.key !== 'horas';
+  return key === 'um' && tokens[at - 1]?.key !== 'e';
+}
+
 /** Up to 999: "cento e vinte e dois", "trezentos e 20", "1,5". */
 function readGroup(tokens: Token[], from: number): Reading | null {
-  let reading: Reading | null = null;
-  let room = 1000;
-  for (let at = from; ; at = skipAnd(tokens, at + 1)) {
+  const first = valueOf(tokens[from]);
+  if (first === undefined) return null;
+
+  let reading = { value: first, next: from + 1 };
+  let room = roomAfter(first);
+  // Nothing adds to digits: "20 e 5" is not 25.
+  while (tokens[reading.next - 1]?.kind === 'word') {
+    const at = skipAnd(tokens, reading.next);
     const value = valueOf(tokens[at]);
-    if (value === undefined || value >= room) return reading;
-    // "Doze e noventa um suco".
-    if (reading?.next === at && tokens[at]?.key === 'um') return reading;
-    // "Cento e vinte uma bota": reais are never "uma".
-    if (reading && /^(uma|duas)$/.test(tokens[at]?.key ?? '') && tokens[at + 1]?.key !== 'horas')
-      return reading;
-    if (reading && tokens[at + 1]?.key === 'centavos' && room === 100) return reading;
-    const sum: number = (reading?.value ?? 0) + value;
-    reading = { value: sum, next: at + 1 };
-    room = tokens[at]?.kind === 'number' ? 0 : roomAfter(value);
+    const isCentavos = room === 100 && tokens[at + 1]?.key === 'centavos';
+    if (value === undefined || value >= room || isCentavos || standsApart(tokens, at)) break;
+    reading = { value: reading.value + value, next: at + 1 };
+    room = roomAfter(value);
   }
+  return reading;
 }
 
 /** Groups with falling scales: "dois milhões e trezentos mil", "2 mil e 500", "mil e meio". */

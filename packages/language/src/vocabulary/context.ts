@@ -41,7 +41,20 @@ export const WHEN_CHEAP = new Map<string, { underCents: number; category: Catego
   ['cel', { underCents: 20000, category: 'utilities' }],
 ]);
 
-/** Goods bought for one of these are a cost of business: "tintura pro salão". */
+/** Nothing in these costs a couple of reais. */
+export const NEVER_SMALL: CategoryKey[] = [
+  'housing',
+  'shopping',
+  'travel',
+  'debts',
+  'health',
+  'salary',
+  'business',
+];
+
+export const SUPPLIES: CategoryKey[] = ['groceries', 'food', 'shopping', 'personalCare', 'leisure'];
+
+/** Supplies bought for one of these are a cost of business: "tintura pro salão". */
 export const WORKPLACES = setOf(`
   salao, oficina, loja, lojinha, lanchonete, barbearia, estudio, trailer, empresa, firma, fazenda,
   roca, bar, restaurante, padaria, pizzaria, confeitaria, consultorio, escritorio, encomenda, encomendas

@@ -8,7 +8,30 @@ export const AT_WORDS = setOf(`
   em, no, na, nos, nas, num, numa, pelo, pela, via, pelos, pelas, nuns, numas,
 `);
 export const TO_WORDS = setOf('pra, pro, pras, pros, ao, ate, prum, pruma');
-export const OTHER_PREPOSITIONS = setOf('com, por, sem, sobre, entre, desde, apos, ref, referente');
+const OTHER_PREPOSITIONS = setOf('com, por, sem, sobre, entre, desde, apos, ref, referente');
+
+/** A preposition joined to "o" or "a". A number after one is a name: "no 99", "do 302". */
+export const CONTRACTIONS = setOf('do, da, no, na, ao, pelo, pela');
+
+export const DETERMINERS = new Set([...ARTICLES, ...POSSESSIVES]);
+export const SMALL_WORDS = new Set([
+  ...DETERMINERS,
+  ...OF_WORDS,
+  ...AT_WORDS,
+  ...TO_WORDS,
+  ...OTHER_PREPOSITIONS,
+]);
+
+export const HESITATIONS = setOf('ah, eh, ai, opa');
+export const APOLOGIES = setOf('mentira, opa, desculpa, melhor');
+export const QUESTION_TAGS = setOf('ta, ne, viu, ok, beleza, certo, hein, ta bom, visse');
+export const AGAIN_WORDS = setOf('mais, depois, de novo, outro, outra, outros, outras');
+export const SPLITTING_WORDS = setOf(
+  'rachei, rachamos, rachado, rachada, dividi, dividimos, dividido, dividida',
+);
+
+/** These name a part of the purchase before, not a new one: "e 15 na volta". */
+export const PART_WORDS = setOf('ida, volta, de volta, voltar, resto');
 
 /** Everyday words that never name what was bought. */
 export const PLAIN_WORDS = setOf(`
@@ -40,5 +63,6 @@ export const PLAIN_WORDS = setOf(`
   quase esqueci, quase que esqueco, quase me esqueco, ia esquecendo, ja ia esquecendo,
   antes que eu esqueca, se liga, ta ligado, tardezinha, manhazinha, quanto mesmo, quanto foi mesmo,
   quanto que foi mesmo, quanto e que foi mesmo, fazendo favor, faz favor, foi quanto mesmo, ah ta,
-  entao ta, em claro,
+  entao ta, em claro, atrasados, restantes, combinados, redondos, certinhos, suados, inteiros,
+  extras, liquidos, brutos, fixos,
 `);

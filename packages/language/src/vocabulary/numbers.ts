@@ -76,6 +76,8 @@ export const SLANG_AMOUNTS = valuesOf({
 });
 
 export const MONEY_WORDS = setOf(`
-  reais, real, realzinho, conto, contos, pila, pilas, pau, paus, mango, mangos, prata, pratas, pilinha, pilinhas,
-  continho, continhos, dinheiros, merreis, mirreis, reis, golpes, cruzeiros, lulas, bonoros, doletas
+  reais, real, realzinho, conto, contos, pila, pilas, pau, paus, mango, mangos, prata, pratas,
+  pilinha, pilinhas, continho, continhos, dinheiros, merreis, mirreis, reis, golpes, cruzeiros,
+  lulas, bonoros, doletas, golpinhos, manguinhos, pratinhas, reaizinhos, realzinhos, realzao,
+  dinheirinhos, bufunfas, cruzados,
 `);

@@ -44,6 +44,7 @@ export const SPELLED_OUT = headingsOf({
   fatura: 'fat',
   banco: 'bco',
   dizimo: 'dizmo',
+  pizza: 'pitza, pitsa, piza',
   manutencao: 'manut',
   academia: 'acad',
   conta: 'cta, cnta',

@@ -2,8 +2,9 @@ import { list, setOf } from './list.ts';
 
 /** What goods are sold by. A price "o quilo" or "cada" is multiplied by these. */
 export const SELLING_UNITS = list(`
-  kg, kgs, quilo, quilos, kilo, kilos, l, lt, lts, litro, litros, m, metro, metros, m2, m3, un, und, unid, unidade,
-  unidades, duzia, duzias, dz, cx, pct, pcts, pc, pcs, pecas, pares, sacas, sacos, arrobas, toneladas, diarias, noites, sessoes
+  kg, kgs, quilo, quilos, kilo, kilos, l, lt, lts, litro, litros, m, metros, m2, m3, un, und, unid,
+  unidade, unidades, duzia, duzias, dz, cx, pct, pcts, pc, pcs, pecas, pares, sacas, sacos, arrobas,
+  toneladas, diarias, noites, sessoes, metro de,
 `);
 
 /** A number before one of these measures something other than money. */
@@ -46,4 +47,13 @@ export const MOTORBIKES = list(
 export const ADDRESS_WORDS = setOf(`
   apto, apartamento, ap, sala, mesa, quarto, bloco, lote, casa, box, rua, avenida, av, linha,
   pedido, nota, comanda, vaga, bomba, voo, canal, camisa, contrato, posto, onibus, modelo, placa,
+`);
+
+export const SIZED_THINGS = setOf(`
+  tenis, sapato, bota, botina, coturno, chuteira, sandalia, sapatilha, chinelo, calca, bermuda
+`);
+
+export const DOSES = setOf('400, 500, 600, 750, 850, 875');
+export const DOSED_MEDICINES = setOf(`
+  paracetamol, dipirona, ibuprofeno, amoxicilina, azitromicina, metformina, cefalexina, glifage
 `);

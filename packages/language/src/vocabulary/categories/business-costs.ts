@@ -89,6 +89,9 @@ export const businessCosts: Topic = {
     aspersor, gradagem, aração, arado, ensiladeira, forrageira, implemento, motocultivador,
     tratorito, hora-máquina, pneu do trator, tanque de leite, seguro rural, seguro agrícola,
     colmeia, diária do peão,
+
+    motoboy da loja, motoboy da lanchonete, motoboy das entregas, entregas da loja,
+    diária do motoboy,
   `,
   places: `
     fornecedor, fornecedora, contador, contadora, contabilidade, escritório de contabilidade,

@@ -44,5 +44,7 @@ export const business: Topic = {
     clientela, balcão, comanda, pedido,
 
     dono, assentei, instalei, consertei, pintei, montei,
+
+    entregue,
   `,
 };

@@ -171,5 +171,9 @@ export const transport: Topic = {
     aditivo, graxa, calibrar, alinhar, guinchar,
 
     Gol,
+
+    caranga,
+
+    álcool, taxímetro,
   `,
 };

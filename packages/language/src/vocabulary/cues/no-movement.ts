@@ -41,6 +41,7 @@ export const NO_MOVEMENT_CUES = {
     recebi proposta, recebi uma oferta, fiz um orcamento, fiz orcamento, fiz o orcamento,
     pedi um orcamento, pedi orcamento, to com, to a, to pagando, to gastando, to ganhando,
     to vendendo, to recebendo, to fazendo, to no, to na, to em, to sem, somos, eramos, estamos em,
+    anda, sai por, sai a, gira em torno de, beira, comeca em,
   `,
   /** A bill that came, which is not yet a bill that was paid. */
   billed: `
@@ -52,6 +53,7 @@ export const NO_MOVEMENT_CUES = {
     saldo, limite, disponivel, restam, resta, restante, restou, sobrou, sobraram, sobrando, troco,
     desconto, cupom, off, economizei, economia, economizou, nota de, notas de, cedula de, acumulou,
     acumulado, parcial, proposta de, orcamento de, oferta de emprego, lance de, a partir de,
+    na faixa de, total aplicado, total investido, total guardado, patrimonio,
   `,
   /** Takes back all that the message says. */
   denied: `
@@ -59,10 +61,11 @@ export const NO_MOVEMENT_CUES = {
     nao aprovada, nao foi aprovada, nao foi autorizada, nao realizado, nao realizada,
     nao foi realizado, nao concluido, nao foi concluido, nao efetuado, bloqueada,
     tentativa de compra, nem anota, nao anota, nao anote, nao precisa anotar, nao registra,
-    nao lanca, era zoeira, zoeira, mentira, to brincando, so que nao, sqn, era brincadeira,
-    e brincadeira, de brincadeira, pegadinha, aproveite, compre agora, compre ja, clique aqui,
-    nao perca, garanta ja, contrate,
+    nao lanca, era zoeira, zoeira, to brincando, era brincadeira, e brincadeira, de brincadeira,
+    pegadinha, aproveite, compre agora, compre ja, clique aqui, nao perca, garanta ja, contrate,
   `,
+  /** Takes back what came before it. */
+  kidding: 'mentira, so que nao, sqn',
   /** The purchase fell through, unless the sender says that they paid. */
   calledOff: `
     desisti, desistimos, cancelei, de graca, gratis, cortesia, deixei la, deixei pra la,

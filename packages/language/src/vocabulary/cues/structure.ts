@@ -26,7 +26,7 @@ export const STRUCTURE_CUES = {
     passageira, hospede, comprador, compradora, patrao, patroa, empresa, firma, contratante,
     governo, seguradora, cooperativa, transportadora, hospedes, fregueses, inquilinos, alunos,
     alunas, pacientes, passageiros, locatario, locataria, construtora, produtora, agencia,
-    plataforma,
+    plataforma, laticinio, frigorifico, usina,
   `,
   /** Asks for the message to be recorded. */
   note: `

@@ -1,4 +1,4 @@
-import { piecesOf, type Clause } from '../clauses/read-clauses.ts';
+import { piecesOf, type Clause } from '../clauses/clause.ts';
 import { isCue } from '../pieces/piece.ts';
 import type { Claim, Story } from './claim.ts';
 

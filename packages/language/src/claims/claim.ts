@@ -1,5 +1,4 @@
-import type { Clause } from '../clauses/read-clauses.ts';
-import type { Stance } from '../clauses/stance.ts';
+import type { Clause, Stance } from '../clauses/clause.ts';
 import type { Piece } from '../pieces/piece.ts';
 import type { Amount } from '../spans/span.ts';
 
@@ -19,10 +18,6 @@ export interface Story {
   governor: Clause;
   clauses: Clause[];
   pieces: Piece[];
-}
-
-export function isMovement(stance: Stance): boolean {
-  return stance === 'out' || stance === 'in';
 }
 
 export interface Telling {

@@ -1,5 +1,5 @@
 import { sumCents } from '@foiquanto/domain/money';
-import type { Clause } from '../clauses/read-clauses.ts';
+import type { Clause } from '../clauses/clause.ts';
 import { hasCue, isKnownLabel } from '../pieces/piece.ts';
 import type { Claim } from './claim.ts';
 

@@ -1,0 +1,42 @@
+import { isMovement, piecesOf, type Clause } from '../clauses/clause.ts';
+import { isDecisive } from '../lexicon/terms.ts';
+import { hasCue, is, isCue, isIn, isKnownLabel, isLabel } from '../pieces/piece.ts';
+import { GIVING_VERBS } from '../vocabulary/verbs.ts';
+import type { Claim, Story } from './claim.ts';
+import { readsAsNote, speaksOfMoney } from './notes.ts';
+
+const LONGEST_LIST_ITEM = 6;
+
+/** "Compra negada", or a closing "só que não". */
+function isDenied({ pieces }: Story, claim: Claim): boolean {
+  return pieces.some(
+    ({ cue, start }) => cue === 'denied' || (cue === 'kidding' && start > claim.piece.start),
+  );
+}
+
+/** "Cobrou 800 e eu desisti", "deu 150, pago amanhã". */
+function fellThrough({ main, clauses }: Story): boolean {
+  const after = clauses.filter((clause) => clause.index >= main.index);
+  const leavesItUnpaid = ({ stance, amount, relative, pieces }: Clause): boolean =>
+    stance === 'unmoved' && !amount && !relative && !pieces.some(isKnownLabel);
+  return after.some(leavesItUnpaid) || hasCue(piecesOf(after), 'calledOff');
+}
+
+/** "Tirei 920 na redação", "a glicose deu 110". */
+function isSmallTalk({ main: { pieces } }: Story, { marked, governor: { verb } }: Claim): boolean {
+  if (marked || isCue(verb, 'paid', 'bought', 'sold') || isIn(verb, GIVING_VERBS)) return false;
+  return hasCue(pieces, 'smallTalk') && !pieces.some(({ term }) => isDecisive(term));
+}
+
+/** Whether the message gives reason enough to take the number for money that moved. */
+export function isBelievable(story: Story, claim: Claim, continuesList: boolean): boolean {
+  if (isDenied(story, claim) || isSmallTalk(story, claim)) return false;
+  if (isMovement(claim.stance)) return true;
+  if (fellThrough(story)) return false;
+
+  const { main, pieces } = story;
+  if (continuesList && pieces.length <= LONGEST_LIST_ITEM && main.pieces.some(isLabel)) return true;
+  if (claim.stance === 'silent') return readsAsNote(story, claim);
+  const isPrice = claim.marked || claim.stance === 'cost' || is(claim.piece.previous, 'por');
+  return isPrice || isIn(main.verb, GIVING_VERBS) || pieces.some(speaksOfMoney);
+}

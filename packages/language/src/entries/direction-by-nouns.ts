@@ -1,0 +1,91 @@
+import type { CategoryType } from '@foiquanto/domain/categories';
+import type { Story } from '../claims/claim.ts';
+import { hasCue, is, isCue, isIn, isLabel, isLedBy, isRunOn, type Piece } from '../pieces/piece.ts';
+import { isIncomeByItself } from '../pieces/signs.ts';
+import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
+
+export type Direction = CategoryType | 'unclear';
+
+/** "Salário da diarista" is paid by the sender, unlike "bico de pedreiro". */
+function isEmployee({ term, previous }: Piece): boolean {
+  const { rank, category } = term?.expense ?? {};
+  return (
+    rank === 'place' &&
+    (category === 'housing' || category === 'businessCosts') &&
+    !is(previous, 'de', 'como')
+  );
+}
+
+/** "Salário", "Pix recebido", "cliente Ana", "compra". */
+function byNoun(pieces: Piece[]): Direction | undefined {
+  if (pieces.some((piece) => piece.cue === 'inflow' && !isLedBy(piece, AT_WORDS))) return 'income';
+  if (pieces.some((piece) => isIncomeByItself(piece) && !isLedBy(piece, TO_WORDS))) {
+    return pieces.some(isEmployee) ? 'expense' : 'income';
+  }
+  if (hasCue(pieces, 'savings') && pieces.some((piece) => is(piece, 'juros'))) return 'income';
+  const first = pieces.find(isLabel);
+  if (first?.cue === 'payer' && !isLedBy(first, TO_WORDS) && !hasCue(pieces, 'toPay'))
+    return 'income';
+  return hasCue(pieces, 'outflow', 'settled') ? 'expense' : undefined;
+}
+
+/** "+500 do Beto", but not "cinema 52 + pipoca 17". */
+function byPlusSign({ main: { amount }, pieces }: Story): Direction | undefined {
+  if (!amount || !is(amount.previous, '+') || !isRunOn(amount)) return undefined;
+  return !pieces[0]?.previous || is(amount.previous?.previous, '\n') ? 'income' : undefined;
+}
+
+/** "Caiu a bolsa, 700", but not "o celular caiu, 300". */
+function byArrival({ main, clauses }: Story): Direction | undefined {
+  const before = clauses[clauses.indexOf(main) - 1];
+  if (before?.verb?.cue !== 'arrived' || before.amount) return undefined;
+  return before.verb.previous?.term?.expense?.category === 'shopping' ? undefined : 'income';
+}
+
+/** A lone "50", or "pagamento 3200", which is also what wages are called. */
+function byLackOfWords({ pieces }: Story): Direction | undefined {
+  const saysNothing = (piece: Piece): boolean =>
+    piece.amount !== undefined ||
+    is(piece, 'pagamento', '.', ',', '!', ':', '\n') ||
+    isCue(piece, 'not', 'correction');
+  return !pieces[0]?.previous && pieces.every(saysNothing) ? 'unclear' : undefined;
+}
+
+/** "Pix pro João" and "Pix do João" say who paid whom, and "Pix 80 João" does not. */
+function byPix({ pieces }: Story): Direction | undefined {
+  const pix = pieces.find((piece) => piece.method === 'pix');
+  if (!pix) return undefined;
+  const isHowItWasPaid = isLedBy(pix, AT_WORDS) || is(pix.previous, 'por');
+  if (isHowItWasPaid || pieces.some((piece) => piece.term?.expense ?? isIn(piece, TO_WORDS)))
+    return 'expense';
+  return pieces.some((piece) => isLabel(piece) && isLedBy(piece, OF_WORDS)) ? 'income' : 'unclear';
+}
+
+/** "Plantão 1400" and "vale 800" name only what people are paid. */
+function byWages({ pieces }: Story): Direction | undefined {
+  const terms = pieces.flatMap((piece) => piece.term ?? []);
+  return terms.length > 0 &&
+    terms.every(({ expense, income }) => !expense && income?.category === 'salary')
+    ? 'income'
+    : undefined;
+}
+
+/** For a story whose verbs do not say which way the money went. Most such stories are expenses. */
+export function directionByNouns(story: Story): Direction {
+  const { main, governor, pieces } = story;
+  if (isCue(governor.verb, 'did', 'cost', 'managed')) {
+    return (
+      byNoun(main.pieces.some((piece) => piece.term?.expense) ? main.pieces : pieces) ?? 'expense'
+    );
+  }
+  return (
+    byPlusSign(story) ??
+    byArrival(story) ??
+    byLackOfWords(story) ??
+    byNoun(main.pieces) ??
+    byNoun(pieces) ??
+    byPix(story) ??
+    byWages(story) ??
+    'expense'
+  );
+}
