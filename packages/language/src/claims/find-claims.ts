@@ -22,6 +22,15 @@ function findVerbFor(clause: Clause, { before, after, previous }: Neighbours): C
   // "Não almocei, só um café de 7".
   if (is(clause.pieces[0], 'so') || isCue(clause.pieces[0], 'but')) return undefined;
 
+  // "Seu saldo é R$ 90", "Limite disp. R$ 90".
+  const justBefore = before.at(-1);
+  if (
+    justBefore?.stance === 'remark' &&
+    !clause.pieces.some(isKnownLabel) &&
+    hasCue(justBefore.pieces, 'aside')
+  )
+    return justBefore;
+
   const lastAct = before.findLast(({ stance, relative }) => stance === 'did' && !relative);
   const since = lastAct?.sentence ?? 0;
   const earlier =
@@ -29,7 +38,7 @@ function findVerbFor(clause: Clause, { before, after, previous }: Neighbours): C
     before.findLast((other) => isMovement(other.stance) && other.relative && !previous) ??
     lastAct;
   if (earlier) return earlier;
-  if (previous && !hasCue(previous.clause.pieces, 'aside')) {
+  if (previous && !hasCue(previous.governor.pieces, 'aside')) {
     return previous.governor.stance === 'silent' ? undefined : previous.governor;
   }
   return after.slice(0, 1).find((next) => decides(next) && !next.amount && !next.asked);

@@ -28,11 +28,27 @@ function byDirection({ earlier, later }: Pair): Verdict {
   return areOpposed || isDownPayment(earlier) || isDownPayment(later) ? 'both' : undefined;
 }
 
-/** "Deu 240, minha parte foi 60", "de 200 por 150". */
+/** "Deu 240, minha parte foi 60", "o de 200 saiu por 150". */
 function byWhatWasLeftToPay({ earlier, later, said }: Pair): Verdict {
-  const isMarkedDown =
-    is(later.piece.previous, 'por') && later.piece.previous === earlier.piece.next;
+  const { next } = earlier.piece;
+  const link = isCue(next, 'cost') ? next?.next : next;
+  const isMarkedDown = is(link, 'por') && link?.next === later.piece;
   return isMarkedDown || hasCue(said, 'share') ? 'later' : undefined;
+}
+
+/** "Paguei 500 da dívida de 2000", "200 dos 600 que devia". */
+function byPartPayment({ earlier, later, said }: Pair): Verdict {
+  const isPartOf =
+    is(earlier.piece.next, 'da', 'do', 'das', 'dos') &&
+    is(later.piece.previous, 'de', 'dos', 'das');
+  const isOnePhrase =
+    later.clause.index === earlier.clause.index + 1 &&
+    !later.clause.verb &&
+    said[0]?.previous?.kind === 'word' &&
+    !hasCue(said, 'and');
+  return isPartOf && isOnePhrase && later.cents > earlier.cents && !installmentsPricedBy(later)
+    ? 'earlier'
+    : undefined;
 }
 
 /** In "2000 em 10x de 220" the total is the price before interest, unless it differs only by rounding. */
@@ -55,7 +71,8 @@ function isCorrected({ earlier, later }: Pair): boolean {
 function byCorrection(pair: Pair): Verdict {
   const { earlier, later, hasNewTerm } = pair;
   const isRepeated = later.cents === earlier.cents;
-  if (isRepeated && earlier.piece.next === later.piece) return 'later';
+  const runsOn = earlier.piece.next === later.piece || isCue(earlier.piece.next, 'that');
+  if (isRepeated && runsOn && !hasCue(pair.said, 'and')) return 'later';
   const isSameMatter = isRepeated || !hasNewTerm || !earlier.clause.pieces.some(isLabel);
   return isSameMatter && isCorrected(pair) ? 'later' : undefined;
 }
@@ -97,7 +114,8 @@ function byEcho(pair: Pair): Verdict {
 /** "200 a 5,89 o litro", "12 cada, total 36", "cobrou 200 mas paguei 180". */
 function byFinalFigure({ earlier, later, said }: Pair): Verdict {
   if (isUnitPrice(later) && !isUnitPrice(earlier)) return 'earlier';
-  return isUnitPrice(earlier) || hasCue(said, 'but', 'total', 'aside') ? 'later' : undefined;
+  const isDiscounted = said.some((piece) => is(piece, 'desconto', 'cupom', 'off'));
+  return isUnitPrice(earlier) || isDiscounted || hasCue(said, 'but', 'total') ? 'later' : undefined;
 }
 
 function byAddition(pair: Pair): Verdict {
@@ -122,6 +140,7 @@ function byParts({ later, said }: Pair): Verdict {
 const RULES = [
   byDirection,
   byWhatWasLeftToPay,
+  byPartPayment,
   byInstallments,
   byCorrection,
   byNewTerm,

@@ -64,7 +64,7 @@ export function splitAtPauses(sentence: Piece[]): Piece[][] {
     (piece, previous) =>
       previous.kind === 'mark' &&
       !(previous.term && piece.amount) &&
-      !/^[-:=.$"~>→]$/.test(previous.key) &&
+      !/^[-:=.$"'~>→]$/.test(previous.key) &&
       piece.kind !== 'mark',
   );
 }

@@ -1,5 +1,6 @@
-import { hasCue, is, isCue, leadIn, type Piece } from '../pieces/piece.ts';
+import { hasCue, is, isCue, isIn, leadIn, type Piece } from '../pieces/piece.ts';
 import { isFlow, isRequest } from '../pieces/signs.ts';
+import { ASIDE_AFTER } from '../vocabulary/grammar.ts';
 import { piecesBefore, type Clause, type Stance } from './clause.ts';
 import { isVerb } from './split.ts';
 import { stanceOfVerb } from './verb-stance.ts';
@@ -8,6 +9,7 @@ type Parts = Pick<Clause, 'pieces' | 'amount' | 'verb'>;
 
 /** "10 de troco", but not "botei 50 de saldo no bilhete". */
 function isNamedAsideAfter({ next }: Piece, before: Piece[]): boolean {
+  if (isIn(next, ASIDE_AFTER)) return true;
   const noun = next?.text.toLowerCase() === 'de' ? next.next : undefined;
   if (noun?.cue !== 'aside' || noun.key.endsWith(' de')) return false;
   return noun.key !== 'saldo' || !hasCue(before, 'did', 'bought');
@@ -22,6 +24,11 @@ function isNamedAsideBefore({ previous }: Piece, before: Piece[]): boolean {
   if (is(noun.previous, 'o') && isVerb(leadIn(noun))) return false;
   const isCondition = is(leadIn(noun), 'com') && noun.key !== 'saldo';
   return !isCondition || previous?.key.endsWith('de') === true;
+}
+
+/** "Seu saldo", whose amount may follow in the next clause. */
+function isSubjectAside(piece: Piece): boolean {
+  return piece.cue === 'aside' && !is(leadIn(piece), 'com', 'de', 'sem', 'do', 'no');
 }
 
 function isNegated(verb: Piece): boolean {
@@ -78,7 +85,7 @@ export function stanceOf({ pieces, amount, verb }: Parts, hasDebtor: boolean): S
   // "Pagar luz 150" is a thing to do.
   if (!verb && hasCue(before, 'toPay', 'toReceive')) return 'unmoved';
   if (head && isSomeonesHabit(head, before)) return 'unmoved';
-  if (!head && !amount) return 'silent';
+  if (!head && !amount) return pieces.some(isSubjectAside) ? 'remark' : 'silent';
 
   const stance = verb ? stanceOfVerb(verb, pieces, hasDebtor) : 'silent';
   const isUnreal =

@@ -71,7 +71,11 @@ function stanceOfManaging({ next }: Piece, pieces: Piece[]): Stance {
 /** What a clause's verb says of money, were nothing to deny it. */
 export function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {
   if (usesSendersCard(verb, pieces)) return 'out';
-  if (isIn(verb, HANDING_VERBS) && is(verb.previous, 'me') && pieces.some(isMoney)) return 'in';
+  const isToSender =
+    is(verb.previous, 'me') ||
+    isIn(verb.previous, CUSTOMERS) ||
+    (isLabel(verb.previous) && pieces.some((piece) => is(piece, 'de sinal')));
+  if (isIn(verb, HANDING_VERBS) && isToSender && pieces.some(isMoney)) return 'in';
 
   switch (verb.cue) {
     case 'paid':

@@ -1,7 +1,7 @@
 import { LIMITS } from '@foiquanto/domain/limits';
 import { capitalize, fold } from '@foiquanto/domain/text';
 import type { Story } from '../claims/claim.ts';
-import { isIn, isLabel, type Piece } from '../pieces/piece.ts';
+import { is, isIn, isLabel, type Piece } from '../pieces/piece.ts';
 import { OF_WORDS, SMALL_WORDS } from '../vocabulary/grammar.ts';
 import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
 
@@ -24,6 +24,10 @@ function spell(piece: Piece): string {
   return term ? text.toLowerCase() : capitalize(text.toLowerCase());
 }
 
+function isInfinitive({ term, text }: Piece): boolean {
+  return !term && /^\p{Ll}+[aei]r$/u.test(text);
+}
+
 /** The label next to this one, with the small words between them, if they form one name. */
 function stepFrom(label: Piece, side: 'previous' | 'next', within: Set<Piece>): Piece[] {
   const step: Piece[] = [];
@@ -34,11 +38,12 @@ function stepFrom(label: Piece, side: 'previous' | 'next', within: Set<Piece>): 
   ) {
     step.push(piece);
     const isList = step.some(({ key }) => key === 'e' || key === ',');
+    if (isInfinitive(piece)) break;
     if (isLabel(piece)) return !isList || (piece.term && label.term) ? step : [];
     const links =
       side === 'next'
         ? isIn(piece, SMALL_WORDS) && piece.key !== 'por'
-        : OF_WORDS.has(piece.key) || /^n[oa]$/.test(piece.key);
+        : OF_WORDS.has(piece.key) || is(piece, 'no', 'na');
     if (!links && piece.key !== 'e' && piece.key !== ',') break;
   }
   return [];
@@ -65,7 +70,10 @@ export function describe(story: Story, subject: Piece | undefined): string {
     : [...story.main.pieces, ...story.governor.pieces].find(
         (piece) => isLabel(piece) && story.pieces.includes(piece),
       );
-  if (!anchor) return NOUN_OF_VERB.get(story.governor.verb?.key ?? '') ?? '';
+  if (!anchor)
+    return story.pieces.some((piece) => is(piece, 'pix'))
+      ? 'Pix'
+      : (NOUN_OF_VERB.get(story.governor.verb?.key ?? '') ?? '');
 
   const name = nameAround(anchor, story)
     .map(spell)

@@ -26,11 +26,19 @@ function methodOf(how: Piece[]): PaymentMethod | null {
   return (methods.findLast((piece) => piece.key !== 'cartao') ?? methods[0])?.method ?? null;
 }
 
+function isVagueIncome({ term }: Piece): boolean {
+  const { rank, category } = term?.income ?? {};
+  return rank === 'place' && (category === 'business' || category === 'otherIncome');
+}
+
 export function toEntry(told: Told, sender: Sender): Entry {
   const { story, claim, when, how, purpose } = told;
   const direction = directionOf(story);
   const type = direction === 'unclear' ? 'expense' : direction;
   const subject = findSubject(purpose, type);
+  // "Cliente pagou a instalação" is sorted by the customer, and described by the work.
+  const isVague = type === 'income' && (!subject || isVagueIncome(subject));
+  const topic = (isVague ? findSubject(purpose, 'expense') : undefined) ?? subject;
   const date = dayOf(when, sender.today);
   const transfer = type === 'expense' ? readTransfer(story) : null;
   const categoryKey = categoryOf(purpose, type, subject);
@@ -41,7 +49,7 @@ export function toEntry(told: Told, sender: Sender): Entry {
   return {
     type,
     amountCents: claim?.cents ?? null,
-    description: describe(purpose, subject),
+    description: describe(purpose, topic),
     categoryKey,
     ownCategoryId: findNamed(purpose.pieces, sender.ownCategories)?.id ?? null,
     date: date ?? sender.today,

@@ -33,7 +33,7 @@ function termScore(piece: Piece, { rank }: Sense): number {
 function clauseScore(clause: Clause, { main, governor }: Story): number {
   if (clause === main) return 4;
   const distance =
-    0.1 * Math.abs(clause.index - main.index) + 1.4 * Math.abs(clause.sentence - main.sentence);
+    0.25 * Math.abs(clause.index - main.index) + 1.4 * Math.abs(clause.sentence - main.sentence);
   if (clause === governor || isMovement(clause.stance)) return 3 - distance;
   if (
     clause.stance === 'did' ||
@@ -42,6 +42,7 @@ function clauseScore(clause: Clause, { main, governor }: Story): number {
   )
     return 1.5 - distance;
   if (clause.stance === 'unmoved') return -2 - distance;
+  if (clause.stance === 'remark' && clause.index < main.index) return -distance;
   return (clause.index < main.index ? 0.5 : -1.5) - distance;
 }
 

@@ -1,4 +1,5 @@
 import type { Story } from '../claims/claim.ts';
+import { piecesOf } from '../clauses/clause.ts';
 import { hasCue, is, isCue, isIn, isLabel, isLedBy, leadIn, type Piece } from '../pieces/piece.ts';
 import type { Entry, TransferKind } from '../reading.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
@@ -42,7 +43,10 @@ function isWhatWasPaid(card: Piece, isAllThatIsNamed: boolean): boolean {
 }
 
 function paysCardBill(story: Story): boolean {
-  const { pieces } = story;
+  // A purchase notice may go on to say how large the bill now is.
+  const pieces = piecesOf(
+    story.clauses.filter((clause) => clause === story.main || !clause.amount),
+  );
   if (buysSomething(story)) return false;
   if (pieces.some(({ key }) => key === 'fatura' || /^fatura .*cartao$/.test(key))) return true;
   if (hasCue(pieces, 'did', 'withdrew', 'redeemed') && !hasCue(pieces, 'paid')) return false;

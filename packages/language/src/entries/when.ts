@@ -18,12 +18,15 @@ function datesTheMoney(piece: Piece, { governor }: Story): boolean {
 }
 
 /** "Ontem o pneu furou, paguei 40", but not "ela faz anos sábado, comprei um bolo". */
-function setsTheScene({ stance, pieces }: Clause): boolean {
+function setsTheScene({ stance, verb, pieces }: Clause): boolean {
   if (stance === 'did' || isMovement(stance)) return true;
   const at = pieces.findIndex((piece) => piece.date ?? piece.period);
   // "Tô sem fogão faz 10 dias" is how long, not when.
   if (/^(faz|ha|tem) /.test(pieces[at]?.key ?? '')) return false;
-  const isPast = hasCue(pieces, 'cost', 'happened', 'billed', 'arrived') || pieces.some(isFlow);
+  const isPast =
+    is(verb, 'tava', 'era', 'tinha', 'fiquei') ||
+    hasCue(pieces, 'cost', 'happened', 'billed', 'arrived') ||
+    pieces.some(isFlow);
   return isPast || at <= 2 || pieces.some(isKnownLabel);
 }
 

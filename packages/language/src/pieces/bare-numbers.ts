@@ -15,6 +15,8 @@ function pricesSomething(piece: Piece): boolean {
   if (followsVerbOfMoney(piece) || is(previous, 'por') || isLabel(previous) || isLabel(next))
     return true;
   if (previous?.kind === 'mark' && isLabel(previous.previous) && next?.kind !== 'word') return true;
+  const priced = is(previous, 'de') ? previous?.previous?.term?.expense : undefined;
+  if (priced) return priced.category !== 'transport';
   return is(next, 'de', 'no', 'na') && next?.next?.term !== undefined;
 }
 

@@ -21,7 +21,7 @@ export interface BareNumber {
 }
 
 export function hasPriceNext({ next }: Piece): boolean {
-  const price = is(next, 'por', 'de', 'a', ':', '-', '=') ? next?.next : next;
+  const price = is(next, 'por', 'de', 'a', ':', '-') ? next?.next : next;
   return price?.amount !== undefined;
 }
 

@@ -51,7 +51,7 @@ export const AMOUNT_RULES: Rule[] = [
     ([reais, zero, decimals]) => marked([`${reais},${zero}${decimals}`]),
   ),
   rule(
-    String.raw`${CURRENCY}?([\d.]+)(?: ${MONEY_WORD})? (?:e|com) (\d\d)${THEN}(?: ${MONEY_WORD})?`,
+    String.raw`${CURRENCY}?([\d.]+)(?: ${MONEY_WORD})? (?:e|com(?! \d\d de )) (\d\d)${THEN}(?: ${MONEY_WORD})?`,
     marked,
   ),
   rule(String.raw`(\d+) (?:${MONEY_WORD} )?e meio`, ([reais = '']) => marked([reais, '50'])),

@@ -7,7 +7,8 @@ export function normalize(text: string): string {
       .normalize('NFKC')
       .replace(/\p{Default_Ignorable_Code_Point}|\u20e3/gu, '')
       // WhatsApp's marks for bold, italics and code, and quotation marks.
-      .replace(/[*_`“”'’‘]/g, ' ')
+      .replace(/[*_`“”]/g, ' ')
+      .replace(/[’‘]/g, "'")
       .replace(/[–—−]/g, '-')
       .replace(/,{2,}/g, ',')
   );

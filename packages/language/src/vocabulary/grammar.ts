@@ -30,6 +30,11 @@ export const SPLITTING_WORDS = setOf(
   'rachei, rachamos, rachado, rachada, dividi, dividimos, dividido, dividida',
 );
 
+/** An amount before one of these is only for comparison: "30 a mais que ontem". */
+export const ASIDE_AFTER = setOf(`
+  bruto, off, a mais que, mais caro, mais barato, incluso, inclusa, inclusos, a menos que,
+`);
+
 /** These name a part of the purchase before, not a new one: "e 15 na volta". */
 export const PART_WORDS = setOf('ida, volta, de volta, voltar, resto');
 
@@ -64,5 +69,6 @@ export const PLAIN_WORDS = setOf(`
   antes que eu esqueca, se liga, ta ligado, tardezinha, manhazinha, quanto mesmo, quanto foi mesmo,
   quanto que foi mesmo, quanto e que foi mesmo, fazendo favor, faz favor, foi quanto mesmo, ah ta,
   entao ta, em claro, atrasados, restantes, combinados, redondos, certinhos, suados, inteiros,
-  extras, liquidos, brutos, fixos,
+  extras, liquidos, fixos, virgula, ponto final, a mais que, a menos, mais caro, mais barato,
+  mais cedo, mais tarde, a menos que,
 `);

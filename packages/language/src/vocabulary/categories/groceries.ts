@@ -139,5 +139,7 @@ export const groceries: Topic = {
 
     filé, galinha, porco, peru, músculo, soja, canela, cravo, grãos, orgânico, granel, polpa, fardo,
     engradado, market, limpeza, vela,
+
+    atacado,
   `,
 };

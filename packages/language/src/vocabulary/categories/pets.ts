@@ -71,5 +71,7 @@ export const pets: Topic = {
     felino, canino, bicho, auau, aumigo, lhasa, maltês, rottweiler, pastor alemão, border collie,
     dachshund, husky, beagle, chihuahua, siamês, agapornis, curió, trinca-ferro, cacatua, furão,
     betta, peixinho, cavalo, égua, potro, sarna,
+
+    tosar, tosei,
   `,
 };

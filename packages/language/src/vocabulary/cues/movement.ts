@@ -88,6 +88,7 @@ export const MOVEMENT_CUES = {
     acabei de, acabo de, acabamos de, acabou de, acaba de, cabei de, terminei de, tive que, tive de,
     tivemos que, precisei, consegui, conseguimos, resolvi, decidi, inventei de, aproveitei pra,
     fui obrigado a, fui obrigada a, o jeito foi, me fez, lembrei de, acabei, acabamos,
+    sobrou pra mim,
   `,
   /** Nouns and participles, which give a direction where no verb does. */
   outflow: `

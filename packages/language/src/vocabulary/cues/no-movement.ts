@@ -28,7 +28,7 @@ export const NO_MOVEMENT_CUES = {
     vence, vencem, vencendo, vencimento, a vencer, a pagar, a receber, devo, devendo, me deve,
     fiquei devendo, falta, faltam, faltando, pendente, em aberto, agendado, agendada, foi agendado,
     agendei, programado, programada, previsto, prevista, fatura fechou, fatura fechada,
-    pre aprovado, pre - aprovado, fatura deu, fatura ficou, fatura atual, fatura aberta,
+    pre aprovado, pre - aprovado, fatura deu, fatura ficou, fatura aberta,
   `,
   /** A price or a state, with no sale. */
   quoting: `
@@ -53,7 +53,9 @@ export const NO_MOVEMENT_CUES = {
     saldo, limite, disponivel, restam, resta, restante, restou, sobrou, sobraram, sobrando, troco,
     desconto, cupom, off, economizei, economia, economizou, nota de, notas de, cedula de, acumulou,
     acumulado, parcial, proposta de, orcamento de, oferta de emprego, lance de, a partir de,
-    na faixa de, total aplicado, total investido, total guardado, patrimonio,
+    na faixa de, total aplicado, total investido, total guardado, patrimonio, disp, sld,
+    total da fatura, fatura atual, gastos no mes, gasto no mes, total do mes, litro a, quilo a,
+    valor bruto, o bruto, salario bruto,
   `,
   /** Takes back all that the message says. */
   denied: `

@@ -9,6 +9,11 @@ export const STRUCTURE_CUES = {
     me enganei, perdao, nao nao, o que foi no, falei errado
   `,
   total: 'total, no total, ao todo, tudo, totalizando, somando, tudo junto, soma',
+  /** Of the several sums on a receipt, the one that moved. */
+  finalSum: `
+    valor pago, valor cobrado, valor debitado, valor liquido, valor final, total pago,
+    valor total pago,
+  `,
   each: `
     cada, cada um, cada uma, a unidade, por unidade, o quilo, o kg, o kilo, por quilo, por kg, o litro, por litro, o metro, a duzia, o par, a peca,
     o saco, a saca, por noite, por pessoa, por cabeca, pra cada
@@ -25,8 +30,8 @@ export const STRUCTURE_CUES = {
     cliente, clientes, fregues, freguesa, inquilino, inquilina, aluno, aluna, paciente, passageiro,
     passageira, hospede, comprador, compradora, patrao, patroa, empresa, firma, contratante,
     governo, seguradora, cooperativa, transportadora, hospedes, fregueses, inquilinos, alunos,
-    alunas, pacientes, passageiros, locatario, locataria, construtora, produtora, agencia,
-    plataforma, laticinio, frigorifico, usina,
+    alunas, pacientes, passageiros, locatario, locataria, construtora, produtora, laticinio,
+    frigorifico, usina,
   `,
   /** Asks for the message to be recorded. */
   note: `
