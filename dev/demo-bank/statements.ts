@@ -54,6 +54,8 @@ function repeatMonthly(bank: FakeBank, account: FakeAccountId, sample: Sample, n
   const [daysAgo, description, amountCents, kind = 'ordinary'] = sample;
   for (let month = 0; month < MONTHS; month += 1) {
     const occurredAt = new Date(now.getTime() - (daysAgo + 30 * month) * DAY_MS).toISOString();
-    bank.addLine(account, { description, amountCents, kind, occurredAt });
+    // The same in every run, so that connecting again after a restart imports nothing twice.
+    const externalId = `${description} ${month}`;
+    bank.addLine(account, { externalId, description, amountCents, kind, occurredAt });
   }
 }

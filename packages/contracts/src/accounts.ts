@@ -13,7 +13,8 @@ const fieldsSchema = z.object({
 export const newAccountSchema = fieldsSchema.partial({ kind: true, openingBalanceCents: true });
 export type NewAccount = z.infer<typeof newAccountSchema>;
 
-export const accountChangesSchema = fieldsSchema.extend({ isDefault: z.literal(true) }).partial();
+/** A default stops being one only when another is chosen, so `isDefault: false` changes nothing. */
+export const accountChangesSchema = fieldsSchema.extend({ isDefault: z.boolean() }).partial();
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export const accountSchema = fieldsSchema.extend({

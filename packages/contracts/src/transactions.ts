@@ -92,5 +92,11 @@ export const transactionSchema = z.object({
 });
 export type Transaction = z.infer<typeof transactionSchema>;
 
+/** `installment` marks a row that a client read and is sending back whole. */
+export const transactionPatchSchema = transactionChangesSchema.extend({
+  installment: transactionSchema.shape.installment.optional(),
+});
+export type TransactionPatch = z.infer<typeof transactionPatchSchema>;
+
 export const totalsSchema = z.object({ incomeCents: z.int(), expenseCents: z.int() });
 export type Totals = z.infer<typeof totalsSchema>;

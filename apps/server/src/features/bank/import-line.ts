@@ -6,7 +6,7 @@ import { recordTransaction } from '../transactions/record.ts';
 import type { UserRow } from '../users/tables.ts';
 import { isImported } from './known-lines.ts';
 import type { Line } from './statement.ts';
-import { importedLines } from './tables.ts';
+import { importedLines, type ImportedLine } from './tables.ts';
 import { joinOtherSide, transferEndsOf } from './transfers.ts';
 import { takeOverTypedEntry } from './typed-entries.ts';
 
@@ -30,22 +30,25 @@ function asTransaction(ctx: Context, user: UserRow, line: Line): NewTransaction 
   return { ...fields, type, categoryId, accountId: line.accountId };
 }
 
-function record(ctx: Context, user: UserRow, line: Line): string {
+type Placement = Pick<ImportedLine, 'transactionId' | 'syncedId'>;
+
+function place(ctx: Context, user: UserRow, line: Line): Placement {
+  const other = joinOtherSide(ctx, user, line);
+  if (other) return { transactionId: other.transactionId, syncedId: other.syncedId };
+  const entryId = takeOverTypedEntry(ctx, user, line);
+  if (entryId) return { transactionId: entryId, syncedId: null };
+
   const origin = { source: 'openFinance', externalId: line.externalId } as const;
-  return recordTransaction(ctx, user, asTransaction(ctx, user, line), origin).transaction.id;
+  const { id } = recordTransaction(ctx, user, asTransaction(ctx, user, line), origin).transaction;
+  return { transactionId: id, syncedId: id };
 }
 
 /** Puts a line in the books once, as a new transaction or as one that is already there. */
 export function importLine(ctx: Context, user: UserRow, line: Line): void {
   if (isImported(ctx, line)) return;
-  const transactionId =
-    joinOtherSide(ctx, user, line) ??
-    takeOverTypedEntry(ctx, user, line) ??
-    record(ctx, user, line);
-
-  const { accountId, externalId, kind, amountCents, date } = line;
+  const row = { ...line, userId: user.id, installmentNumber: line.installment?.number };
   ctx.db
     .insert(importedLines)
-    .values({ userId: user.id, accountId, externalId, kind, amountCents, date, transactionId })
+    .values({ ...row, ...place(ctx, user, line) })
     .run();
 }

@@ -12,6 +12,16 @@ export function isImported(ctx: Context, line: Line): boolean {
   return ctx.db.select().from(importedLines).where(keyOf(line)).get() !== undefined;
 }
 
+/** One line, or one at each end of a transfer. */
+export function linesOf(ctx: Context, transactionId: string): ImportedLine[] {
+  const ofTransaction = eq(importedLines.transactionId, transactionId);
+  return ctx.db.select().from(importedLines).where(ofTransaction).all();
+}
+
+export function updateLine(ctx: Context, line: ImportedLine, changes: Partial<ImportedLine>): void {
+  ctx.db.update(importedLines).set(changes).where(keyOf(line)).run();
+}
+
 function looksLike(line: Line, { amountCents, date }: ImportedLine): boolean {
   return (
     line.amountCents === amountCents && Math.abs(daysBetween(date, line.date)) <= SETTLING_DAYS
@@ -37,7 +47,6 @@ export function followChangedIds(
 
   for (const known of vanished) {
     const renamed = statement.find((line) => looksLike(line, known) && !isImported(ctx, line));
-    if (!renamed) continue;
-    ctx.db.update(importedLines).set({ externalId: renamed.externalId }).where(keyOf(known)).run();
+    if (renamed) updateLine(ctx, known, { externalId: renamed.externalId });
   }
 }

@@ -11,13 +11,18 @@ import type { BankTransaction, ConsentedAccount } from './gateway.ts';
 export interface Line extends BankTransaction {
   accountId: string;
   date: Day;
+  /** When it moved, for a Pix or another bank transfer. */
+  wiredAt: Date | null;
 }
 
 /** How far a bank's date may lie from the day that the money moved. */
 export const SETTLING_DAYS = 3;
+/** A card may charge an instalment a bill or two away from the day it was typed for. */
+export const INSTALLMENT_DAYS = 62;
 const HISTORY_MONTHS = 12;
 /** Banks allow frequent reads of this many days, but only four a month of more. */
 const RECENT_DAYS = 7;
+const NAMES_A_WIRE = /\b(pix\b|ted\b|transf)/i;
 
 export function periodToRead(ctx: Context, user: UserRow, lastSyncAt: Date | null): Period {
   const today = todayOf(ctx, user);
@@ -44,6 +49,12 @@ function isImportable({ pending, amountCents }: BankTransaction): boolean {
   return !pending && amountCentsSchema.safeParse(Math.abs(amountCents)).success;
 }
 
+function asLine(user: UserRow, accountId: string, given: BankTransaction): Line {
+  const instant = new Date(given.occurredAt);
+  const wiredAt = NAMES_A_WIRE.test(given.description) ? instant : null;
+  return { ...given, accountId, date: dayAt(instant, user.timezone), wiredAt };
+}
+
 /** Oldest first. */
 export async function readStatement(
   ctx: Context,
@@ -55,5 +66,5 @@ export async function readStatement(
   return given
     .filter(isImportable)
     .sort((a, b) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt))
-    .map((line) => ({ ...line, accountId, date: dayAt(new Date(line.occurredAt), user.timezone) }));
+    .map((line) => asLine(user, accountId, line));
 }

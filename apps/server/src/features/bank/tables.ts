@@ -42,7 +42,11 @@ export const importedLines = sqliteTable(
     kind: text('kind', { enum: LINE_KINDS }).notNull(),
     amountCents: integer('amount_cents').notNull(),
     date: text('date').notNull(),
+    installmentNumber: integer('installment_number'),
+    wiredAt: integer('wired_at', { mode: 'timestamp_ms' }),
     transactionId: text('transaction_id').notNull(),
+    /** The transaction that the sync made for it. Null if it took over a typed entry instead. */
+    syncedId: text('synced_id'),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.externalId] }),

@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 const BILL_PAID = { kind: 'cardBill', description: 'PAGAMENTO', amountCents: -90000 } as const;
 const BILL_RECEIVED = { ...BILL_PAID, amountCents: 90000 };
+const PIX_SENT = { description: 'PIX', amountCents: -5000, occurredAt: '2027-01-14T14:00:00Z' };
 
 /** A customer whose next consent covers the checking account alone. */
 async function startWithCheckingOnly() {
@@ -78,4 +79,34 @@ test('an investment by a user with nowhere to keep it goes to a new account', as
   const [, investments] = await accounts();
   expect(investments).toMatchObject({ name: 'Investimentos', balanceCents: 50000 });
   expect(await transactions()).toMatchObject([{ type: 'transfer', toAccountId: investments.id }]);
+});
+
+test.each([
+  ['PIX', '2027-01-14T14:00:02Z'],
+  ['TED', '2027-01-14T14:45:00Z'],
+])("a %s between two of the user's banks is one transfer", async (method, arrivedAt) => {
+  const { bank, connect, accounts, transactions } = await startWithCheckingOnly();
+  bank.addLine('checking', { ...PIX_SENT, description: `${method} ENVIADO` });
+  bank.addLine('brokerage', { description: method, amountCents: 5000, occurredAt: arrivedAt });
+  await connect();
+
+  await connect([]);
+
+  const [from, , to] = await accounts();
+  expect(await transactions()).toMatchObject([
+    { type: 'transfer', accountId: from.id, toAccountId: to.id },
+  ]);
+});
+
+test.each([
+  ['a Pix received an hour later', { occurredAt: '2027-01-14T15:00:00Z' }],
+  ['dividends at that moment', { description: 'DIVIDENDOS' }],
+])('a Pix sent and %s of the same amount are an expense and an income', async (_, fields) => {
+  const { bank, connect, transactions } = await startBankCustomer();
+  bank.addLine('checking', PIX_SENT);
+  bank.addLine('brokerage', { ...PIX_SENT, amountCents: 5000, ...fields });
+
+  await connect();
+
+  expect(await transactions()).toMatchObject([{ type: 'income' }, { type: 'expense' }]);
 });

@@ -1,16 +1,21 @@
 import type { NewAccount } from '@foiquanto/contracts/accounts';
 import type { AccountType } from '@foiquanto/domain/accounts';
 import { addDays } from '@foiquanto/domain/calendar';
-import { and, between, eq, ne } from 'drizzle-orm';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, between, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { createAccount, getAccount, listAccounts, type HeldAccount } from '../accounts/accounts.ts';
 import { updateRow } from '../transactions/rows.ts';
 import type { UserRow } from '../users/tables.ts';
+import { linesOf } from './known-lines.ts';
 import type { Line } from './statement.ts';
 import { importedLines, type ImportedLine } from './tables.ts';
 
 /** A bill paid by boleto takes up to three working days to reach the card. */
 const ARRIVAL_DAYS = 5;
+const PIX_MINUTES = 5;
+const TED_MINUTES = 90;
 
 const CHECKING: NewAccount = { name: 'Conta corrente', type: 'checking' };
 const INVESTMENTS: NewAccount = { name: 'Investimentos', type: 'investment' };
@@ -56,38 +61,43 @@ export function transferEndsOf(ctx: Context, user: UserRow, line: Line): Ends | 
   return other ? endsOf(line, other.id) : null;
 }
 
-function isOnlySide(ctx: Context, { transactionId }: ImportedLine): boolean {
-  const sameTransaction = eq(importedLines.transactionId, transactionId);
-  return ctx.db.select().from(importedLines).where(sameTransaction).all().length === 1;
+function sameKindNearby({ kind, date }: Line): SQL | undefined {
+  if (kind === 'ordinary') return undefined;
+  return and(
+    eq(importedLines.kind, kind),
+    between(importedLines.date, addDays(date, -ARRIVAL_DAYS), addDays(date, ARRIVAL_DAYS)),
+  );
+}
+
+/** The day is not enough: paying someone R$ 50 and being paid R$ 50 on one day is common. */
+function wiredTogether({ wiredAt, description }: Line): SQL | undefined {
+  if (wiredAt === null) return undefined;
+  const minutes = /\bted\b/i.test(description) ? TED_MINUTES : PIX_MINUTES;
+  return between(importedLines.wiredAt, subMinutes(wiredAt, minutes), addMinutes(wiredAt, minutes));
 }
 
 function findOtherSide(ctx: Context, user: UserRow, line: Line): ImportedLine | undefined {
+  const isSameMove = or(sameKindNearby(line), wiredTogether(line));
+  if (!isSameMove) return undefined;
   const mirrorsLine = and(
     eq(importedLines.userId, user.id),
     eq(importedLines.amountCents, -line.amountCents),
-    eq(importedLines.kind, line.kind),
     ne(importedLines.accountId, line.accountId),
-    between(
-      importedLines.date,
-      addDays(line.date, -ARRIVAL_DAYS),
-      addDays(line.date, ARRIVAL_DAYS),
-    ),
   );
-  const mirrored = ctx.db
+  return ctx.db
     .select()
     .from(importedLines)
-    .where(mirrorsLine)
+    .where(and(mirrorsLine, isSameMove))
     .orderBy(importedLines.date)
-    .all();
-  return mirrored.find((known) => isOnlySide(ctx, known));
+    .all()
+    .find(({ transactionId }) => linesOf(ctx, transactionId).length === 1);
 }
 
-/** Gives the id of the transfer that the other account already reported, now with both ends known. */
-export function joinOtherSide(ctx: Context, user: UserRow, line: Line): string | null {
-  if (line.kind === 'ordinary') return null;
+/** Gives the line in which another account reported the same move, which is now one transfer. */
+export function joinOtherSide(ctx: Context, user: UserRow, line: Line): ImportedLine | null {
   const other = findOtherSide(ctx, user, line);
   if (!other) return null;
   const ends = endsOf(line, other.accountId);
   updateRow(ctx, other.transactionId, { type: 'transfer', categoryId: null, ...ends });
-  return other.transactionId;
+  return other;
 }

@@ -1,16 +1,13 @@
 import { addDays } from '@foiquanto/domain/calendar';
 import { and, between, eq, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { changeTransaction } from '../transactions/change.ts';
+import { raiseBudgetAlerts } from '../budgets/thresholds.ts';
 import { matching } from '../transactions/filter.ts';
 import { updateRow } from '../transactions/rows.ts';
 import { transactions, type TransactionRow } from '../transactions/tables.ts';
 import type { UserRow } from '../users/tables.ts';
-import { SETTLING_DAYS, type Line } from './statement.ts';
+import { INSTALLMENT_DAYS, SETTLING_DAYS, type Line } from './statement.ts';
 import { importedLines } from './tables.ts';
-
-/** A card may charge an instalment a bill or two away from the day it was typed for. */
-const INSTALLMENT_DAYS = 62;
 
 function movesLike({ accountId, amountCents }: Line): SQL | undefined {
   const isOnAccount = eq(transactions.accountId, accountId);
@@ -54,8 +51,9 @@ function findTypedEntry(ctx: Context, user: UserRow, line: Line): TransactionRow
 export function takeOverTypedEntry(ctx: Context, user: UserRow, line: Line): string | null {
   const entry = findTypedEntry(ctx, user, line);
   if (!entry) return null;
-  updateRow(ctx, entry.id, { source: 'openFinance', externalId: line.externalId });
   // An instalment keeps its place in its purchase's schedule.
-  if (!entry.installment) changeTransaction(ctx, user, entry.id, { date: line.date });
+  const date = entry.installment ? entry.date : line.date;
+  updateRow(ctx, entry.id, { source: 'openFinance', externalId: line.externalId, date });
+  raiseBudgetAlerts(ctx, user, entry);
   return entry.id;
 }

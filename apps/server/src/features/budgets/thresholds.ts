@@ -39,8 +39,12 @@ export function checkThresholds(ctx: Context, user: UserRow, row: BudgetRow): Al
   return [raiseAlert(ctx, user, { kind: 'budget', ...describeThreshold(name, budget) })];
 }
 
-export function raiseBudgetAlerts(ctx: Context, user: UserRow, transaction: Transaction): Alert[] {
-  if (transaction.categoryId === null) return [];
-  const row = findBudgetRow(ctx, user, transaction.categoryId);
+export function raiseBudgetAlerts(
+  ctx: Context,
+  user: UserRow,
+  { categoryId }: Pick<Transaction, 'categoryId'>,
+): Alert[] {
+  if (categoryId === null) return [];
+  const row = findBudgetRow(ctx, user, categoryId);
   return row ? checkThresholds(ctx, user, row) : [];
 }

@@ -86,3 +86,11 @@ test('a later edit does not bring deleted instalments back', async () => {
 
   expect(await oldestFirst(user)).toMatchObject([{ date: '2027-01-10' }, { date: '2027-02-10' }]);
 });
+
+test('an instalment that is read, renamed and sent back whole keeps its purchase', async () => {
+  const { user, rows } = await userWithPurchase();
+
+  await user.patch(`/transactions/${rows[1].id}`, { ...rows[1], description: 'Bota' });
+
+  expect(await oldestFirst(user)).toEqual(rows.map((row) => ({ ...row, description: 'Bota' })));
+});

@@ -4,6 +4,7 @@ import {
   transactionChangesSchema,
   type Transaction,
   type TransactionChanges,
+  type TransactionPatch,
 } from '@foiquanto/contracts/transactions';
 import { applyChanges, draftOf } from '@foiquanto/domain/drafts';
 import { purchaseOf, type Purchase } from '@foiquanto/domain/installments';
@@ -11,6 +12,7 @@ import type { Context } from '../../context.ts';
 import { found } from '../../refusal.ts';
 import { validate } from '../../validate.ts';
 import { learnCategory } from '../assistant/learning.ts';
+import { replaceSyncedRows, restoreSyncedRows } from '../bank/late-entries.ts';
 import { raiseBudgetAlerts } from '../budgets/thresholds.ts';
 import type { UserRow } from '../users/tables.ts';
 import { checkDraft, requireUsableAccounts, scheduleOf } from './draft.ts';
@@ -31,6 +33,14 @@ function reschedule(ctx: Context, transaction: Transaction, purchase: Purchase):
   }
 }
 
+/** An instalment's own amount and date, sent back unchanged, must not become its purchase's. */
+export function changesIn(patch: TransactionPatch, row: Transaction): TransactionChanges {
+  const { installment, ...changes } = patch;
+  if (installment && changes.amountCents === row.amountCents) delete changes.amountCents;
+  if (installment && changes.date === row.date) delete changes.date;
+  return changes;
+}
+
 /** Changes a transaction or, for an instalment, its whole purchase. */
 export function changeTransaction(
   ctx: Context,
@@ -45,6 +55,7 @@ export function changeTransaction(
     const changed = applyChanges(current, validate(transactionChangesSchema, changes));
     const draft = checkDraft(ctx, user, changed, current);
 
+    restoreSyncedRows(ctx, before);
     const { amountCents, date, installments, ...shared } = draft;
     for (const row of rowsOfPurchase(ctx, before)) updateRow(ctx, row.id, shared);
     const purchase = { amountCents, date, installments };
@@ -52,6 +63,7 @@ export function changeTransaction(
 
     const survives = (before.installment?.number ?? 1) <= installments;
     const transaction = getTransaction(ctx, user, survives ? id : before.purchaseId);
+    replaceSyncedRows(ctx, user, transaction);
     if (changes.categoryId && changes.categoryId !== before.categoryId) {
       learnCategory(ctx, user, transaction);
     }

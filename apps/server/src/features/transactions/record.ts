@@ -11,6 +11,7 @@ import type { Context } from '../../context.ts';
 import { emit } from '../../realtime.ts';
 import { found } from '../../refusal.ts';
 import { validate } from '../../validate.ts';
+import { replaceSyncedRows } from '../bank/late-entries.ts';
 import { raiseBudgetAlerts } from '../budgets/thresholds.ts';
 import { rewardTransaction } from '../rewards/earn.ts';
 import type { UserRow } from '../users/tables.ts';
@@ -51,6 +52,7 @@ export function recordTransaction(
     });
 
     const transaction = getTransaction(ctx, user, id);
+    if (origin.source !== 'openFinance') replaceSyncedRows(ctx, user, transaction);
     emit(ctx, user.id, 'transaction:created', transaction);
     rewardTransaction(ctx, user, transaction);
     return { transaction, alerts: raiseBudgetAlerts(ctx, user, transaction) };

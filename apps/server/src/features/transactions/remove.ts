@@ -1,6 +1,7 @@
 import type { DeletionScope } from '@foiquanto/contracts/transactions';
 import { sumCents } from '@foiquanto/domain/money';
 import type { Context } from '../../context.ts';
+import { restoreSyncedRows } from '../bank/late-entries.ts';
 import type { UserRow } from '../users/tables.ts';
 import { requireUsableAccounts } from './draft.ts';
 import { getTransaction, rowsOfPurchase, updateRow } from './rows.ts';
@@ -25,10 +26,12 @@ export function removeTransaction(
   ctx.commit(() => {
     const transaction = getTransaction(ctx, user, id);
     requireUsableAccounts(ctx, user, transaction);
+    restoreSyncedRows(ctx, transaction);
     const rows = rowsOfPurchase(ctx, transaction);
     const firstRemoved = scope === 'all' ? 0 : rows.findIndex((row) => row.id === id);
-    for (const row of rows.slice(firstRemoved))
+    for (const row of rows.slice(firstRemoved)) {
       updateRow(ctx, row.id, { deletedAt: ctx.clock.now() });
+    }
     shortenPurchase(ctx, rows.slice(0, firstRemoved));
   });
 }

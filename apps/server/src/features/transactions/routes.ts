@@ -1,15 +1,15 @@
 import {
   deletionQuerySchema,
   newTransactionSchema,
-  transactionChangesSchema,
   transactionFilterSchema,
+  transactionPatchSchema,
   transactionQuerySchema,
 } from '@foiquanto/contracts/transactions';
 import { Hono } from 'hono';
 import type { Context } from '../../context.ts';
 import { readBody, readQuery } from '../../http/request.ts';
 import type { SignedIn } from '../auth/guard.ts';
-import { changeTransaction } from './change.ts';
+import { changesIn, changeTransaction } from './change.ts';
 import { listTransactions } from './list.ts';
 import { recordTransaction } from './record.ts';
 import { removeTransaction } from './remove.ts';
@@ -31,8 +31,9 @@ export function transactionRoutes(ctx: Context): Hono<SignedIn> {
     })
     .get('/transactions/:id', (c) => c.json(getTransaction(ctx, c.var.user, c.req.param('id'))))
     .patch('/transactions/:id', async (c) => {
-      const changes = await readBody(c.req, transactionChangesSchema);
-      return c.json(changeTransaction(ctx, c.var.user, c.req.param('id'), changes).transaction);
+      const patch = await readBody(c.req, transactionPatchSchema);
+      const row = getTransaction(ctx, c.var.user, c.req.param('id'));
+      return c.json(changeTransaction(ctx, c.var.user, row.id, changesIn(patch, row)).transaction);
     })
     .delete('/transactions/:id', (c) => {
       const { scope } = readQuery(c.req, deletionQuerySchema);

@@ -57,3 +57,11 @@ export function rowsOfPurchase(ctx: Context, { purchaseId }: Transaction): Trans
 export function updateRow(ctx: Context, id: string, changes: Partial<TransactionRow>): void {
   ctx.db.update(transactions).set(changes).where(eq(transactions.id, id)).run();
 }
+
+export function moveToCategory(ctx: Context, user: UserRow, fromId: string, toId: string): void {
+  ctx.db
+    .update(transactions)
+    .set({ categoryId: toId })
+    .where(and(eq(transactions.userId, user.id), eq(transactions.categoryId, fromId)))
+    .run();
+}
