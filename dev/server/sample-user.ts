@@ -71,7 +71,7 @@ function makePlans(ctx: Context, user: UserRow): void {
     months: 6,
   });
   const dentist = instantAt({ day: addDays(today, 3), hour: 15, minute: 0 }, user.timezone);
-  createAppointment(ctx, user, { title: 'Dentista', startsAt: dentist.toISOString() }, 'app');
+  createAppointment(ctx, user, { title: 'Dentista', startsAt: dentist.toISOString() });
   renewChallenge(ctx, user);
 }
 

@@ -26,8 +26,10 @@ const xpGainSchema = z.object({
 });
 export type XpGain = z.infer<typeof xpGainSchema>;
 
+export const achievementCodeSchema = z.enum(ACHIEVEMENT_CODES);
+
 export const rewardsSchema = progressSchema.extend({
-  achievements: z.array(z.object({ code: z.enum(ACHIEVEMENT_CODES), unlockedAt: instantSchema })),
+  achievements: z.array(z.object({ code: achievementCodeSchema, unlockedAt: instantSchema })),
   /** The latest few, newest first; the history likewise. */
   challenges: z.array(challengeSchema),
   history: z.array(xpGainSchema),

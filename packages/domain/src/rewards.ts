@@ -1,4 +1,5 @@
 import { daysBetween, type Day } from './calendar.ts';
+import type { CategoryKey } from './categories.ts';
 
 export const XP_REASONS = ['transactions', 'budget', 'goal', 'achievement'] as const;
 export type XpReason = (typeof XP_REASONS)[number];
@@ -37,6 +38,21 @@ export function isDayCounted({ lastActiveDate }: Streak, today: Day): boolean {
 
 export const CHALLENGE_STATUSES = ['active', 'done', 'failed'] as const;
 export const CHALLENGE_CUT_PCT = 10;
+
+/** Bills and needs, which a week's effort cannot or should not cut. */
+const FIXED_COSTS: readonly string[] = [
+  'housing',
+  'utilities',
+  'health',
+  'education',
+  'subscriptions',
+  'taxesFees',
+  'debts',
+] satisfies CategoryKey[];
+
+export function suitsChallenge({ categoryId }: { categoryId: string }): boolean {
+  return !FIXED_COSTS.includes(categoryId);
+}
 
 export function challengeTarget(lastWeekCents: number): number {
   return Math.round((lastWeekCents * (100 - CHALLENGE_CUT_PCT)) / 100);

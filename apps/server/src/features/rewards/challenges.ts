@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Challenge } from '@foiquanto/contracts/rewards';
 import { addDays, weekOf, type Day } from '@foiquanto/domain/calendar';
-import { CHALLENGE_CUT_PCT, challengeTarget } from '@foiquanto/domain/rewards';
-import { desc, eq } from 'drizzle-orm';
+import { CHALLENGE_CUT_PCT, challengeTarget, suitsChallenge } from '@foiquanto/domain/rewards';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getCategory } from '../categories/categories.ts';
 import { personalSpend, spendByCategory } from '../transactions/totals.ts';
@@ -43,7 +43,7 @@ function closeChallenge(ctx: Context, user: UserRow, row: ChallengeRow): void {
 
 function openChallenge(ctx: Context, user: UserRow, weekStart: Day): void {
   const lastWeek = weekOf(addDays(weekStart, -1));
-  const [top] = spendByCategory(ctx, user, { ...lastWeek, side: 'personal' });
+  const top = spendByCategory(ctx, user, { ...lastWeek, side: 'personal' }).find(suitsChallenge);
   if (!top) return;
   const { name } = getCategory(ctx, user, top.categoryId);
   ctx.db
@@ -66,4 +66,12 @@ export function renewChallenge(ctx: Context, user: UserRow): void {
   if (latest && latest.weekStart >= weekStart) return;
   if (latest?.status === 'active') closeChallenge(ctx, user, latest);
   openChallenge(ctx, user, weekStart);
+}
+
+export function cancelChallengeOn(ctx: Context, user: UserRow, categoryId: string): void {
+  const isOpenOnIt = and(eq(challenges.status, 'active'), eq(challenges.categoryId, categoryId));
+  ctx.db
+    .delete(challenges)
+    .where(and(eq(challenges.userId, user.id), isOpenOnIt))
+    .run();
 }

@@ -133,6 +133,31 @@ test("Monday's challenge cuts last week's top personal category, and follows its
   ]);
 });
 
+test('the challenge passes over fixed bills', async () => {
+  const { user, rewards, startOf } = await withUser();
+  await user.record({ categoryId: 'housing', amountCents: 150000 });
+  await user.record({ categoryId: 'utilities', amountCents: 20000 });
+  await user.record({ categoryId: 'leisure', amountCents: 5000 });
+
+  await startOf('2027-01-18');
+
+  expect((await rewards()).challenges).toMatchObject([
+    { description: 'Gaste 10% menos com Lazer' },
+  ]);
+});
+
+test("deleting a challenge's category does not win it", async () => {
+  const { user, rewards, startOf } = await withUser();
+  const { id } = await user.post('/categories', { name: 'Jogos' });
+  await user.record({ categoryId: id });
+  await startOf('2027-01-18');
+
+  await user.delete(`/categories/${id}`);
+  await startOf('2027-01-25');
+
+  expect((await rewards()).challenges).toEqual([]);
+});
+
 test.each([
   [18000, 'done'],
   [18001, 'failed'],

@@ -1,5 +1,10 @@
-import type { Progress, Rewards, XpGain } from '@foiquanto/contracts/rewards';
-import { ACHIEVEMENTS, type AchievementCode } from '@foiquanto/domain/achievements';
+import {
+  achievementCodeSchema,
+  type Progress,
+  type Rewards,
+  type XpGain,
+} from '@foiquanto/contracts/rewards';
+import { ACHIEVEMENTS } from '@foiquanto/domain/achievements';
 import { levelFor, streakOn, XP } from '@foiquanto/domain/rewards';
 import { countOf } from '@foiquanto/domain/text';
 import { dayAt } from '@foiquanto/domain/time';
@@ -25,7 +30,7 @@ function describeGain({ reason, subject, xp }: XpGainRow): string {
     case 'goal':
       return 'Meta alcançada';
     case 'achievement':
-      return ACHIEVEMENTS[subject as AchievementCode].title;
+      return ACHIEVEMENTS[achievementCodeSchema.parse(subject)].title;
   }
 }
 
@@ -52,7 +57,7 @@ function achievementsOf(ctx: Context, user: UserRow): Rewards['achievements'] {
     .where(and(eq(xpGains.userId, user.id), eq(xpGains.reason, 'achievement')))
     .all()
     .map((row) => ({
-      code: row.subject as AchievementCode,
+      code: achievementCodeSchema.parse(row.subject),
       unlockedAt: row.earnedAt.toISOString(),
     }));
 }
