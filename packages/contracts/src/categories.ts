@@ -8,21 +8,26 @@ export const categoryIdSchema = z
   .min(1, 'Escolha uma categoria.')
   .max(36);
 
-export const newCategorySchema = z.object({
+const fieldsSchema = z.object({
   name: nameSchema,
-  type: z.enum(CATEGORY_TYPES).default('expense'),
+  type: z.enum(CATEGORY_TYPES, 'Escolha entre despesa e receita.'),
   /** The system category whose icon and colours it borrows. */
-  look: z.enum(CATEGORY_KEYS).default('other'),
+  look: z.enum(CATEGORY_KEYS, 'Escolha um ícone.'),
+});
+
+export const newCategorySchema = fieldsSchema.extend({
+  type: fieldsSchema.shape.type.default('expense'),
+  look: fieldsSchema.shape.look.default('other'),
 });
 export type NewCategory = z.infer<typeof newCategorySchema>;
 
-export const categorySchema = z.object({
+export const categoryChangesSchema = fieldsSchema.partial();
+export type CategoryChanges = z.infer<typeof categoryChangesSchema>;
+
+export const categorySchema = fieldsSchema.extend({
   id: categoryIdSchema,
   key: z.enum(CATEGORY_KEYS).nullable(),
-  name: z.string(),
   icon: z.string(),
-  type: z.enum(CATEGORY_TYPES),
-  look: z.enum(CATEGORY_KEYS),
   isSystem: z.boolean(),
 });
 export type Category = z.infer<typeof categorySchema>;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Category, NewCategory } from '@foiquanto/contracts/categories';
+import type { Category, CategoryChanges, NewCategory } from '@foiquanto/contracts/categories';
 import { CATEGORY_KEYS, SYSTEM_CATEGORIES } from '@foiquanto/domain/categories';
 import { fold } from '@foiquanto/domain/text';
 import { eq, sql } from 'drizzle-orm';
@@ -48,15 +48,42 @@ export function getCategory(ctx: Context, user: UserRow, id: string): Category {
   );
 }
 
-export function createCategory(ctx: Context, user: UserRow, input: NewCategory): Category {
-  const taken = listCategories(ctx, user).some(
-    ({ name, type }) => type === input.type && fold(name) === fold(input.name),
+export function getOwnCategory(ctx: Context, user: UserRow, id: string): Category {
+  const category = getCategory(ctx, user, id);
+  if (category.isSystem) {
+    throw new Refusal('forbidden', 'Só dá para mudar ou excluir as categorias que você criou.');
+  }
+  return category;
+}
+
+function requireFreeName(ctx: Context, user: UserRow, wanted: NewCategory & { id: string }): void {
+  const isTaken = listCategories(ctx, user).some(
+    ({ id, name, type }) =>
+      id !== wanted.id && type === wanted.type && fold(name) === fold(wanted.name),
   );
-  if (taken) throw new Refusal('conflict', 'Já existe uma categoria com esse nome.', 'name');
-  const id = randomUUID();
-  ctx.db
-    .insert(categories)
-    .values({ ...input, id, userId: user.id })
-    .run();
+  if (isTaken) throw new Refusal('conflict', 'Já existe uma categoria com esse nome.', 'name');
+}
+
+export function createCategory(ctx: Context, user: UserRow, input: NewCategory): Category {
+  const row = { ...input, id: randomUUID(), userId: user.id };
+  requireFreeName(ctx, user, row);
+  ctx.db.insert(categories).values(row).run();
+  return getCategory(ctx, user, row.id);
+}
+
+export function changeCategory(
+  ctx: Context,
+  user: UserRow,
+  id: string,
+  changes: CategoryChanges,
+): Category {
+  const before = getOwnCategory(ctx, user, id);
+  const after = { ...before, ...changes };
+  if (after.type !== before.type) {
+    throw new Refusal('invalid', 'Uma categoria não muda entre despesa e receita.', 'type');
+  }
+  requireFreeName(ctx, user, after);
+  const { name, look } = after;
+  ctx.db.update(categories).set({ name, look }).where(eq(categories.id, id)).run();
   return getCategory(ctx, user, id);
 }
