@@ -3,7 +3,8 @@ import { idSchema, instantSchema } from './common.ts';
 
 export const ALERT_KINDS = ['budget', 'predictive', 'goal', 'sync'] as const;
 
-export const alertChangesSchema = z.object({ read: z.boolean().default(true) });
+/** Null marks it as unread. Left out, it is read now. */
+export const alertChangesSchema = z.object({ readAt: instantSchema.nullish() });
 
 export const alertSchema = z.object({
   id: idSchema,

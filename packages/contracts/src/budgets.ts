@@ -16,7 +16,7 @@ export const newBudgetSchema = budgetFieldsSchema
   .partial({ alertPct: true, month: true });
 export type NewBudget = z.infer<typeof newBudgetSchema>;
 
-export const budgetChangesSchema = budgetFieldsSchema.omit({ categoryId: true }).partial();
+export const budgetChangesSchema = newBudgetSchema.partial();
 export type BudgetChanges = z.infer<typeof budgetChangesSchema>;
 
 export const budgetSchema = budgetFieldsSchema.extend({

@@ -1,15 +1,15 @@
+import type { Day } from '@foiquanto/domain/calendar';
 import { z } from 'zod';
-import { daySchema } from './common.ts';
 import { totalsSchema, transactionFilterSchema } from './transactions.ts';
 
-export const reportFilterSchema = transactionFilterSchema
-  .pick({ accountId: true, side: true })
-  .extend({ from: daySchema, to: daySchema })
-  .refine(({ from, to }) => from <= to, {
+export const reportQuerySchema = transactionFilterSchema
+  .pick({ from: true, to: true, accountId: true, side: true })
+  .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
     error: 'A data final não pode vir antes da inicial.',
   });
-export type ReportFilter = z.infer<typeof reportFilterSchema>;
+export type ReportQuery = z.infer<typeof reportQuerySchema>;
+export type ReportFilter = ReportQuery & { from: Day; to: Day };
 
 export const reportFormatSchema = z.object({
   format: z.enum(['xlsx', 'pdf'], 'Escolha o formato: xlsx ou pdf.'),

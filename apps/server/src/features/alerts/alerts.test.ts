@@ -29,8 +29,18 @@ test('switched off, an alert stays in the app only', async () => {
 test('once read, an alert leaves the dashboard and stays in the list', async () => {
   const { user, unread } = await afterOverspending();
 
-  await user.patch(`/alerts/${(await unread())[0].id}`, { read: true });
+  await user.patch(`/alerts/${(await unread())[0].id}`, { readAt: '2027-01-14T15:00:00Z' });
 
   expect(await unread()).toEqual([]);
   expect((await user.get('/alerts')).items).toHaveLength(1);
+});
+
+test('clearing when it was read puts an alert back on the dashboard', async () => {
+  const { user, unread } = await afterOverspending();
+  const [{ id }] = await unread();
+  await user.post('/alerts/read');
+
+  await user.patch(`/alerts/${id}`, { readAt: null });
+
+  expect(await unread()).toMatchObject([{ id }]);
 });

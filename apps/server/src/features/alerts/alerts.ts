@@ -10,7 +10,7 @@ import { alerts, type AlertRow } from './tables.ts';
 
 const SHOWN_ON_DASHBOARD = 2;
 
-export type NewAlert = Pick<Alert, 'kind' | 'title' | 'detail'>;
+type NewAlert = Pick<Alert, 'kind' | 'title' | 'detail'>;
 
 function presentAlert({ seq, userId, createdAt, readAt, ...shown }: AlertRow): Alert {
   return {
@@ -50,8 +50,7 @@ export function getAlert(ctx: Context, user: UserRow, id: string): Alert {
   return found(alert, 'Alerta não encontrado.');
 }
 
-export function markAlert(ctx: Context, alert: Alert, read: boolean): Alert {
-  const readAt = read ? ctx.clock.now() : null;
+export function markAlert(ctx: Context, alert: Alert, readAt: Date | null): Alert {
   return presentAlert(
     ctx.db.update(alerts).set({ readAt }).where(eq(alerts.id, alert.id)).returning().get(),
   );

@@ -15,8 +15,9 @@ export function alertRoutes(ctx: Context): Hono<SignedIn> {
     })
     .get('/alerts/:id', (c) => c.json(getAlert(ctx, c.var.user, c.req.param('id'))))
     .patch('/alerts/:id', async (c) => {
-      const { read } = await readBody(c.req, alertChangesSchema);
-      return c.json(markAlert(ctx, getAlert(ctx, c.var.user, c.req.param('id')), read));
+      const { readAt = ctx.clock.now() } = await readBody(c.req, alertChangesSchema);
+      const alert = getAlert(ctx, c.var.user, c.req.param('id'));
+      return c.json(markAlert(ctx, alert, readAt === null ? null : new Date(readAt)));
     })
     .delete('/alerts/:id', (c) => {
       removeAlert(ctx, getAlert(ctx, c.var.user, c.req.param('id')));

@@ -136,3 +136,12 @@ test.each([{ categoryId: 'salary' }, { limitCents: 0 }, { alertPct: 101 }, { mon
     expect(reply).toMatchObject({ status: 400, body: { error: { field: Object.keys(fault)[0] } } });
   },
 );
+
+test.each([{ categoryId: 'pets' }, { month: '2027-02' }])(
+  'a change of %o is refused, not ignored',
+  async (change) => {
+    const { user, path } = await withFoodBudget();
+
+    expect((await user.send('PATCH', path, { ...change, limitCents: 1 })).status).toBe(400);
+  },
+);

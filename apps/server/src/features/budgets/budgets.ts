@@ -54,6 +54,9 @@ export function changeBudget(
   changes: BudgetChanges,
 ): Budget {
   const { categoryId, limitCents } = getBudget(ctx, user, id);
+  if (changes.categoryId && changes.categoryId !== categoryId) {
+    throw new Refusal('invalid', 'Para outra categoria, crie outro orçamento.', 'categoryId');
+  }
   return setBudget(ctx, user, { categoryId, limitCents, ...changes });
 }
 

@@ -57,8 +57,9 @@ function writeCategories(sheet: Sheet, heading: string, rows: ReportRow[]): void
   startSection(sheet);
   writeLine(sheet, 'heading', heading);
   writeRow(sheet, CATEGORIES, 'titles', CATEGORIES.titles);
-  for (const { name, members } of groups)
+  for (const { name, members } of groups) {
     writeRow(sheet, CATEGORIES, 'row', cellsOf(name, members));
+  }
   writeRow(sheet, CATEGORIES, 'total', cellsOf('Total', rows));
 }
 

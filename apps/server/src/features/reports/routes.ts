@@ -1,8 +1,8 @@
 import {
   REPORT_MEDIA_TYPES,
   reportFileName,
-  reportFilterSchema,
   reportFormatSchema,
+  reportQuerySchema,
 } from '@foiquanto/contracts/reports';
 import { Hono } from 'hono';
 import pLimit from 'p-limit';
@@ -11,6 +11,7 @@ import { readQuery } from '../../http/request.ts';
 import { createTurns } from '../../turns.ts';
 import type { SignedIn } from '../auth/guard.ts';
 import { writePdf } from './pdf.ts';
+import { withPeriod } from './period.ts';
 import { buildReport } from './report.ts';
 import { summarize } from './summary.ts';
 import { writeXlsx } from './xlsx.ts';
@@ -25,13 +26,14 @@ export function reportRoutes(ctx: Context): Hono<SignedIn> {
   const inTurn = createTurns();
 
   return new Hono<SignedIn>()
-    .get('/reports/summary', (c) =>
-      c.json(summarize(ctx, c.var.user, readQuery(c.req, reportFilterSchema))),
-    )
+    .get('/reports/summary', (c) => {
+      const filter = withPeriod(ctx, c.var.user, readQuery(c.req, reportQuerySchema));
+      return c.json(summarize(ctx, c.var.user, filter));
+    })
     .get('/reports', async (c) => {
       const { user } = c.var;
       const { format } = readQuery(c.req, reportFormatSchema);
-      const filter = readQuery(c.req, reportFilterSchema);
+      const filter = withPeriod(ctx, user, readQuery(c.req, reportQuerySchema));
       const file = await inTurn(user.id, () =>
         whenFree(() => buildReport(ctx, user, filter).then(WRITERS[format])),
       );

@@ -28,6 +28,15 @@ test('the sheet has a header, then a row a transaction with dates and signed num
   ]);
 });
 
+test('with no period, the sheet runs from the first transaction to the end of this month', async () => {
+  const user = (await startTestServer()).addUser();
+  await user.record({ date: '2026-12-20', installments: 3 });
+
+  const descriptions = await exportDescriptions(user, 'from=&to=&accountId=');
+
+  expect(descriptions).toEqual(['Almoço 1/3', 'Almoço 2/3']);
+});
+
 test('a transfer is one row that names both ends, even a deleted one', async () => {
   const user = (await startTestServer()).addUser();
   const savings = await user.post('/accounts', { name: 'Poupança', type: 'savings' });
