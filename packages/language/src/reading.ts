@@ -1,3 +1,4 @@
+import type { AccountKind } from '@foiquanto/domain/accounts';
 import type { Day, Period } from '@foiquanto/domain/calendar';
 import type { CategoryKey } from '@foiquanto/domain/categories';
 import type { TransactionType } from '@foiquanto/domain/transactions';
@@ -7,11 +8,15 @@ export interface Named {
   name: string;
 }
 
+export interface SendersAccount extends Named {
+  kind?: AccountKind;
+}
+
 /** What the reader knows of the sender. */
 export interface Sender {
   /** The day the message was sent, on the sender's calendar. */
   today: Day;
-  accounts?: readonly Named[];
+  accounts?: readonly SendersAccount[];
   ownCategories?: readonly Named[];
 }
 

@@ -29,13 +29,14 @@ function isSmallTalk({ main: { pieces } }: Story, { marked, governor: { verb } }
 }
 
 /** Whether the message gives reason enough to take the number for money that moved. */
-export function isBelievable(story: Story, claim: Claim, continuesList: boolean): boolean {
+export function isBelievable(story: Story, claim: Claim, isInList: boolean): boolean {
   if (isDenied(story, claim) || isSmallTalk(story, claim)) return false;
   if (isMovement(claim.stance)) return true;
   if (fellThrough(story)) return false;
 
   const { main, pieces } = story;
-  if (continuesList && pieces.length <= LONGEST_LIST_ITEM && main.pieces.some(isLabel)) return true;
+  if (isInList && !main.verb && pieces.length <= LONGEST_LIST_ITEM && main.pieces.some(isLabel))
+    return true;
   if (claim.stance === 'silent') return readsAsNote(story, claim);
   const isPrice = claim.marked || claim.stance === 'cost' || is(claim.piece.previous, 'por');
   return isPrice || isIn(main.verb, GIVING_VERBS) || pieces.some(speaksOfMoney);

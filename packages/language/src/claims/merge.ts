@@ -114,7 +114,7 @@ function byEcho(pair: Pair): Verdict {
 /** "200 a 5,89 o litro", "12 cada, total 36", "cobrou 200 mas paguei 180". */
 function byFinalFigure({ earlier, later, said }: Pair): Verdict {
   if (isUnitPrice(later) && !isUnitPrice(earlier)) return 'earlier';
-  const isDiscounted = said.some((piece) => is(piece, 'desconto', 'cupom', 'off'));
+  const isDiscounted = said.some((piece) => is(piece, 'desconto', 'cupom', 'cupom de', 'off'));
   return isUnitPrice(earlier) || isDiscounted || hasCue(said, 'but', 'total') ? 'later' : undefined;
 }
 

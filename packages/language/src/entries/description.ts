@@ -2,7 +2,7 @@ import { LIMITS } from '@foiquanto/domain/limits';
 import { capitalize, fold } from '@foiquanto/domain/text';
 import type { Story } from '../claims/claim.ts';
 import { is, isIn, isLabel, type Piece } from '../pieces/piece.ts';
-import { OF_WORDS, SMALL_WORDS } from '../vocabulary/grammar.ts';
+import { ARTICLES, OF_WORDS, SMALL_WORDS } from '../vocabulary/grammar.ts';
 import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
 
 const MOST_LABELS = 4;
@@ -14,6 +14,7 @@ function isShouted(text: string): boolean {
 /** The vocabulary's spelling where only accents, capitals or a typo differ: "farmacia", "IFOOD". */
 function spell(piece: Piece): string {
   const { term, key, text } = piece;
+  if (term && fold(text) === 'das') return 'DAS';
   if (
     term &&
     (piece.misspelt || fold(term.spelling).replaceAll('-', ' ') === key.replaceAll(' - ', ' '))
@@ -38,7 +39,7 @@ function stepFrom(label: Piece, side: 'previous' | 'next', within: Set<Piece>): 
   ) {
     step.push(piece);
     const isList = step.some(({ key }) => key === 'e' || key === ',');
-    if (isInfinitive(piece)) break;
+    if (isInfinitive(piece) || (is(piece, 'conta') && side === 'next')) break;
     if (isLabel(piece)) return !isList || (piece.term && label.term) ? step : [];
     const links =
       side === 'next'
@@ -76,6 +77,7 @@ export function describe(story: Story, subject: Piece | undefined): string {
       : (NOUN_OF_VERB.get(story.governor.verb?.key ?? '') ?? '');
 
   const name = nameAround(anchor, story)
+    .filter((piece) => !(is(piece.previous, 'e', ',') && isIn(piece, ARTICLES)))
     .map(spell)
     .join(' ')
     .replaceAll(' ,', ',')

@@ -1,6 +1,16 @@
 import type { CategoryType } from '@foiquanto/domain/categories';
 import type { Story } from '../claims/claim.ts';
-import { hasCue, is, isCue, isIn, isLabel, isLedBy, isRunOn, type Piece } from '../pieces/piece.ts';
+import {
+  hasCue,
+  is,
+  isCue,
+  isIn,
+  isLabel,
+  isLedBy,
+  isRunOn,
+  leadIn,
+  type Piece,
+} from '../pieces/piece.ts';
 import { isIncomeByItself } from '../pieces/signs.ts';
 import { AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
 
@@ -16,15 +26,26 @@ function isEmployee({ term, previous }: Piece): boolean {
   );
 }
 
+/** "Gelo pras vendas", "isopor das vendas". */
+function onlyDescribes(piece: Piece): boolean {
+  const described = isLedBy(piece, OF_WORDS) ? leadIn(piece)?.previous?.term : undefined;
+  return isLedBy(piece, TO_WORDS) || (described !== undefined && !described.income);
+}
+
 /** "Salário", "Pix recebido", "cliente Ana", "compra". */
 function byNoun(pieces: Piece[]): Direction | undefined {
   if (pieces.some((piece) => piece.cue === 'inflow' && !isLedBy(piece, AT_WORDS))) return 'income';
-  if (pieces.some((piece) => isIncomeByItself(piece) && !isLedBy(piece, TO_WORDS))) {
+  if (pieces.some((piece) => isIncomeByItself(piece) && !onlyDescribes(piece))) {
     return pieces.some(isEmployee) ? 'expense' : 'income';
   }
   if (hasCue(pieces, 'savings') && pieces.some((piece) => is(piece, 'juros'))) return 'income';
   const first = pieces.find(isLabel);
-  if (first?.cue === 'payer' && !isLedBy(first, TO_WORDS) && !hasCue(pieces, 'toPay'))
+  if (
+    first?.cue === 'payer' &&
+    !isLedBy(first, TO_WORDS) &&
+    !isLedBy(first, AT_WORDS) &&
+    !hasCue(pieces, 'toPay')
+  )
     return 'income';
   return hasCue(pieces, 'outflow', 'settled') ? 'expense' : undefined;
 }

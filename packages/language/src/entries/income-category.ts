@@ -6,11 +6,12 @@ import { INCOME_FOR } from '../vocabulary/context.ts';
 import { POSSESSIVES } from '../vocabulary/grammar.ts';
 import { GIG_APPS } from '../vocabulary/people.ts';
 
-/** "Vendi minha bicicleta" and "vendi um armário" are no business. */
-function sellsOwnThing({ next }: Piece): boolean {
-  if (isIn(next, POSSESSIVES) || is(next, 'o meu', 'aquele', 'aquela')) return true;
-  const category = next?.next?.term?.expense?.category;
-  return is(next, 'um', 'uma', 'o', 'a') && (category === 'shopping' || category === 'transport');
+/** "Vendi minha bicicleta" and "achei a esteira e vendi" are no business. */
+function sellsOwnThing({ next }: Piece, pieces: Piece[]): boolean {
+  const isBelonging = ({ term, previous }: Piece): boolean =>
+    is(previous, 'um', 'uma', 'o', 'a', 'aquele', 'aquela') &&
+    ['shopping', 'transport'].includes(term?.expense?.category ?? '');
+  return isIn(next, POSSESSIVES) || is(next, 'o meu') || pieces.some(isBelonging);
 }
 
 /** "Pelo site", "que fiz", "tocando num bar". */
@@ -24,7 +25,7 @@ function tellsOfWork(piece: Piece): boolean {
 /** For income that no word of the income vocabulary explains. */
 export function inferIncome({ governor, pieces }: Story): CategoryKey {
   const sold = [...pieces, ...governor.pieces].find((piece) => piece.cue === 'sold');
-  if (sold) return sellsOwnThing(sold) ? 'otherIncome' : 'business';
+  if (sold) return sellsOwnThing(sold, pieces) ? 'otherIncome' : 'business';
 
   // "Me pagou os 20 do uber" is a friend's share of a ride.
   const isShare = (piece: Piece): boolean => is(piece.previous, 'do') && hasCue(pieces, 'toMe');

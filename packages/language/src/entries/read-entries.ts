@@ -18,14 +18,17 @@ import { isAhead } from './when.ts';
 function findMovements(claims: Claim[], clauses: Clause[]): Telling[] {
   const moved = claims.filter(({ stance }) => stance !== 'unmoved' && stance !== 'remark');
   const candidates = tellStories(reconcile(moved.map(multiply), clauses), clauses);
+  for (const { story } of candidates) guessMisspelt(story.pieces);
 
-  const believed: Claim[] = [];
-  for (const { story, claim } of candidates) {
-    guessMisspelt(story.pieces);
-    if (isBelievable(story, claim, believed.length > 0)) believed.push(claim);
-  }
+  const sure = candidates.filter(({ story, claim }) => isBelievable(story, claim, false));
+  if (sure.length === 0 || sure.length === candidates.length) return sure;
+
+  const listed = candidates.filter(({ story, claim }) => isBelievable(story, claim, true));
   // The clauses of a number that proved to be no money go back to its neighbours.
-  return believed.length === candidates.length ? candidates : tellStories(believed, clauses);
+  return tellStories(
+    listed.map(({ claim }) => claim),
+    clauses,
+  );
 }
 
 function withOtherPayment(movements: Telling[]): Telling[] {

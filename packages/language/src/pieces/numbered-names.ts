@@ -80,6 +80,15 @@ function isAddress({ piece: { previous }, hasRival }: BareNumber): boolean {
   return !isDecisive(previous?.term) || isIn(previous?.previous, CONTRACTIONS);
 }
 
+/** "Apartamento 302" is the second door on the third floor. */
+function isDoor({ piece: { previous, text } }: BareNumber): boolean {
+  return (
+    /^\d\d?0[1-8]$/.test(text) &&
+    isIn(previous, ADDRESS_WORDS) &&
+    isIn(previous?.previous, CONTRACTIONS)
+  );
+}
+
 /** "Fralda 60 por 80". */
 function standsBeforePrice({ piece }: BareNumber): boolean {
   return isLabel(piece.previous) && hasPriceNext(piece) && !is(piece.next, '99');
@@ -93,6 +102,7 @@ const KINDS_OF_NAME = [
   isDose,
   isBusLine,
   isAddress,
+  isDoor,
   standsBeforePrice,
 ];
 

@@ -48,6 +48,10 @@ export const PAYMENT_RULES: Rule[] = [
   rule(`(${BANK})`, ([alias = ''], { accounts = [] }) =>
     idsOf(accounts.filter((account) => isAtBank(account, BANKS.get(alias)))),
   ),
+  rule(
+    '(?<=(?:conta|cartao|pix) )(?:da empresa|da firma|empresarial|juridica|pj)',
+    (_, { accounts = [] }) => idsOf(accounts.filter((account) => account.kind === 'business')),
+  ),
   // A notice opens with its bank's name, which says nothing of the purchase.
   rule(
     String.raw`(?<=^ |\[ )(?:banco|coop|cooperativa|carteira|beneficio) [a-z]+(?= [:\]-] | informa | \d\d/)`,

@@ -1,5 +1,6 @@
 import {
   addDays,
+  addMonths,
   monthOf,
   monthPeriod,
   partsOf,
@@ -50,6 +51,12 @@ export const PERIOD_RULES: Rule[] = [
   relative(`(?:[nd]?es[st][ea]|ta) ${UNIT}|${UNIT} atual`, 0),
   rule(String.raw`ultimos (\d{1,3}) dias`, ([days], { today }) => ({
     period: { from: addDays(today, 1 - Number(days)), to: today },
+  })),
+  rule(String.raw`ultimas (\d\d?) semanas`, ([weeks], { today }) => ({
+    period: { from: addDays(today, 1 - 7 * Number(weeks)), to: today },
+  })),
+  rule(String.raw`ultimos (\d\d?) meses`, ([months], { today }) => ({
+    period: { from: addDays(addMonths(today, -Number(months)), 1), to: today },
   })),
   rule(String.raw`proximos (\d{1,3}) dias`, ([days], { today }) => ({
     period: { from: today, to: addDays(today, Number(days)) },

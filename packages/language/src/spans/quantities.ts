@@ -23,14 +23,16 @@ export const QUANTITY_RULES: Rule[] = [
   ignore(String.raw`(?:${anyOf(NUMBERED_THINGS)}|nao °|#)(?: [:.°-])? \d[\d./-]*${NOT_MONEY}`),
   ignore(String.raw`(?:cpf|cnpj|cep|rg|conta|tel|telefone|fone|zap|whatsapp)(?: [:.])? \d{5,}`),
   ignore(String.raw`(?<=^ )dia \d+(?= d[oae] )`),
-  // An oil grade, a 3D film and a motorbike's engine.
-  ignore(String.raw`\d+ w\d+|(?<=(?:cinema|filme|sessao) )[234] de`),
+  // An oil grade and a motorbike's engine.
+  ignore(String.raw`\d+ w\d+`),
   ignore(`(?<=${anyOf(MOTORBIKES)} )(?:110|125|150|160|190|250|300)${NOT_MONEY}`),
   ignore(String.raw`ultimos \d+(?= gastos | $)|\d+(?= (?:ultimos|maiores) )`),
   ignore('(?<=loj\\S+ de )1,99'),
   ignore(`(?<=(?:botijao|bujao|gas) de )(?:13|45)${NOT_MONEY}`),
   // A masked card and a phone number.
-  ignore(String.raw`(?:• •|x{2,}) \d{4}|(?:0[38]00|400[34])(?: \d{3,4}){1,2}|\( \d\d \)(?= \d)`),
+  ignore(
+    String.raw`(?:• •|x{2,}) \d{4}|(?:0[38]00|400[34])(?: \d{3,4}){1,2}|\( \d\d \)(?= \d)|\d\d(?= 9?\d{4}-?\d{4} )`,
+  ),
   // The numbers of a numbered list.
   ignore(String.raw`(?<=^ |\n )\d [.)](?= [a-z])`),
   // A score, a work shift or a blood pressure.

@@ -28,6 +28,7 @@ export const TIME_RULES: Rule[] = [
   // Without its accent "às" is also an article, as in "as 2 pizzas".
   rule(`${AT} ${HOUR}${MINUTES}${NOT_MONEY}(?! [a-z]{3,}s )`, timeOf),
   rule(`${HOUR} (?:h|hs|hr|hrs)${MINUTES}`, timeOf),
+  rule(`${HOUR} e (meia)`, timeOf),
   rule(`(?:ao )?meio(?: -)? dia${MINUTES}`, ([minutes = '']) => timeOf(['12', minutes])),
   rule(`(?:a )?meia(?: -)? noite${MINUTES}`, ([minutes = '']) => timeOf(['0', minutes])),
 ];

@@ -29,14 +29,21 @@ function followsDay(tokens: Token[], index: number): boolean {
   );
 }
 
+/** The few words that only their neighbours explain. */
+function respellInPlace(tokens: Token[], index: number, key: string): string | undefined {
+  const before = tokens[index - 1]?.key ?? '';
+  // "Moto G35" is a phone, whatever its number.
+  if (before === 'moto' && /^[ge]\d+$/.test(key)) return 'g';
+  // Where "of the" cannot be meant, "das" is the small business's tax.
+  const opensWithPrice = index === 0 && /^\$|,\d\d$/.test(tokens[1]?.key ?? '');
+  if (key === 'das' && (opensWithPrice || ['o', 'do', 'de', 'meu'].includes(before))) return 'mei';
+  return SHORT_MONTHS.has(key) && followsDay(tokens, index) ? SHORT_MONTHS.get(key) : undefined;
+}
+
 export function respell(tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
     if (token.kind !== 'word') return token;
-    // "Moto G35" is a phone, whatever its number.
-    if (tokens[index - 1]?.key === 'moto' && /^[ge]\d+$/.test(token.key))
-      return { ...token, key: 'g' };
-    const month = SHORT_MONTHS.get(token.key);
-    const key = month && followsDay(tokens, index) ? month : respellWord(token.key);
+    const key = respellInPlace(tokens, index, token.key) ?? respellWord(token.key);
     return key === token.key ? token : { ...token, key };
   });
 }

@@ -14,7 +14,7 @@ const LINK = String.raw`(?:https?://|www\.)\S+`;
 const RUN_ON_WORD =
   'rs?|brl|x|k|e|de|em|por|foi|deu|uns|pg|dia|[aà]s|mil|luz|g[aá]s|bar|p[aã]o|net|pix|vr|pet';
 const MODEL = String.raw`(?!(?:${RUN_ON_WORD})\d)\p{L}{1,3}\d[\p{L}\d]*(?![\p{L}\d]|[.,]\d)`;
-const WORD = String.raw`${LINK}|${MODEL}|\p{L}+(?:[&']\p{L}+)?`;
+const WORD = String.raw`${LINK}|${MODEL}|[234]d\b|\p{L}+(?:[&']\p{L}+)?`;
 // Dates, times and document numbers stay whole, so that no part of one is taken for an amount.
 const NUMBER = String.raw`\d{1,2}h\d\d(?!\d)|\d+(?:[.,:/-]\d+)*`;
 const TOKEN = new RegExp(String.raw`(r ?\$|r(?=\d))|(${WORD})|(${NUMBER})|\n|\S`, 'giu');

@@ -70,5 +70,5 @@ export const PLAIN_WORDS = setOf(`
   quanto que foi mesmo, quanto e que foi mesmo, fazendo favor, faz favor, foi quanto mesmo, ah ta,
   entao ta, em claro, atrasados, restantes, combinados, redondos, certinhos, suados, inteiros,
   extras, liquidos, fixos, virgula, ponto final, a mais que, a menos, mais caro, mais barato,
-  mais cedo, mais tarde, a menos que,
+  mais cedo, mais tarde, a menos que, quase que eu esqueco, quase que esqueci,
 `);

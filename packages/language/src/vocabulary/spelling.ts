@@ -46,7 +46,7 @@ export const SPELLED_OUT = headingsOf({
   dizimo: 'dizmo',
   pizza: 'pitza, pitsa, piza',
   condominio: 'condominiu, condomino, condom',
-  onibus: 'onibos, onibu, oinbus',
+  onibus: 'onibos, onibu, oinbus, onibs',
   agua: 'dagua',
   manutencao: 'manut',
   academia: 'acad',

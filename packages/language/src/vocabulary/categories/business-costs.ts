@@ -148,5 +148,7 @@ export const businessCosts: Topic = {
     salário, secretária, recepcionista, garçom extra, vitrine,
 
     minhas obras,
+
+    que eu vendo, que vendo,
   `,
 };

@@ -46,5 +46,7 @@ export const business: Topic = {
     dono, assentei, instalei, consertei, pintei, montei,
 
     entregue,
+
+    aula, construtora, nota,
   `,
 };

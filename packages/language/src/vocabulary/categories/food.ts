@@ -82,6 +82,8 @@ export const food: Topic = {
     balde de cerveja, taxa de rolha,
 
     dindin de coco,
+
+    copo de café, copo de suco, copo de açaí, xícara de café, copo de cerveja,
   `,
   places: `
     restaurante, restaurant, restaurante universitário, bandejão, refeitório, cantina, lanchonete,

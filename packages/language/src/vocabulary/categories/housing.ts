@@ -116,6 +116,8 @@ export const housing: Topic = {
     dimmer, reator, eletrocalha, claraboia, mezanino, chaminé, lareira, tela de proteção,
     chave da casa, multa do condomínio, chamada extra, entrada da casa, entrada do terreno,
     limpeza do lote, húmus, substrato, argila expandida, esterco,
+
+    muda de rosa, muda de flor, muda de árvore,
   `,
   places: `
     imobiliária, senhorio, locador, dono da casa, dono do apartamento, síndico, síndica, zelador,

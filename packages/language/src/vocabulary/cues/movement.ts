@@ -23,9 +23,10 @@ export const MOVEMENT_CUES = {
   `,
   /** The same, but a number right after may count the goods. */
   bought: `
-    comprei, compramos, a gente comprou, voce comprou, adquiri, parcelei, parcelamos, financiei, abasteci, abastecemos, assinei,
-    renovei, contratei, encomendei, recarreguei, enchi o tanque, completei o tanque, almocei, almocamos, jantei, jantamos, lanchei,
-    fiz uma compra, fiz compra, fiz compras, fiz a compra, fiz as compras, arrematei
+    comprei, compramos, a gente comprou, voce comprou, adquiri, parcelei, parcelamos, financiei,
+    abasteci, abastecemos, assinei, renovei, contratei, encomendei, recarreguei, enchi o tanque,
+    completei o tanque, almocei, almocamos, jantei, jantamos, lanchei, fiz uma compra, fiz compras,
+    arrematei,
   `,
   /** Money only when an amount and a purpose say so. Any other verb in -ei counts as one of these. */
   did: `
@@ -35,7 +36,7 @@ export const MOVEMENT_CUES = {
     morreram, voou, voaram, sumiu, evaporou, rodou, vazou, dancou, renovou, levou, levaram, comeu,
     passou, passaram, usei, corri, abri, resolvemos, escolhi, atendi, cedi, desentupi, repus, refiz,
     conclui, cumpri, subi, desci, vivi, dormi, sofri, botamos, colocamos, passamos, chamamos,
-    alugamos, trocamos, mandamos, reservamos, usamos, fez,
+    alugamos, trocamos, mandamos, reservamos, usamos, fez, esqueci,
   `,
   /** What something came to. */
   cost: `

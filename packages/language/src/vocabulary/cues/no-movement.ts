@@ -41,7 +41,7 @@ export const NO_MOVEMENT_CUES = {
     recebi proposta, recebi uma oferta, fiz um orcamento, fiz orcamento, fiz o orcamento,
     pedi um orcamento, pedi orcamento, to com, to a, to pagando, to gastando, to ganhando,
     to vendendo, to recebendo, to fazendo, to no, to na, to em, to sem, somos, eramos, estamos em,
-    anda, sai por, sai a, gira em torno de, beira, comeca em,
+    anda, sai por, sai a, gira em torno de, beira, comeca em, passou de, passaram de, passa de,
   `,
   /** A bill that came, which is not yet a bill that was paid. */
   billed: `
@@ -51,11 +51,11 @@ export const NO_MOVEMENT_CUES = {
   /** Money named beside the amount that moved. */
   aside: `
     saldo, limite, disponivel, restam, resta, restante, restou, sobrou, sobraram, sobrando, troco,
-    desconto, cupom, off, economizei, economia, economizou, nota de, notas de, cedula de, acumulou,
+    desconto, off, economizei, economia, economizou, nota de, notas de, cedula de, acumulou,
     acumulado, parcial, proposta de, orcamento de, oferta de emprego, lance de, a partir de,
     na faixa de, total aplicado, total investido, total guardado, patrimonio, disp, sld,
     total da fatura, fatura atual, gastos no mes, gasto no mes, total do mes, litro a, quilo a,
-    valor bruto, o bruto, salario bruto,
+    valor bruto, o bruto, salario bruto, cupom de,
   `,
   /** Takes back all that the message says. */
   denied: `
@@ -83,15 +83,14 @@ export const NO_MOVEMENT_CUES = {
   request: `
     me lembra, me lembre, lembra de, lembrar, lembre, lembrete, me avisa, me avise, avisa, avise,
     alerta, me da um toque, me cobra, agendar, agende, agenda ai, na agenda, agenda pra, agenda o,
-    agenda a, agenda um, agenda uma, marcar, remarca, remarcar, desmarca, compromisso, reuniao,
-    meta, metas, objetivo, orcamento, teto, limita, limitar, no maximo, criar, crie, define,
-    definir, defina, estabelece, configura, muda, mudar, mude, altera, alterar, altere, corrige,
-    corrigir, edita, aumenta, diminui, reduz, ajusta, apaga, apagar, apague, exclui, excluir,
-    remove, deleta, cancela, cancelar, desfaz, desfazer, simula, simular, simule, simulacao,
-    cenario, previsao, relatorio, extrato, resumo, exporta, exportar, planilha, grafico, mostra,
-    mostre, mostrar, me diz, me diga, me fala, me manda, me mande, me passa, me ajuda, calcula,
-    confere, lista, guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai,
-    cria pra, tira,
+    agenda a, agenda um, agenda uma, marcar, remarca, remarcar, desmarca, compromisso, meta, metas,
+    objetivo, orcamento, teto, limita, limitar, no maximo, criar, crie, define, definir, defina,
+    estabelece, configura, muda, mudar, mude, altera, alterar, altere, corrige, corrigir, edita,
+    aumenta, diminui, reduz, ajusta, apaga, apagar, apague, exclui, excluir, remove, deleta,
+    cancela, cancelar, desfaz, desfazer, simula, simular, simule, simulacao, cenario, previsao,
+    relatorio, extrato, resumo, exporta, exportar, planilha, grafico, mostra, mostre, mostrar,
+    me diz, me diga, me fala, me manda, me mande, me passa, me ajuda, calcula, confere, lista,
+    guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai, cria pra, tira,
   `,
   asking: `
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,
@@ -109,6 +108,6 @@ export const NO_MOVEMENT_CUES = {
   smallTalk: `
     teste, testando, nota, redacao, placar, gol, gols, pressao, glicose, glicemia, colesterol,
     febre, temperatura, termometro, balanca, peso, pesando, idade, altura, feliz, parabens, sorte,
-    recorde, ranking, score, fila, sensacao, prova, simulado, enem,
+    recorde, ranking, score, fila, sensacao, prova, simulado, enem, reuniao,
   `,
 } as const;
