@@ -49,6 +49,15 @@ function opensWithPause({ pieces: [first] }: Clause): boolean {
   return is(first, 'ta') && first?.previous?.kind === 'word';
 }
 
+/** A payment that names nothing new. One that someone made for the sender is not theirs. */
+function settles({ stance, verb, pieces }: Clause): boolean {
+  return (
+    isMovement(stance) &&
+    !pieces.some(isKnownLabel) &&
+    !(is(verb, 'pagou') && is(verb?.next, 'pra mim'))
+  );
+}
+
 /** For a price beside its payment: "a luz veio 180, já paguei", "comprei um tênis, era 200". */
 function findPaymentOf(clause: Clause, { before, after }: Neighbours): Clause | undefined {
   if (isMovement(clause.stance) || after.some((other) => other.amount)) return undefined;
@@ -56,11 +65,9 @@ function findPaymentOf(clause: Clause, { before, after }: Neighbours): Clause | 
   // "Paguei a fatura que vence dia 17: 1490".
   if (clause.relative && justBefore && isMovement(justBefore.stance)) return justBefore;
 
-  if (!isCue(clause.verb, 'billed', 'quoting', 'owing') || hasCue(clause.pieces, 'aside'))
-    return undefined;
-  const later = after.find(
-    ({ stance, pieces }) => isMovement(stance) && !pieces.some(isKnownLabel),
-  );
+  const givesPrice = isCue(clause.verb, 'billed', 'quoting', 'owing') || is(clause.verb, 'comprou');
+  if (!givesPrice || hasCue(clause.pieces, 'aside')) return undefined;
+  const later = after.find(settles);
   if (later || !isIn(clause.verb, PRICING_VERBS) || clause.pieces.some((piece) => piece.term))
     return later;
   return before
@@ -79,8 +86,9 @@ export function findClaims(clauses: Clause[]): Claim[] {
     const from = Math.max(index - REACH, previous ? previous.clause.index + 1 : 0);
     const before = clauses.slice(from, index).filter((other) => !other.asked);
     const neighbours = { before, after: clauses.slice(index + 1, index + REACH), previous };
-    const find = clause.stance === 'silent' ? findVerbFor : findPaymentOf;
-    const governor = find(clause, neighbours) ?? clause;
+    const withVerb =
+      (clause.stance === 'silent' ? findVerbFor(clause, neighbours) : undefined) ?? clause;
+    const governor = findPaymentOf(withVerb, neighbours) ?? withVerb;
 
     const { cents, marked, otherCents } = piece.amount;
     claims.push({

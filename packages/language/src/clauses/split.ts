@@ -1,6 +1,7 @@
 import type { Cue } from '../lexicon/cues.ts';
-import { isCue, isIn, isLabel, type Piece } from '../pieces/piece.ts';
+import { is, isCue, isIn, isLabel, type Piece } from '../pieces/piece.ts';
 import { SMALL_WORDS } from '../vocabulary/grammar.ts';
+import { CREDITOR_VERBS } from '../vocabulary/verbs.ts';
 
 const VERBS = new Set<Cue | undefined>([
   'paid',
@@ -75,7 +76,7 @@ function startOfVerb(verb: Piece): Piece {
   while (
     start.previous &&
     (isCue(start.previous, 'not', 'supposing', 'payer', 'share') ||
-      /^(me|eu|ja|so|ainda)$/.test(start.previous.key))
+      is(start.previous, 'me', 'eu', 'ja', 'so', 'ainda'))
   ) {
     start = start.previous;
   }
@@ -90,11 +91,8 @@ function continuesVerb(piece: Piece): boolean {
 
 /** Speech has no commas, so each further verb opens a clause. */
 function splitAtVerbs(pieces: Piece[]): Piece[][] {
-  const starts = pieces.filter(isVerb).map(startOfVerb);
-  return cutAt(
-    pieces,
-    starts.slice(1).filter((start) => !continuesVerb(start)),
-  );
+  const further = pieces.filter(isVerb).slice(1);
+  return cutAt(pieces, further.filter((verb) => !continuesVerb(verb)).map(startOfVerb));
 }
 
 /** In "uber 14 no pix almoço 31", the next item starts at "almoço". */
@@ -132,7 +130,12 @@ function splitAtAmounts(pieces: Piece[]): Piece[][] {
 /** "Os 18 que gastei no lanche" is one clause. */
 function tiesAmountToVerb({ cue, previous, next }: Piece): boolean {
   const verb = next?.key === 'eu' ? next.next : next;
-  return cue === 'that' && previous?.amount !== undefined && isCue(verb, 'paid', 'received');
+  return (
+    cue === 'that' &&
+    previous?.amount !== undefined &&
+    isCue(verb, 'paid', 'received') &&
+    !isIn(verb, CREDITOR_VERBS)
+  );
 }
 
 /** Each run has at most one verb and one amount. */

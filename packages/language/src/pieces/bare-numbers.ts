@@ -9,14 +9,29 @@ import { followsVerbOfMoney } from './signs.ts';
 const RIDE_APP: Term = { spelling: '99', expense: { category: 'transport', rank: 'place' } };
 const THIRTEENTH_SALARY: Term = { spelling: '13º', income: { category: 'salary', rank: 'thing' } };
 
+/** "Camisa de 99" and "10x de 99", unlike "fui de 99", "corrida de 99" and "gastei 20 de 99". */
+function isPricedByDe(before: Piece | undefined): boolean {
+  return (
+    !before?.amount &&
+    before?.cue !== 'did' &&
+    before?.term?.expense?.category !== 'transport' &&
+    !is(before, 'casa', 'trabalho')
+  );
+}
+
 /** "Internet 99", "a academia, 99", "99 de internet". */
 function pricesSomething(piece: Piece): boolean {
   const { previous, next } = piece;
-  if (followsVerbOfMoney(piece) || is(previous, 'por') || isLabel(previous) || isLabel(next))
+  if (
+    followsVerbOfMoney(piece) ||
+    is(previous, 'por') ||
+    isLabel(previous) ||
+    isLabel(next) ||
+    previous?.installments
+  )
     return true;
   if (previous?.kind === 'mark' && isLabel(previous.previous) && next?.kind !== 'word') return true;
-  const priced = is(previous, 'de') ? previous?.previous?.term?.expense : undefined;
-  if (priced) return priced.category !== 'transport';
+  if (is(previous, 'de')) return isPricedByDe(previous?.previous);
   return is(next, 'de', 'no', 'na') && next?.next?.term !== undefined;
 }
 

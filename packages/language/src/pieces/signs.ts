@@ -26,7 +26,11 @@ export function followsVerbOfMoney(piece: Piece): boolean {
 
 /** "Meta de 5000" asks for something, and "bônus por meta" does not. */
 export function isRequest({ cue, previous }: Piece): boolean {
-  return cue === 'request' && !is(previous, 'por', 'da', 'do', 'na');
+  return (
+    cue === 'request' &&
+    !is(previous, 'por', 'da', 'do', 'na') &&
+    !(is(previous, 'de') && previous?.previous?.term)
+  );
 }
 
 export function isGerund({ key }: Piece): boolean {

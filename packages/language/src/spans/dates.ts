@@ -138,8 +138,9 @@ export const DATE_RULES: Rule[] = [
   })),
 
   rule(`(?:(?:ha|a|faz) )?${STRETCH} atras`, (stretch, { today }) => shifted(stretch, today, -1)),
-  rule(`(?:ha|a|faz|fazem|tem) ${STRETCH}(?! (?:de|sem) )(?: que)?`, (stretch, { today }) =>
-    shifted(stretch, today, -1),
+  rule(
+    `(?:hoje )?(?:ha|a|faz|fazem|tem) ${STRETCH}(?! (?:de|sem) )(?: que)?`,
+    (stretch, { today }) => shifted(stretch, today, -1),
   ),
   rule(`daqui(?: a)? ${STRETCH}`, (stretch, { today }) => shifted(stretch, today, 1)),
   rule(`(${anyOf(RELATIVE_DAYS.keys())})`, ([name = ''], { today }) => ({

@@ -19,7 +19,7 @@ export const INSTALLMENT_LABEL_RULES: Rule[] = [
 export const INSTALLMENT_RULES: Rule[] = [
   // Sizes and scores: "piso 60x60", "foto 3x4".
   ignore(
-    String.raw`(?<!em )(?:(\d+) x \1|(?<=(?:turno|escala|plantao) )12 x 36|\d x \d|[3-9]0 x \d{1,2}0)${NOT_MONEY}`,
+    String.raw`(?<!em )(?:(\d+) x \1|(?<=(?:turno|escala|plantao|trabalho|regime|faco|no) )12 x 36|\d x \d|[3-9]0 x \d{1,2}0)${NOT_MONEY}`,
   ),
   ignore(String.raw`\d (?:x|vezes) (?:por|na|ao|no) (?:semana|dia|mes)`),
   rule(

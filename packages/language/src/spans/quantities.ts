@@ -29,6 +29,8 @@ export const QUANTITY_RULES: Rule[] = [
   ignore(String.raw`ultimos \d+(?= gastos | $)|\d+(?= (?:ultimos|maiores) )`),
   ignore('(?<=loj\\S+ de )1,99'),
   ignore(`(?<=(?:botijao|bujao|gas) de )(?:13|45)${NOT_MONEY}`),
+  // The start of a range: "de 10 a 20 kg".
+  ignore(`${FIGURE}(?= a ${NUMBER} ${anyOf([...SELLING_UNITS, ...MEASURES])} )`),
   // A masked card and a phone number.
   ignore(
     String.raw`(?:• •|x{2,}) \d{4}|(?:0[38]00|400[34])(?: \d{3,4}){1,2}|\( \d\d \)(?= \d)|\d\d(?= 9?\d{4}-?\d{4} )`,

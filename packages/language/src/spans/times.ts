@@ -26,7 +26,7 @@ export const TIME_RULES: Rule[] = [
   rule(`(?:${AT} )?${HOUR}(?: ${HOURS_WORD})?${MINUTES}${PART_OF_DAY}`, timeOf),
   rule(`${AT} ${HOUR} ${HOURS_WORD}${MINUTES}`, timeOf),
   // Without its accent "às" is also an article, as in "as 2 pizzas".
-  rule(`${AT} ${HOUR}${MINUTES}${NOT_MONEY}(?! [a-z]{3,}s )`, timeOf),
+  rule(`${AT} ${HOUR}${MINUTES}${NOT_MONEY}(?! (?!pras )[a-z]{3,}s )`, timeOf),
   rule(`${HOUR} (?:h|hs|hr|hrs)${MINUTES}`, timeOf),
   rule(`${HOUR} e (meia)`, timeOf),
   rule(`(?:ao )?meio(?: -)? dia${MINUTES}`, ([minutes = '']) => timeOf(['12', minutes])),

@@ -64,7 +64,16 @@ export const WORKPLACES = setOf(`
 export const CONTEXT_RULES: ContextRule[] = [
   // tomate pra revender
   {
-    turns: ['groceries', 'shopping', 'personalCare', 'housing', 'other', 'leisure', 'education'],
+    turns: [
+      'groceries',
+      'shopping',
+      'personalCare',
+      'health',
+      'housing',
+      'other',
+      'leisure',
+      'education',
+    ],
     into: 'businessCosts',
     when: 'itsOwner',
   },

@@ -47,7 +47,7 @@ export const SPELLED_OUT = headingsOf({
   pizza: 'pitza, pitsa, piza',
   condominio: 'condominiu, condomino, condom',
   onibus: 'onibos, onibu, oinbus, onibs',
-  agua: 'dagua',
+  agua: 'dagua, agau, auga',
   manutencao: 'manut',
   academia: 'acad',
   conta: 'cta, cnta',

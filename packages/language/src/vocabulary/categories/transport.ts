@@ -175,5 +175,7 @@ export const transport: Topic = {
     caranga,
 
     álcool, taxímetro,
+
+    viação,
   `,
 };

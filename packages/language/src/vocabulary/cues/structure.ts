@@ -31,7 +31,7 @@ export const STRUCTURE_CUES = {
     passageira, hospede, comprador, compradora, patrao, patroa, empresa, firma, contratante,
     governo, seguradora, cooperativa, transportadora, hospedes, fregueses, inquilinos, alunos,
     alunas, pacientes, passageiros, locatario, locataria, construtora, produtora, laticinio,
-    frigorifico, usina,
+    frigorifico, usina, tutor, tutora,
   `,
   /** Asks for the message to be recorded. */
   note: `
