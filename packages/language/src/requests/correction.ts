@@ -10,21 +10,26 @@ export const NO_DETAILS: Details = {
   installments: null,
   method: null,
   accountIds: [],
+  end: null,
   type: null,
   categoryId: null,
   topic: null,
 };
 
-export function saysSomething({ topic, accountIds, ...values }: Details): boolean {
+export function namesRecord({ words, amountCents, position }: Subject): boolean {
+  return words.length > 0 || amountCents !== null || position !== null;
+}
+
+export function saysSomething({ topic, end, accountIds, ...values }: Details): boolean {
   return accountIds.length > 0 || Object.values(values).some((value) => value !== null);
 }
 
 /** A correction that gives no new value is unclear. */
 export function correctionOf(given: Pick<Correction, 'subject'> & Partial<Correction>): Amendment {
-  const { subject, details = NO_DETAILS, sign = null, description = null } = given;
+  const { subject, details = NO_DETAILS, amountIs = 'total', description = null } = given;
   const canStandAlone = given.canStandAlone ?? false;
   if (description === null && !saysSomething(details)) {
     return { kind: 'unclear', subject, canStandAlone };
   }
-  return { kind: 'correction', subject, details, sign, description, canStandAlone };
+  return { kind: 'correction', subject, details, amountIs, description, canStandAlone };
 }

@@ -4,7 +4,7 @@ import { readEntries } from '../entries/read-entries.ts';
 import { findMentions } from '../mentions.ts';
 import { readPieces } from '../pieces/read-pieces.ts';
 import type { Entry, Mentions, Sender } from '../reading.ts';
-import { FIELDS, NAME_FIELD, ORDINALS } from './phrases/amendments.ts';
+import { FIELDS, INTO, NAME_FIELD, ORDINALS, OUT_OF } from './phrases/amendments.ts';
 import { EARLY } from './phrases/appointments.ts';
 import { GLUE, IN_ONE_PAYMENT, POINTERS, SAYS_EXPENSE, SAYS_INCOME } from './phrases/common.ts';
 import type { Details, Subject } from './request.ts';
@@ -14,7 +14,7 @@ const EARLIEST_USUAL_HOUR = 6;
 
 /** Lends a fragment the verb that it lacks, so that "3x de 50" reads as it does in any entry. */
 export function readAsPayment(words: Word[], sender: Sender): Entry[] {
-  return readEntries(`paguei ${textOf(words)}`, sender);
+  return readEntries(`paguei ${textOf(words).replaceAll('?', '')}`, sender);
 }
 
 function amountIn(words: Word[], sender: Sender): number | null {
@@ -28,6 +28,11 @@ function directionIn(words: Word[]): CategoryType | null {
   const isIncome = has(words, SAYS_INCOME);
   if (isIncome === has(words, SAYS_EXPENSE)) return null;
   return isIncome ? 'income' : 'expense';
+}
+
+function endIn(words: Word[]): Details['end'] {
+  if (has(words, INTO)) return 'to';
+  return has(words, OUT_OF) ? 'from' : null;
 }
 
 /** Nobody means the dentist "às 3" in the morning without saying so. */
@@ -54,6 +59,7 @@ export function readDetails(words: Word[], sender: Sender): Details {
     installments: has(words, IN_ONE_PAYMENT) ? 1 : installments,
     method,
     accountIds,
+    end: endIn(words),
     type: directionIn(words),
     categoryId: namedCategory(mentions),
     // A lone "2026" or "99" is the amount here, not a year or the ride app.

@@ -1,3 +1,4 @@
+export { namesRecord } from './correction.ts';
 export { readAmendment } from './read-amendment.ts';
 export { readAnswer } from './read-answer.ts';
 export { readRequest } from './read-request.ts';

@@ -1,5 +1,5 @@
 import type { Side } from '@foiquanto/domain/accounts';
-import { weekOf, type Period } from '@foiquanto/domain/calendar';
+import { monthOf, monthPeriod, weekOf, type Period } from '@foiquanto/domain/calendar';
 import type { CategoryType } from '@foiquanto/domain/categories';
 import { findMentions } from '../mentions.ts';
 import { readPieces } from '../pieces/read-pieces.ts';
@@ -16,11 +16,13 @@ import {
   LATEST,
   OVERVIEW,
   PERSONAL_SIDE,
+  PURCHASES,
   QUESTION_PADDING,
   SINCE,
   SO_FAR,
   SPEND_NOUNS,
   SPEND_VERBS,
+  THIS_MONTH,
   THIS_WEEK,
   THIS_YEAR,
 } from './phrases/questions.ts';
@@ -40,7 +42,7 @@ import {
 const FRAMING = [
   ...[ASKING, QUESTION_PADDING, BALANCE, CARD_BILL, LATEST, OVERVIEW],
   ...[SPEND_NOUNS, SPEND_VERBS, INCOME_NOUNS, INCOME_VERBS],
-  ...[BUSINESS_SIDE, PERSONAL_SIDE, THIS_WEEK, THIS_YEAR],
+  ...[BUSINESS_SIDE, PERSONAL_SIDE, THIS_WEEK, THIS_MONTH, THIS_YEAR],
 ];
 
 /** From the first day or stretch named to the last: "entre 01/01 e 10/01". */
@@ -52,6 +54,7 @@ export function periodIn(words: Word[], sender: Sender, tense: Tense): Period | 
   const to = has(words, SINCE) ? sender.today : days.at(-1);
   if (from && to) return { from, to };
   if (has(words, THIS_WEEK)) return weekOf(sender.today);
+  if (has(words, THIS_MONTH)) return monthPeriod(monthOf(sender.today));
   return has(words, THIS_YEAR) ? findMentions('este ano', sender, tense).period : null;
 }
 
@@ -60,7 +63,7 @@ function sideIn(words: Word[]): Side {
   return has(words, PERSONAL_SIDE) ? 'personal' : 'all';
 }
 
-function readScope(words: Word[], sender: Sender): Scope {
+export function readScope(words: Word[], sender: Sender): Scope {
   const whole = findMentions(textOf(words), sender, 'past');
   const about = without(splitWords(whole.undated), LAST, ...FRAMING);
   const subject = findMentions(textOf(about), sender, 'past');
@@ -80,6 +83,18 @@ function directionIn(words: Word[]): CategoryType | null {
   return has(words, SPEND_NOUNS) || has(words, SPEND_VERBS) ? 'expense' : null;
 }
 
+/** "Meus 10 últimos gastos", "últimas 5 compras", "extrato". */
+function readLatest(words: Word[], sender: Sender): Request {
+  const { before, after } = around(words, LAST) ?? { before: [], after: [] };
+  const count = Math.floor(Number(after[0]?.key) || Number(before.at(-1)?.key)) || null;
+  const what = after.filter(({ key }) => Number.isNaN(Number(key)));
+  if (opensWith(what, PURCHASES)) {
+    const scope = readScope(without(words, PURCHASES), sender);
+    return { kind: 'latest', type: 'expense', count, scope };
+  }
+  return { kind: 'latest', type: directionIn(words), count, scope: readScope(words, sender) };
+}
+
 /** A question about the user's own money. Nouns such as "saldo" need no question around them. */
 export function readMoneyQuestion(words: Word[], sender: Sender, isAsked: boolean): Request | null {
   const asksFor = (book: Phrases): boolean =>
@@ -91,14 +106,9 @@ export function readMoneyQuestion(words: Word[], sender: Sender, isAsked: boolea
   if (asksFor(OVERVIEW)) return { kind: 'overview', scope };
 
   // "Últimos 7 dias" is a period, and "últimos 7 gastos" a list.
-  const last =
-    scope.period === null && (asksFor(LAST) || has(words, SPEND_NOUNS))
-      ? around(words, LAST)
-      : null;
-  if (last || asksFor(LATEST)) {
-    const count = Number(last?.after[0]?.key) || Number(last?.before.at(-1)?.key);
-    return { kind: 'latest', type, count: Math.floor(count) || null, scope };
-  }
+  const undated = splitWords(findMentions(textOf(words), sender, 'past').undated);
+  const asksForLast = has(undated, LAST) && (asksFor(LAST) || has(words, SPEND_NOUNS));
+  if (asksForLast || asksFor(LATEST)) return readLatest(words, sender);
 
   const asksTotal = isAsked || asksFor(SPEND_NOUNS) || asksFor(INCOME_NOUNS);
   return type && asksTotal ? { kind: 'total', type, scope } : null;

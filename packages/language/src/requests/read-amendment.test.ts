@@ -20,12 +20,17 @@ test.each([
   '*45',
   'não, 45',
   'era 45 em vez de 40',
+  'bah, me enganei, foi 45, moça',
+  'foi 40 não, foi 45',
+  'conferi aqui e foi 45',
+  'bota 45 no lugar',
+  'pode mudar pra 45?',
 ])('"%s" corrects the amount to 45', (text) => {
   expect(read(text)).toMatchObject({
     kind: 'correction',
     subject: { words: [] },
     details: { amountCents: 4500 },
-    sign: null,
+    amountIs: 'total',
     canStandAlone: false,
   });
 });
@@ -38,6 +43,8 @@ test.each([
   ['coloca em lazer', { categoryId: 'leisure' }],
   ['categoria saúde', { categoryId: 'health' }],
   ['muda pra farmácia', { categoryId: 'health' }],
+  ['esqueci de dizer que foi no crédito', { method: 'credit' }],
+  ['não, eu que paguei', { type: 'expense' }],
   ['na verdade recebi', { type: 'income' }],
 ])('"%s" gives %j', (text, details) => {
   expect(read(text)).toMatchObject({ kind: 'correction', details });
@@ -51,6 +58,8 @@ test.each([
   'apaga a última despesa',
   'foi sem querer',
   'errei, desfaz',
+  'já tinha anotado, pode apagar',
+  'esquece',
 ])('"%s" undoes the latest', (text) => {
   expect(read(text)).toMatchObject({ kind: 'undo', subject: { words: [] } });
 });
@@ -64,6 +73,8 @@ test.each([
   'uber 20',
   'pão e leite 12',
   'não apaga',
+  'se eu errar, apaga?',
+  'não, só isso',
   'foi 45?',
   'até amanhã',
   'gastos de ontem',

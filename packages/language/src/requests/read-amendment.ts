@@ -1,53 +1,90 @@
+import { findMentions } from '../mentions.ts';
 import type { Sender } from '../reading.ts';
 import { readSubject } from './details.ts';
 import { readAfterthought, readFragment } from './fragments.ts';
-import { readAdjustment, readOrder } from './orders.ts';
-import { LINKING, NOT, ONE_MORE, REGRETS, UNDO } from './phrases/amendments.ts';
+import { isFlatNo, withoutManner } from './manner.ts';
+import { readAdjustment, readInstallmentPrice, readOrder, readReplacement } from './orders.ts';
+import {
+  CORRECTING,
+  IS_WRONG,
+  LINKING,
+  NOT,
+  ONE_MORE,
+  REGRETS,
+  SECOND_THOUGHTS,
+} from './phrases/amendments.ts';
 import { REMIND } from './phrases/appointments.ts';
 import { BUDGET } from './phrases/budgets.ts';
 import { ASKING, COURTESIES } from './phrases/common.ts';
+import { readWholeRemark } from './remarks.ts';
 import type { Amendment } from './request.ts';
 import { readStatement } from './statements.ts';
+import { readUndo } from './undo.ts';
 import {
-  after,
+  around,
   has,
   MAX_REPLY_WORDS,
   opensWith,
   splitWords,
+  textOf,
   trim,
   without,
   type Word,
 } from './words.ts';
 
-/** How people fix a typo in a chat: "*45", "45*", "não, 45". */
+/** How people fix a typo in a chat: "*45", "uber 45*", "ops, 45", "40 não, 45". */
 const RETYPED = [
-  /^\*[^*\s]+$/,
-  /^[^*\s]+\*$/,
-  /^(?:n[aã]o|op[sa]|desculpa),? (?:r\$ ?)?\d[\d.,]*$/i,
+  /^\*[^*\s][^*]*$/,
+  /^[^*]*[^*\s]\*$/,
+  /^(?:(?:n[aã]o|op[sa]|eita|desculpa),? )+(?:r\$ ?)?\d[\d.,]*$/i,
+  /^\d[\d.,]* (?:n[aã]o,|e n[aã]o) \d[\d.,]*$/i,
 ];
 
-/** In the middle, a regret mends the message itself: "gastei 210, ou melhor, 220". */
 function ownsUp(words: Word[]): boolean {
   const said = trim(words, NOT);
-  return trim(said, REGRETS).length < said.length;
+  return (isFlatNo(words[0]) && said.length > 0) || trim(said, REGRETS).length < said.length;
+}
+
+/** "Também foi 20" is more to record, where "esse também foi no inter" is not. */
+function tellsOfAnother(words: Word[], sender: Sender): boolean {
+  if (!has(words, ONE_MORE)) return false;
+  const { amountsCents, categoryKey } = findMentions(textOf(words), sender, 'past');
+  return !has(words, LINKING) || amountsCents.length > 0 || categoryKey !== null;
+}
+
+/** "O uber tá errado", with no word on what would be right. */
+function readComplaint(words: Word[], sender: Sender): Amendment | null {
+  if (around(words, IS_WRONG)?.after.length !== 0) return null;
+  const said = without(words, REGRETS, NOT);
+  if (has(said, LINKING)) return null;
+  const subject = readSubject(said, sender);
+  return { kind: 'unclear', subject, canStandAlone: subject.words.length > 0 };
 }
 
 /** Reads a message as undoing or correcting an earlier one. Quoting one makes that far likelier. */
 export function readAmendment(text: string, sender: Sender, isQuoting: boolean): Amendment | null {
-  const words = trim(splitWords(text), COURTESIES);
-  if (words.length === 0 || words.length > MAX_REPLY_WORDS || opensWith(words, ASKING)) return null;
+  const all = splitWords(text);
+  if (all.length > MAX_REPLY_WORDS || readWholeRemark(all)) return null;
+  const words = withoutManner(all);
+  if (words.length === 0 || opensWith(words, ASKING)) return null;
 
   const said = trim(without(words, REGRETS), COURTESIES);
-  const order = trim(said, NOT);
-  // Only the comma tells "não, apaga" from "não apaga".
-  const undone = after(said, UNDO) ?? (text.includes(',') ? after(order, UNDO) : null);
-  if (undone) return { kind: 'undo', subject: readSubject(undone, sender), canStandAlone: false };
-  if ([BUDGET, REMIND, ONE_MORE].some((other) => has(words, other))) return null;
+  const undo = readUndo(said, sender);
+  if (undo) return undo;
+  if (has(said, BUDGET) || has(said, REMIND) || tellsOfAnother(said, sender)) return null;
 
-  const ordered = readAdjustment(said, sender) ?? readOrder(order, sender);
+  const order = isFlatNo(said[0]) ? said.slice(1) : said;
+  const ordered =
+    readAdjustment(order, sender) ??
+    readReplacement(order, sender) ??
+    readOrder(trim(order, NOT), sender);
   if (ordered || text.includes('?')) return ordered;
 
+  const told = readComplaint(words, sender) ?? readInstallmentPrice(said, sender);
+  if (told) return told;
+
   const isDeclared = isQuoting || ownsUp(words) || RETYPED.some((shape) => shape.test(text.trim()));
+  if (!isDeclared && has(words, SECOND_THOUGHTS) && !has(words, CORRECTING)) return null;
   if (has(said, LINKING)) return readStatement(said, sender, isDeclared);
   return isDeclared ? readFragment(said, sender) : readAfterthought(said, sender);
 }

@@ -1,7 +1,7 @@
 import type { Day, Period } from '@foiquanto/domain/calendar';
 import type { Side } from '@foiquanto/domain/accounts';
 import type { CategoryType } from '@foiquanto/domain/categories';
-import type { Mentions, TransferKind } from '../reading.ts';
+import type { Entry, Mentions } from '../reading.ts';
 
 /** What a few words say about a record: "45 ontem no crédito". */
 export interface Details extends Pick<
@@ -12,12 +12,17 @@ export interface Details extends Pick<
   amountCents: number | null;
   /** The same words as `date`, read for an appointment: "sexta" is the coming one. */
   comingDate: Day | null;
+  /** Which end of a transfer the named account is, when the words tell. */
+  end: 'from' | 'to' | null;
   type: CategoryType | null;
   /** A category called by its own name. */
   categoryId: string | null;
   /** The thing or merchant that is spoken of, folded. */
   topic: string | null;
 }
+
+/** `unsorted` is in the fallback category, and `unnamed` has no description either. */
+export type RecordTrait = 'income' | 'inInstallments' | 'unsorted' | 'unnamed';
 
 /** Which record is meant: "o uber", "o de 40", "o segundo". With nothing set, the latest. */
 export interface Subject {
@@ -27,6 +32,8 @@ export interface Subject {
   date: Day | null;
   /** Among the records of one message: 0 is the first, -1 the last. */
   position: number | null;
+  /** Some words are a correction only of such a record: "caiu no nubank", "com gasolina". */
+  trait?: RecordTrait;
 }
 
 interface AboutRecord {
@@ -38,8 +45,8 @@ interface AboutRecord {
 export interface Correction extends AboutRecord {
   kind: 'correction';
   details: Details;
-  /** Set when the amount is added to the record's or taken from it: "soma mais 6". */
-  sign: 1 | -1 | null;
+  /** "Era 45", "soma mais 6", "tira 5", "cada parcela é 150". */
+  amountIs: 'total' | 'added' | 'taken' | 'perInstallment';
   description: string | null;
 }
 
@@ -49,8 +56,18 @@ export type Amendment = Correction | (AboutRecord & { kind: 'undo' | 'unclear' }
 /** A message read as the answer to a follow-up question. */
 export interface Answer {
   agrees: boolean;
-  /** Set when it tells of a transfer of its own: "guardei 100". */
-  transferKind: TransferKind | null;
+  /** What it would answer to "você pagou ou recebeu?". */
+  direction: CategoryType | null;
+  /** It says that the money has not moved: "vou pagar 150". */
+  isUnpaid: boolean;
+  /** "150 e 80" is R$ 150,80, or the prices of two things. */
+  mayBeTwoAmounts: boolean;
+  /** Telling words that come before the amount: "quero juntar" 3000. */
+  preamble: string[];
+  /** What it says the money was for. A comment such as "como sempre" is none. */
+  purpose: string | null;
+  /** The money that it reports when read by itself. */
+  entries: Entry[];
   details: Details;
   subject: Subject;
 }

@@ -2,6 +2,7 @@ import { findMentions } from '../mentions.ts';
 import type { Sender } from '../reading.ts';
 import { correctionOf } from './correction.ts';
 import { looseWords, readAsPayment, readDetails } from './details.ts';
+import { isFlatNo } from './manner.ts';
 import { FIELDS, NOT, RATHER_THAN } from './phrases/amendments.ts';
 import { IN_ONE_PAYMENT, POINTERS, SAYS_EXPENSE, SAYS_INCOME } from './phrases/common.ts';
 import type { Amendment, Details, Subject } from './request.ts';
@@ -17,8 +18,10 @@ export interface Value {
   loose: string[];
 }
 
-/** In "45 e não 40", the part that is not denied. */
+/** In "45 e não 40" or "40 não, 45", the part that is not denied. */
 function affirmed(words: Word[]): Word[] {
+  const retracted = words.slice(0, -1).findLastIndex(isFlatNo);
+  if (retracted >= 0) return words.slice(retracted + 1);
   const denial = around(words, RATHER_THAN);
   return denial && denial.before.length > 0 ? denial.before : without(words, NOT);
 }

@@ -3,7 +3,7 @@ import { stemOf } from '../lexicon/terms.ts';
 import { normalize } from '../text/normalize.ts';
 import { respell } from '../text/respell.ts';
 import { tokenize } from '../text/tokenize.ts';
-import { ARTICLES, AT_WORDS, OF_WORDS, TO_WORDS } from '../vocabulary/grammar.ts';
+import { ARTICLES, AT_WORDS, OF_WORDS, POSSESSIVES, TO_WORDS } from '../vocabulary/grammar.ts';
 import { list } from '../vocabulary/list.ts';
 
 export interface Word {
@@ -17,7 +17,15 @@ export type Phrases = PhraseBook<true>;
 /** A longer message is no answer or correction, whatever it opens with. */
 export const MAX_REPLY_WORDS = 25;
 
-const LINKS = new Set([...ARTICLES, ...OF_WORDS, ...AT_WORDS, ...TO_WORDS, 'e', 'com']);
+const LINKS = new Set([
+  ...ARTICLES,
+  ...POSSESSIVES,
+  ...OF_WORDS,
+  ...AT_WORDS,
+  ...TO_WORDS,
+  'e',
+  'com',
+]);
 
 export function splitWords(message: string): Word[] {
   const text = normalize(message);
@@ -89,10 +97,12 @@ export function trim(words: Word[], book: Phrases): Word[] {
   return words.slice(covered.indexOf(false), covered.lastIndexOf(false) + 1);
 }
 
+export function leadsNoun(word: Word | undefined): boolean {
+  return word !== undefined && LINKS.has(word.key);
+}
+
 function stemsOf(text: string): string[] {
-  return keysOf(splitWords(text))
-    .filter((key) => !LINKS.has(key))
-    .map(stemOf);
+  return keysOf(splitWords(text).filter((word) => !leadsNoun(word))).map(stemOf);
 }
 
 /** Whether two labels have a word in common: "pizzas" and "Pizza de sexta" do. */

@@ -1,5 +1,9 @@
 import type { Transaction } from '@foiquanto/contracts/transactions';
-import { SYSTEM_CATEGORIES, type CategoryType } from '@foiquanto/domain/categories';
+import {
+  FALLBACK_CATEGORY,
+  SYSTEM_CATEGORIES,
+  type CategoryType,
+} from '@foiquanto/domain/categories';
 import type { Entry } from '@foiquanto/language';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
@@ -30,6 +34,10 @@ const lessonFor = prepared((db) =>
       ),
     ),
 );
+
+export function isUnsorted({ categoryId }: Transaction): boolean {
+  return categoryId === FALLBACK_CATEGORY.expense || categoryId === FALLBACK_CATEGORY.income;
+}
 
 /** A record saved with no purpose is named after its fallback category. */
 export function isUnnamed({ description }: Transaction): boolean {

@@ -1,4 +1,4 @@
-import type { Entry } from '@foiquanto/language';
+import type { Entry, Request } from '@foiquanto/language';
 
 export const CHANNELS = ['app', 'whatsapp'] as const;
 export type Channel = (typeof CHANNELS)[number];
@@ -43,6 +43,10 @@ export interface Reply {
   transactionIds?: string[];
   appointmentId?: string;
   budget?: { categoryId: string; limitBeforeCents: number | null };
+  /** It asks about an entry or appointment that is not saved yet. */
+  awaitsDetail?: boolean;
+  /** What it answers, which the next message may vary: "e ontem?". */
+  request?: Request;
   /** The message was turned away because the day's conversations are used up. */
   overLimit?: boolean;
 }

@@ -12,7 +12,7 @@ import type {
 /** Turns Portuguese into meaning. It decides nothing: what is saved or asked is the assistant's call. */
 export interface MessageReader {
   readEntries(text: string, sender: Sender): Entry[];
-  readRequest(text: string, sender: Sender): Request | null;
+  readRequest(text: string, sender: Sender, previous?: Request): Request | null;
   readAmendment(text: string, sender: Sender, isQuoting: boolean): Amendment | null;
   readAnswer(text: string, sender: Sender): Answer | null;
   findMentions(text: string, sender: Sender, tense: Tense): Mentions;

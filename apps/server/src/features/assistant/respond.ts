@@ -1,11 +1,12 @@
-import type { Amendment, Entry } from '@foiquanto/language';
+import type { Amendment, Entry, Request } from '@foiquanto/language';
 import type { Context } from '../../context.ts';
 import { amend } from './amending/amend.ts';
 import { applyEdits } from './amending/correct.ts';
 import { savedBy } from './amending/saved.ts';
 import { undo } from './amending/undo.ts';
 import { readTap } from './buttons.ts';
-import { earlierExchanges, findExchange } from './exchanges.ts';
+import { CONVERSATION_GAP_MS } from './conversations.ts';
+import { ageOf, earlierExchanges, findExchange } from './exchanges.ts';
 import { giveUp, noteAbandoned, takeAnswer, wouldLoop } from './follow-up/answer.ts';
 import type { OpenQuestion } from './follow-up/question.ts';
 import type { Reply } from './message.ts';
@@ -36,6 +37,11 @@ function amendmentIn(ctx: Context, turn: Turn, entries: Entry[]): Amendment | nu
   return earlierExchanges(ctx, turn, 1).length > 0 ? amendment : null;
 }
 
+function previousRequest(ctx: Context, turn: Turn): Request | undefined {
+  const [last] = earlierExchanges(ctx, turn, 1);
+  return last && ageOf(last, turn) < CONVERSATION_GAP_MS ? last.reply.request : undefined;
+}
+
 /** Null when the words mean nothing to the assistant. */
 function respondToWords(ctx: Context, turn: Turn): Outcome | null {
   const entries = ctx.reader.readEntries(turn.text, turn.sender);
@@ -44,14 +50,20 @@ function respondToWords(ctx: Context, turn: Turn): Outcome | null {
   if (amended) return amended;
   if (entries.some(isSure)) return recordEntries(ctx, turn, entries);
 
-  const request = ctx.reader.readRequest(turn.text, turn.sender);
-  if (request) return serveRequest(ctx, turn, request);
+  const request = ctx.reader.readRequest(turn.text, turn.sender, previousRequest(ctx, turn));
+  if (request) return { ...serveRequest(ctx, turn, request), request };
   return entries.length > 0 ? recordEntries(ctx, turn, entries) : null;
 }
 
-function abandoning(question: OpenQuestion | null, outcome: Outcome): Outcome {
+function abandoning(
+  ctx: Context,
+  turn: Turn,
+  question: OpenQuestion | null,
+  outcome: Outcome,
+): Outcome {
   if (!question) return outcome;
-  return { ...outcome, text: paragraphs(noteAbandoned(question), outcome.text) };
+  const note = noteAbandoned(question, savedBy(ctx, turn.user, outcome));
+  return { ...outcome, text: paragraphs(note, outcome.text) };
 }
 
 function respondToText(ctx: Context, turn: Turn, question: OpenQuestion | null): Outcome {
@@ -62,7 +74,9 @@ function respondToText(ctx: Context, turn: Turn, question: OpenQuestion | null):
   const outcome = respondToWords(ctx, turn);
   if (!outcome) return giveUp(question);
   const asksAgain = outcome.question && wouldLoop(question, outcome.question);
-  return asksAgain && !outcome.transactionIds ? giveUp(question) : abandoning(question, outcome);
+  return asksAgain && !outcome.transactionIds
+    ? giveUp(question)
+    : abandoning(ctx, turn, question, outcome);
 }
 
 /** A confirmation's buttons act like the app's card: at any time, and leaving a question open. */
@@ -90,6 +104,8 @@ function respondToTap(
 export function respond(ctx: Context, turn: Turn, question: OpenQuestion | null): Outcome {
   const { content } = turn.message;
   if (content.kind === 'button') return respondToTap(ctx, turn, content.buttonId, question);
-  if (content.kind === 'receipt') return abandoning(question, recordReceipt(ctx, turn, content));
+  if (content.kind === 'receipt') {
+    return abandoning(ctx, turn, question, recordReceipt(ctx, turn, content));
+  }
   return respondToText(ctx, turn, question);
 }

@@ -23,7 +23,8 @@ export const WHAT_IS_ON = phrases(`
 export const TITLE_EDGES = phrases(`
   de, do, da, que, pra, pro, no, na, em, o, a, as, ao, um, uma, e, é, aí, pra mim, eu, tenho, tem,
   tenho que, vou ter, vai ter, vou, bota aí, põe aí, anota aí, queira, que vence, sobre, marcado,
-  marcada, agendado, agendada, minha, meu, dia, por favor, cedo, manhã, tarde, noite
+  marcada, agendado, agendada, minha, meu, dia, por favor, cedo, manhã, tarde, noite, vai ser,
+  pode ser
 `);
 
 /** Something that already happened, or a goodbye, is no appointment. */

@@ -8,6 +8,13 @@ export const COURTESIES = phrases(`
   eu quero, queria, gostaria de, preciso
 `);
 
+/** Exclamations and ways of addressing someone, one word each. */
+export const INTERJECTIONS = phrases(`
+  bah, tchê, oxe, oxente, vixe, vish, ixi, xi, uai, ué, sô, aff, affe, poxa, pô, puts, égua, caramba, nossa,
+  visse, né, hein, rsrs, haha, hehe, perdão, desculpe, peraí, pera, calma, mano, cara, véi, moça, moço,
+  amiga, miga, amigo, rapaz, querido, querida, chefe, parceiro, parça
+`);
+
 /** Words that stand for the record being spoken of. */
 export const POINTERS = phrases(`
   esse, essa, este, isso, isto, esses, essas, aquele, aquela, ele, ela, nesse, nessa, neste, nisso,
@@ -22,7 +29,9 @@ export const POINTERS = phrases(`
 export const GLUE = phrases(`
   o, a, os, as, um, uma, uns, umas, de, do, da, dos, das, em, no, na, nos, nas, pra, pro, por, pelo,
   pela, via, com, e, que, eu, meu, minha, meus, minhas, mesmo, só, conta, categoria, dia, reais,
-  total, foi, era, é, acho, mas, aliás, parcelei, parcelado, parcelada, dividi, sem juros
+  total, foi, era, é, acho, mas, aliás, parcelei, parcelado, parcelada, dividi, sem juros, passei,
+  usei, saiu, debitou, também, esqueci de dizer, esqueci de falar, de manhã, à tarde, de tarde,
+  à noite, de noite
 `);
 
 /** A message that opens with one of these is a question even with no question mark. */
@@ -30,12 +39,13 @@ export const ASKING = phrases(`
   quanto, quantos, quanta, quantas, qual, quais, como, o que, oq, oque, com o que, com que, em que,
   no que, onde, cadê, quando, que horas, e quanto, e qual, mostra, mostre, mostrar, me mostra,
   me mostre, me diz, me diga, me fala, me passa, me manda, me dá, ver, saber, lista, listar, liste,
-  consultar
+  consultar, gastei quanto, já gastei quanto, recebi quanto, tenho quanto
 `);
 
 const PAYING = 'paguei, pagamos, gastei, gastamos, comprei, mandei, enviei, eu que paguei';
 const RECEIVING = `
-  recebi, recebemos, ganhei, vendi, entrou, caiu, me pagou, me pagaram, me mandou, me mandaram
+  recebi, recebemos, ganhei, vendi, entrou, caiu, me pagou, me pagaram, me mandou, me mandaram,
+  me transferiu, me transferiram, me enviou, me devolveu
 `;
 
 export const MOVING_VERBS = phrases(`${PAYING}, ${RECEIVING}`);

@@ -22,7 +22,8 @@ export const WHOLE_REMARKS: [Remark, Phrases][] = [
     'thanks',
     phrases(`
       obrigado, muito obrigado, valeu, ok, beleza, show, top, boa, legal, perfeito, ótimo, certo,
-      isso, tá bom, joia, entendi, tchau, até mais, até amanhã, só isso, era só isso, por hoje é só
+      isso, tá bom, joia, entendi, tchau, até mais, até amanhã, só isso, era só isso, por hoje é só,
+      só isso hoje, só isso por hoje, é isso por hoje, tá certo, isso mesmo, valeu demais
     `),
   ],
 ];

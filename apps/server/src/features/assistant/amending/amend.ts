@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@foiquanto/domain/time';
-import type { Amendment } from '@foiquanto/language';
+import { namesRecord, type Amendment } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { CONVERSATION_GAP_MS } from '../conversations.ts';
 import { ageOf, earlierExchanges, findExchange } from '../exchanges.ts';
+import { ask } from '../follow-up/question.ts';
 import type { Reply } from '../message.ts';
 import type { ExchangeRow } from '../tables.ts';
 import { showsCards, type Outcome, type Turn } from '../turn.ts';
@@ -15,9 +16,8 @@ const LOOKBACK = 50;
 
 const NOTHING_TO_CHANGE: Reply = { text: 'Isso não muda o que anotei, então ficou como estava.' };
 
-const UNCLEAR: Reply = {
-  text: 'Não mudei nada. Diga como deve ficar, um registro por vez: "era 45", "foi ontem" ou "muda pra lazer".',
-};
+const WHAT_IS_RIGHT =
+  'Como deve ficar? Diga um registro por vez: "era 45", "foi ontem" ou "muda pra lazer".';
 
 interface Target {
   saved: Saved[];
@@ -27,8 +27,7 @@ interface Target {
 
 /** A bare "ontem" speaks of a record only straight after it, not after a question about totals. */
 function lookbackFor({ subject, canStandAlone }: Amendment): number {
-  const namesNothing = subject.words.length === 0 && subject.amountCents === null;
-  return canStandAlone && namesNothing ? 1 : LOOKBACK;
+  return canStandAlone && !namesRecord(subject) ? 1 : LOOKBACK;
 }
 
 function exchangesInReach(ctx: Context, turn: Turn, amendment: Amendment): ExchangeRow[] {
@@ -38,11 +37,18 @@ function exchangesInReach(ctx: Context, turn: Turn, amendment: Amendment): Excha
   return quoted ? [quoted] : [];
 }
 
+function isAboutRecord({ transactionIds, appointmentId, budget, awaitsDetail }: Reply): boolean {
+  return Boolean(transactionIds ?? appointmentId ?? budget ?? awaitsDetail);
+}
+
 function findTarget(ctx: Context, turn: Turn, amendment: Amendment): Target | null {
+  const correctsLatest = amendment.kind !== 'undo' && !namesRecord(amendment.subject);
   for (const exchange of exchangesInReach(ctx, turn, amendment)) {
     const saved = select(savedBy(ctx, turn.user, exchange.reply), amendment.subject);
     const ageMs = turn.message.quotedId === undefined ? ageOf(exchange, turn) : 0;
     if (saved.length > 0) return { saved, ageMs };
+    // "Era 45" of what was undone, or never saved, must not fall on the record before it.
+    if (correctsLatest && isAboutRecord(exchange.reply)) return null;
   }
   return null;
 }
@@ -61,7 +67,7 @@ function apply(ctx: Context, turn: Turn, saved: Saved[], amendment: Amendment): 
     case 'undo':
       return undo(ctx, turn, saved);
     case 'unclear':
-      return UNCLEAR;
+      return ask(turn, { about: 'change', subject: amendment.subject }, WHAT_IS_RIGHT);
     case 'correction': {
       // Words that change nothing may be a purchase of their own: a second "o café foi 5".
       const mayBeAnother = amendment.canStandAlone && amendment.details.amountCents !== null;

@@ -9,28 +9,55 @@ import { categoryFor, isUnnamed } from '../learning.ts';
 import { placePayment, usableAccounts } from '../recording/placement.ts';
 import { accountIdAt } from '../recording/save.ts';
 
-export function correctedAmount(currentCents: number, { details, sign }: Correction): number {
-  if (details.amountCents === null) return currentCents;
-  return sign === null ? details.amountCents : currentCents + sign * details.amountCents;
+export function correctedAmount(
+  currentCents: number,
+  correction: Correction,
+  installments = 1,
+): number {
+  const { amountCents } = correction.details;
+  if (amountCents === null) return currentCents;
+  switch (correction.amountIs) {
+    case 'total':
+      return amountCents;
+    case 'added':
+      return currentCents + amountCents;
+    case 'taken':
+      return currentCents - amountCents;
+    case 'perInstallment':
+      return amountCents * installments;
+  }
 }
 
-/** The named account replaces the destination if it is of that kind, and otherwise the source. */
-function movedEnd(before: Transaction, accounts: HeldAccount[], ids: string[]): TransactionChanges {
-  const named = accounts.filter(({ id }) => ids.includes(id));
-  const destination = accounts.find(({ id }) => id === before.toAccountId);
-  const alike = named.find(({ type }) => type === destination?.type);
-  if (alike) return { toAccountId: alike.id };
-  return named[0] ? { accountId: named[0].id } : {};
+/** Unless the words tell, an account of the destination's type replaces it, and any other the source. */
+function movedEnd(
+  before: Transaction,
+  accounts: HeldAccount[],
+  details: Details,
+): TransactionChanges {
+  const named = accounts.filter(({ id }) => details.accountIds.includes(id));
+  const namedLike = (id: string | null): HeldAccount | undefined => {
+    const current = accounts.find((account) => account.id === id);
+    return named.find(({ type }) => type === current?.type);
+  };
+  const [first] = named;
+  if (!first) return {};
+
+  const source = namedLike(before.accountId);
+  const destination = namedLike(before.toAccountId);
+  const end = details.end ?? (destination && destination !== source ? 'to' : 'from');
+  if (end === 'to') return { toAccountId: (destination ?? first).id };
+  return { accountId: (source ?? first).id };
 }
 
 function accountChanges(
   ctx: Context,
   user: UserRow,
   before: Transaction,
-  { accountIds, method, installments, type }: Details,
+  details: Details,
 ): TransactionChanges {
+  const { accountIds, method, installments, type } = details;
   const accounts = usableAccounts(ctx, user);
-  if (before.type === 'transfer') return movedEnd(before, accounts, accountIds);
+  if (before.type === 'transfer') return movedEnd(before, accounts, details);
 
   // Only locked accounts were named: passing one on gets the form's own refusal.
   const namesUsable = accounts.some(({ id }) => accountIds.includes(id));
@@ -98,7 +125,7 @@ export function changesFor(
   const purchase = purchaseOf(before);
   const current: Record<string, unknown> = { ...before, ...purchase };
   const corrected: TransactionChanges = {
-    amountCents: correctedAmount(purchase.amountCents, correction),
+    amountCents: correctedAmount(purchase.amountCents, correction, purchase.installments),
     date: correction.details.date ?? purchase.date,
     installments: correction.details.installments ?? purchase.installments,
     ...purposeChanges(ctx, user, before, correction),

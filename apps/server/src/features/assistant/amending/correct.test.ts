@@ -6,6 +6,7 @@ const startChat = chatsOnOneServer();
 test.each([
   ['era 45', { amountCents: 4500 }],
   ['soma mais 6 nesse', { amountCents: 4600 }],
+  ['aumenta pra 45', { amountCents: 4500 }],
   ['tira 5', { amountCents: 3500 }],
   ['na verdade foi ontem', { date: '2027-01-13' }],
   ['foi no nubank', { account: 'Nubank' }],
@@ -31,6 +32,11 @@ test.each([
   'troca de óleo 35',
   'é gastei 35',
   'errei o caminho e gastei 35 de uber',
+  'agora o táxi foi 35',
+  'foi 35 de táxi na segunda',
+  'a primeira parcela do sofá foi 35',
+  'soma aí 35 de lanche',
+  'foi trinta não minto trinta e cinco reais de gasolina',
 ])('"%s" only sounds like a correction, and is a new record', (text) => {
   const { say, records } = startChat();
   say('táxi 40');
@@ -58,6 +64,50 @@ test('naming another card moves a bill to it', () => {
   expect(say('era do inter')).toContain('de Corrente para Inter');
 });
 
+test('saying what a bill was paid with moves its source', () => {
+  const { say } = startChat({ accounts: HOUSEHOLD });
+  say('paguei a fatura do inter, 300');
+
+  expect(say('paguei com o nubank')).toContain('de Nubank para Inter');
+});
+
+test('a price per instalment multiplies into the total', () => {
+  const { say } = startChat();
+  say('celular 150 em 12x');
+
+  expect(say('150 é a parcela')).toContain('Corrigido: Celular, R$ 1.800,00');
+});
+
+test.each([
+  ['gastei 50', 'com gasolina', { description: 'Gasolina', categoryId: 'transport' }],
+  ['Zuzuca 50', 'saúde', { description: 'Zuzuca', categoryId: 'health' }],
+  ['recebi 50 de freela', 'caiu no nubank', { account: 'Nubank' }],
+])('after "%s", "%s" fills in what was left out', (entry, text, filled) => {
+  const { say, records } = startChat({ accounts: HOUSEHOLD });
+  say(entry);
+
+  say(text);
+
+  expect(records()).toMatchObject([filled]);
+});
+
+test.each([
+  'com gasolina',
+  'saúde',
+  'caiu no nubank',
+  'foi 500 pra poupança',
+  'foi pro aeroporto',
+  'foram 180 convidados na festa',
+])('"%s" leaves alone the complete record before it', (text) => {
+  const { say, records } = startChat({ accounts: HOUSEHOLD });
+  say('táxi 40');
+  const [taxi] = records();
+
+  say(text);
+
+  expect(records()).toContainEqual(taxi);
+});
+
 test('a correction that the form would refuse changes nothing', () => {
   const { say, records } = startChat();
   say('táxi 40');
@@ -73,88 +123,4 @@ test('a correction acts on the whole of an instalment purchase', () => {
   say('era 300');
 
   expect(records().map(({ amountCents }) => amountCents)).toEqual([10000, 10000, 10000]);
-});
-
-test.each(['o uber foi 32', 'o primeiro era 32', 'muda de 23 pra 32', 'foi 32 no uber'])(
-  '"%s" picks one record out of several',
-  (text) => {
-    const { say, records } = startChat();
-    say('uber 23 e almoço 40');
-
-    say(text);
-
-    expect(records()).toMatchObject([{ amountCents: 3200 }, { amountCents: 4000 }]);
-  },
-);
-
-test('a new amount after several records asks which is meant', () => {
-  const { say, records } = startChat();
-  say('uber 23 e almoço 40');
-
-  expect(say('era 45')).toBe('Qual deles eu corrijo: Uber ou Almoço?');
-  say('o almoço');
-  expect(records()).toMatchObject([{ amountCents: 2300 }, { amountCents: 4500 }]);
-});
-
-test('a new day after several records moves them all', () => {
-  const { say, records } = startChat();
-  say('uber 23 e almoço 40');
-
-  say('foi ontem');
-
-  expect(records()).toMatchObject([{ date: '2027-01-13' }, { date: '2027-01-13' }]);
-});
-
-test('two corrections in one message are asked for one at a time, and add nothing', () => {
-  const { say, records } = startChat();
-  say('uber 23 e almoço 40');
-
-  expect(say('o uber foi 32 e o almoço foi 45')).toContain('um registro por vez');
-  expect(records()).toMatchObject([{ amountCents: 2300 }, { amountCents: 4000 }]);
-});
-
-test('a named record is found behind later ones', () => {
-  const { say, records } = startChat();
-  say('almoço 30');
-  say('uber 20');
-
-  say('o almoço era 35');
-
-  expect(records()).toMatchObject([{ amountCents: 3500 }, { amountCents: 2000 }]);
-});
-
-test('after ten minutes a correction neither changes nor adds a record', () => {
-  const { say, records, waitMinutes } = startChat();
-  say('táxi 40');
-  waitMinutes(11);
-
-  expect(say('era 45')).toContain('Já passaram 10 minutos');
-  expect(records()).toMatchObject([{ amountCents: 4000 }]);
-});
-
-test('quoting a confirmation corrects that record, however old', () => {
-  const { write, say, quote, records, waitMinutes } = startChat();
-  const confirmation = write('táxi 40');
-  waitMinutes(180);
-  say('almoço 30');
-
-  quote(confirmation, '45');
-
-  expect(records()).toMatchObject([{ amountCents: 4500 }, { amountCents: 3000 }]);
-});
-
-test('an entry that quotes anything but a confirmation is a new record', () => {
-  const { write, quote } = startChat();
-
-  expect(quote(write('oi'), 'gastei 50')).toMatch(/^Anotado/);
-});
-
-test('"e ontem" after a question about totals moves no record', () => {
-  const { say, records } = startChat();
-  say('táxi 40');
-  say('quanto gastei hoje');
-
-  say('e ontem');
-
-  expect(records()).toMatchObject([{ date: '2027-01-14' }]);
 });

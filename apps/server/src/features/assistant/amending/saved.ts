@@ -3,24 +3,26 @@ import type { Appointment } from '@foiquanto/contracts/calendar';
 import type { Transaction } from '@foiquanto/contracts/transactions';
 import type { Day } from '@foiquanto/domain/calendar';
 import { purchaseOf } from '@foiquanto/domain/installments';
-import { sharesWord, type Subject } from '@foiquanto/language';
+import { sharesWord, type RecordTrait, type Subject } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { findBudget } from '../../budgets/status.ts';
 import { findAppointment } from '../../calendar/appointments.ts';
 import { getCategory } from '../../categories/categories.ts';
 import { findTransaction } from '../../transactions/rows.ts';
 import type { UserRow } from '../../users/tables.ts';
+import { isUnnamed, isUnsorted } from '../learning.ts';
 import type { Reply } from '../message.ts';
 
 /** What a user may call it by. */
-interface Traits {
+interface Marks {
   label: string;
   amountCents?: number;
   date?: Day;
+  traits?: Record<RecordTrait, boolean>;
 }
 
 /** Something that was saved by chat and still exists. */
-export type Saved = Traits &
+export type Saved = Marks &
   (
     | { kind: 'transaction'; transaction: Transaction }
     | { kind: 'appointment'; appointment: Appointment }
@@ -33,7 +35,14 @@ function savedTransaction(ctx: Context, user: UserRow, id: string): Saved[] {
   const transaction = findTransaction(ctx, user, id);
   if (!transaction || transaction.deletedAt !== null) return [];
   const { amountCents, date } = purchaseOf(transaction);
-  return [{ kind: 'transaction', transaction, label: transaction.description, amountCents, date }];
+  const traits = {
+    income: transaction.type === 'income',
+    inInstallments: transaction.installment !== null,
+    unsorted: isUnsorted(transaction),
+    unnamed: isUnnamed(transaction),
+  };
+  const label = transaction.description;
+  return [{ kind: 'transaction', transaction, label, amountCents, date, traits }];
 }
 
 export function savedBy(ctx: Context, user: UserRow, confirmed: Confirmed): Saved[] {
@@ -54,10 +63,11 @@ export function savedBy(ctx: Context, user: UserRow, confirmed: Confirmed): Save
   return (confirmed.transactionIds ?? []).flatMap((id) => savedTransaction(ctx, user, id));
 }
 
-function fits({ label, amountCents, date }: Traits, subject: Subject): boolean {
+function fits({ label, amountCents, date, traits }: Marks, subject: Subject): boolean {
   return (
     subject.words.every((word) => sharesWord(word, label)) &&
     (subject.amountCents === null || subject.amountCents === amountCents) &&
+    (subject.trait === undefined || traits?.[subject.trait] === true) &&
     (subject.date === null || date === undefined || subject.date === date)
   );
 }

@@ -1,7 +1,14 @@
-import { sharesWord, type Answer } from '@foiquanto/language';
+import {
+  namesRecord,
+  sharesWord,
+  type Amendment,
+  type Answer,
+  type Subject,
+} from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
+import { amend } from '../amending/amend.ts';
 import { correctTransactions } from '../amending/correct.ts';
-import { savedBy, select } from '../amending/saved.ts';
+import { savedBy, select, type Saved } from '../amending/saved.ts';
 import { findExchange } from '../exchanges.ts';
 import type { Reply } from '../message.ts';
 import { confirmSaved } from '../recording/confirmation.ts';
@@ -10,26 +17,31 @@ import { scheduleAppointment } from '../requests/appointments.ts';
 import type { Outcome, Turn } from '../turn.ts';
 import { nameEntry } from '../wording.ts';
 import { completeEntry } from './complete.ts';
-import type { OpenQuestion, Question } from './question.ts';
+import { isAboutCorrection, type OpenQuestion, type Question } from './question.ts';
 
 /** The reply to an answer that does not help. There is never a second question. */
-export function giveUp({ about }: Question): Reply {
-  if (about === 'record') {
+export function giveUp(question: Question): Reply {
+  if (isAboutCorrection(question)) {
     return { text: 'Tudo bem, não mudei nada. Para corrigir, mande algo como "o uber foi 32".' };
   }
-  if (about === 'appointment') {
+  if (question.about === 'appointment') {
     return { text: 'Tudo bem, não marquei nada. Mande algo como "dentista sexta às 15h".' };
   }
   return { text: 'Tudo bem, não anotei nada. Quando souber, mande algo como "mercado 85".' };
 }
 
-/** Says what a new message left behind. */
-export function noteAbandoned(question: Question): string {
+/** Says what a new message left behind, given what it saved. */
+export function noteAbandoned(question: Question, saved: Saved[]): string {
+  if (question.about === 'change') return '';
   if (question.about === 'record') return 'Não fiz a correção de antes.';
-  if (question.about === 'appointment') return `Não marquei ${question.title}.`;
+
+  const wasSaved = (name: string): boolean => saved.some(({ label }) => label.endsWith(name));
+  if (question.about === 'appointment') {
+    return wasSaved(question.title) ? '' : `Não marquei ${question.title}.`;
+  }
   const { entry } = question.reported;
-  const saidNothing = entry.description === '' && entry.amountCents === null;
-  return saidNothing ? '' : `Ficou sem anotar: ${nameEntry(entry)}.`;
+  const isLost = entry.description ? !wasSaved(entry.description) : entry.amountCents !== null;
+  return isLost ? `Ficou sem anotar: ${nameEntry(entry)}.` : '';
 }
 
 /** Whether asking the next question would be asking about the same entry again. */
@@ -40,25 +52,38 @@ export function wouldLoop(open: Question, next: Question): boolean {
   return amountCents === null && sharesWord(description, open.reported.entry.description);
 }
 
-/** "Desfazer" right after a question drops the question, not a record from before it. */
-function takesItBack(ctx: Context, turn: Turn, question: OpenQuestion): boolean {
+/** "Desfazer" or "foi ontem" right after a question is about it, not about a record from before. */
+function amendsQuestion(ctx: Context, turn: Turn, question: OpenQuestion): Amendment | null {
+  const asking = findExchange(ctx, turn.user, question.messageId)?.reply;
+  if (question.about === 'change' || asking?.transactionIds) return null;
   const amendment = ctx.reader.readAmendment(turn.text, turn.sender, false);
-  if (amendment?.kind !== 'undo' || amendment.subject.words.length > 0) return false;
-  return !findExchange(ctx, turn.user, question.messageId)?.reply.transactionIds;
+  return amendment?.subject.words.length === 0 && !amendment.subject.trait ? amendment : null;
 }
 
-function applyAnswer(ctx: Context, turn: Turn, question: Question, answer: Answer): Outcome | null {
-  if (question.about === 'appointment') {
-    const { comingDate: date, time, topic, amountCents } = answer.details;
-    if ((date === null && time === null) || topic !== null || amountCents !== null) return null;
-    return scheduleAppointment(ctx, turn, {
-      kind: 'appointment',
-      title: question.title,
-      date,
-      time,
-    });
-  }
+/** After "o uber tá errado" a bare "32" is a correction, as it would be in a quote. */
+function takeChange(ctx: Context, turn: Turn, subject: Subject): Outcome | null {
+  const amendment = ctx.reader.readAmendment(turn.text, turn.sender, true);
+  if (!amendment || amendment.kind === 'unclear' || namesRecord(amendment.subject)) return null;
+  // "Paguei a luz" moves on to another entry, where "era luz" would rename this one.
+  const hasTopic = amendment.kind === 'correction' && amendment.details.topic !== null;
+  if (hasTopic && !ctx.reader.readAmendment(turn.text, turn.sender, false)) return null;
+  return amend(ctx, turn, { ...amendment, subject, canStandAlone: false });
+}
 
+/** Title and answer are read as the one request that they would have made. */
+function takeWhen(ctx: Context, turn: Turn, title: string): Outcome | null {
+  const request = ctx.reader.readRequest(`lembrete ${title} ${turn.text}`, turn.sender);
+  if (request?.kind !== 'appointment' || request.title !== title) return null;
+  const outcome = scheduleAppointment(ctx, turn, request);
+  return outcome.question ? null : outcome;
+}
+
+function applyAnswer(ctx: Context, turn: Turn, question: Question): Outcome | null {
+  if (question.about === 'change') return takeChange(ctx, turn, question.subject);
+  if (question.about === 'appointment') return takeWhen(ctx, turn, question.title);
+
+  const answer = ctx.reader.readAnswer(turn.text, turn.sender);
+  if (!answer) return null;
   if (question.about === 'record') {
     const [chosen, ...others] = select(savedBy(ctx, turn.user, question), answer.subject);
     if (chosen?.kind !== 'transaction' || others.length > 0) return null;
@@ -75,7 +100,7 @@ export function takeAnswer(ctx: Context, turn: Turn, question: OpenQuestion): Ou
   const { quotedId = question.messageId } = turn.message;
   if (quotedId !== question.messageId) return null;
 
-  if (takesItBack(ctx, turn, question)) return giveUp(question);
-  const answer = ctx.reader.readAnswer(turn.text, turn.sender);
-  return answer && applyAnswer(ctx, turn, question, answer);
+  const amendment = amendsQuestion(ctx, turn, question);
+  if (amendment?.kind === 'undo') return giveUp(question);
+  return applyAnswer(ctx, turn, question) ?? (amendment && giveUp(question));
 }

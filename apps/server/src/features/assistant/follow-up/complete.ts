@@ -1,7 +1,8 @@
 import { fold } from '@foiquanto/domain/text';
-import { sharesWord, type Answer, type Details, type Entry } from '@foiquanto/language';
+import type { Answer, Details, Entry } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import type { Turn } from '../turn.ts';
+import { changesSubject } from './changes-subject.ts';
 import type { Gap } from './question.ts';
 
 type GapAbout<About> = Extract<Gap, { about: About }>;
@@ -49,43 +50,55 @@ function withChosenAccount(turn: Turn, gap: GapAbout<'account'>, answer: Answer)
     : { ...entry, transfer: { ...entry.transfer, toAccountIds: [chosen.id] } };
 }
 
-function chosenAmount({ optionsCents }: GapAbout<'amount'>, answer: Answer): number | null {
-  const { agrees, subject, details } = answer;
+function chosenAmount(
+  { optionsCents, reported }: GapAbout<'amount'>,
+  answer: Answer,
+): number | null {
+  const { agrees, subject, details, mayBeTwoAmounts } = answer;
+  if (mayBeTwoAmounts && reported.entry.description.includes(' e ')) return null;
   if (details.amountCents !== null) return details.amountCents;
   if (subject.position !== null) return optionsCents.at(subject.position) ?? null;
   const [only = null] = optionsCents;
   return agrees && optionsCents.length === 1 ? only : null;
 }
 
-/** "Uber 20" or "recebi 200" is no answer about the electricity bill. */
-function changesSubject({ about, reported }: Gap, { details, transferKind }: Answer): boolean {
-  const { description, type, doubt, amountCents, transfer } = reported.entry;
-  const isDirectionOpen = doubt?.about === 'direction' || type === 'transfer';
-  const otherTopic = details.topic !== null && !sharesWord(details.topic, description);
-  const otherDirection = details.type !== null && details.type !== type && !isDirectionOpen;
-  const otherAmount = about !== 'amount' && (details.amountCents ?? amountCents) !== amountCents;
-  const otherTransfer = transferKind !== null && transferKind !== transfer?.kind;
-  return otherTopic || otherDirection || otherAmount || otherTransfer;
+/** "Mercado" after a bare "50" says what the money was for, and so which way it went. */
+function withPurpose({ about, reported }: Gap, { entries }: Answer): Entry | null {
+  const [named] = entries;
+  if (about !== 'direction' || reported.entry.description !== '') return null;
+  if (!named?.description || named.amountCents !== null || named.doubt) return null;
+  const { type, description, categoryKey, ownCategoryId, transfer } = named;
+  return {
+    ...reported.entry,
+    type,
+    description,
+    categoryKey,
+    ownCategoryId,
+    transfer,
+    doubt: null,
+  };
 }
 
 /** The entry as the answer completes it, or null when the message does not answer the question. */
 export function completeEntry(ctx: Context, turn: Turn, gap: Gap, answer: Answer): Entry | null {
-  const { details, agrees } = answer;
+  const { details, agrees, direction, isUnpaid } = answer;
+  if (isUnpaid) return null;
   if (gap.about === 'account') return withChosenAccount(turn, gap, answer);
+  const named = withPurpose(gap, answer);
+  if (named) return withDetails(ctx, named, details);
   if (changesSubject(gap, answer)) return null;
 
-  const entry = withDetails(ctx, gap.reported.entry, details);
+  const entry = withDetails(ctx, gap.reported.entry, { ...details, type: direction });
   switch (gap.about) {
     case 'amount': {
       const amountCents = chosenAmount(gap, answer);
       return amountCents === null ? null : { ...entry, amountCents };
     }
     case 'direction':
-      return details.type === null ? null : entry;
+      return direction === null ? null : entry;
     case 'date':
       return details.date === null ? null : entry;
     case 'whetherPaid':
-      return agrees || details.type !== null ? entry : null;
     case 'newAccount':
       return agrees ? entry : null;
   }

@@ -11,6 +11,8 @@ test.each([
   ['acho que foi uns cento e vinte', 12000],
   ['a conta veio R$ 99,90', 9990],
   ['2026', 202600],
+  ['120 como sempre', 12000],
+  ['uns 120?', 12000],
 ])('a missing amount is asked for, and "%s" completes the record', (answer, amountCents) => {
   const { say, records } = startChat();
 
@@ -79,6 +81,8 @@ test.each([
   '100 ou 200',
   'vou pagar 150',
   'quero um tênis de 300',
+  'quero juntar 3000 até julho',
+  'tentei pagar os 230 da luz mas o pix deu erro',
 ])('"%s" does not help, so nothing is saved and nothing is asked again', (answer) => {
   const { say, records } = startChat();
   say('paguei a luz');
@@ -91,6 +95,7 @@ test.each([
 
 test.each([
   ['uber 20', 'expense'],
+  ['Pague Menos 20', 'expense'],
   ['recebi 20', 'income'],
   ['guardei 20', 'transfer'],
 ])('the complete message "%s" abandons the question, and the reply says so', (text, type) => {
@@ -108,6 +113,41 @@ test('"desfazer" after a question drops the question and no earlier record', () 
 
   expect(say('desfazer')).toContain('não anotei nada');
   expect(records()).toHaveLength(1);
+});
+
+test.each(['era 90', 'foi ontem'])('"%s" after a question changes no earlier record', (text) => {
+  const { say, records } = startChat();
+  say('uber 20');
+  const before = records();
+  say('pix 80 Ana');
+
+  expect(say(text)).toContain('não anotei nada');
+  expect(records()).toEqual(before);
+});
+
+test('an entry that a longer message includes is not called unsaved', () => {
+  const { say } = startChat();
+  say('paguei a luz');
+
+  expect(say('150 de luz e 80 de água')).toMatch(/^Anotei 2 registros/);
+});
+
+test('the prices of two things are not taken for reais and centavos', () => {
+  const { say, records } = startChat();
+  say('paguei a luz e a água');
+
+  say('150 e 80');
+
+  expect(records()).toEqual([]);
+});
+
+test('a purpose completes a bare amount', () => {
+  const { say, records } = startChat();
+  say('50');
+
+  say('mercado');
+
+  expect(records()).toMatchObject([{ amountCents: 5000, categoryId: 'groceries' }]);
 });
 
 test('a question expires with its conversation', () => {

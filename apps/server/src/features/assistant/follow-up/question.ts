@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Correction, Doubt, Named } from '@foiquanto/language';
+import type { Correction, Doubt, Named, Subject } from '@foiquanto/language';
 import { answerButton } from '../buttons.ts';
 import type { Reported } from '../recording/save.ts';
 import type { Outcome, Turn } from '../turn.ts';
@@ -14,6 +14,7 @@ export type Gap = { reported: Reported } & (
 export type Question =
   | Gap
   | { about: 'record'; correction: Correction; transactionIds: string[] }
+  | { about: 'change'; subject: Subject }
   | { about: 'appointment'; title: string };
 
 export type OpenQuestion = Question & {
@@ -26,12 +27,17 @@ export type OpenQuestion = Question & {
 const MAX_CHOICES = 3;
 const NEVER_MIND = 'Deixa pra lá';
 
+export function isAboutCorrection({ about }: Question): boolean {
+  return about === 'record' || about === 'change';
+}
+
 export function ask(turn: Turn, question: Question, text: string, choices: string[] = []): Outcome {
   const id = randomUUID();
   const quickReplies = [...[...new Set(choices)].slice(0, MAX_CHOICES), NEVER_MIND];
   return {
     text,
     buttons: quickReplies.map((title, choice) => answerButton(id, choice, title)),
+    awaitsDetail: !isAboutCorrection(question),
     question: { ...question, id, messageId: turn.message.id, quickReplies },
   };
 }

@@ -1,9 +1,9 @@
 import type { Transaction } from '@foiquanto/contracts/transactions';
-import { FALLBACK_CATEGORY } from '@foiquanto/domain/categories';
 import { capitalize } from '@foiquanto/domain/text';
 import type { Context } from '../../../context.ts';
 import type { Recorded } from '../../transactions/record.ts';
 import { categoryButton, undoButton } from '../buttons.ts';
+import { isUnsorted } from '../learning.ts';
 import type { Button, Reply } from '../message.ts';
 import { showsCards, type Turn } from '../turn.ts';
 import { bullets, paragraphs, sentences } from '../wording.ts';
@@ -22,10 +22,11 @@ const LIKELY_CATEGORIES = {
 } as const;
 
 const HOW_TO_UNDO = 'Se errei, responda "desfazer".';
-const HOW_TO_SORT = 'Toque em uma categoria ou responda algo como "muda pra lazer".';
+const HOW_TO_SORT = 'Toque em uma categoria ou responda com o nome de outra.';
 
-function categoryButtons({ id, type, categoryId }: Transaction): Button[] {
-  if (type === 'transfer' || categoryId !== FALLBACK_CATEGORY[type]) return [];
+function categoryButtons(transaction: Transaction): Button[] {
+  const { id, type } = transaction;
+  if (type === 'transfer' || !isUnsorted(transaction)) return [];
   return LIKELY_CATEGORIES[type].map((key) => categoryButton(id, key));
 }
 

@@ -1,8 +1,10 @@
+import { describeLock } from '@foiquanto/domain/accounts';
 import { LIMITS } from '@foiquanto/domain/limits';
 import type { TransactionSource } from '@foiquanto/domain/transactions';
 import type { Entry } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { Refusal } from '../../../refusal.ts';
+import { listAccounts } from '../../accounts/accounts.ts';
 import type { Recorded } from '../../transactions/record.ts';
 import { askAbout, gapIn } from '../follow-up/ask.ts';
 import { withDetails } from '../follow-up/complete.ts';
@@ -24,6 +26,15 @@ function noteSkipped(skipped: Gap[]): string {
   return `Fiquei em dúvida e não anotei ${names}. Mande de novo, um por vez.`;
 }
 
+/** Why a record did not go to the account that was named. */
+function noteLocked(ctx: Context, { user }: Turn, all: Reported[]): string {
+  const ids = all.flatMap(({ entry }) => entry.accountIds);
+  if (ids.length === 0) return '';
+  const named = listAccounts(ctx, user).filter(({ id }) => ids.includes(id));
+  const [first] = named;
+  return first && named.every(({ locked }) => locked) ? describeLock(first) : '';
+}
+
 /** Saves what is clear, and asks about the first entry that is not. */
 function record(ctx: Context, turn: Turn, all: Reported[]): Outcome {
   const saved: Recorded[] = [];
@@ -35,10 +46,10 @@ function record(ctx: Context, turn: Turn, all: Reported[]): Outcome {
   }
 
   const [gap, ...skipped] = gaps;
-  if (!gap) return confirmSaved(ctx, turn, saved);
   const confirmation = saved.length > 0 ? confirmSaved(ctx, turn, saved) : { text: '' };
-  const asked = askAbout(turn, gap);
-  const text = paragraphs(confirmation.text, noteSkipped(skipped), asked.text);
+  const asked = gap ? askAbout(turn, gap) : { text: '' };
+  const notes = [noteLocked(ctx, turn, all), noteSkipped(skipped)];
+  const text = paragraphs(confirmation.text, ...notes, asked.text);
   return { ...confirmation, ...asked, text };
 }
 
@@ -53,9 +64,10 @@ export function recordEntries(ctx: Context, turn: Turn, entries: Entry[]): Outco
 
 /** A photo's caption outranks what was read from it: "ontem, no crédito". */
 function withCaption(ctx: Context, turn: Turn, entry: Entry): Entry {
-  const details = ctx.reader.readAnswer(turn.text, turn.sender)?.details;
+  const answer = ctx.reader.readAnswer(turn.text, turn.sender);
+  if (!answer || answer.isUnpaid) return entry;
   // A number in a caption may be anything, so it never stands for the total.
-  return details ? withDetails(ctx, entry, { ...details, amountCents: null }) : entry;
+  return withDetails(ctx, entry, { ...answer.details, amountCents: null });
 }
 
 export function recordReceipt(ctx: Context, turn: Turn, receipt: ReceiptContent): Outcome {

@@ -49,6 +49,11 @@ function startOf(
   return instantAt({ day: addDays(today, 1), ...time }, user.timezone);
 }
 
+function requireAhead({ message }: Turn, start: Date): string {
+  if (start < message.sentAt) throw new Refusal('invalid', 'Esse horário já passou.');
+  return start.toISOString();
+}
+
 export function scheduleAppointment(
   ctx: Context,
   turn: Turn,
@@ -58,9 +63,7 @@ export function scheduleAppointment(
   if (date === null && time === null && !inMinutes) {
     return ask(turn, { about: 'appointment', title }, `${title}: para quando?`, ['Hoje', 'Amanhã']);
   }
-  const start = startOf(turn, request);
-  if (start < turn.message.sentAt) throw new Refusal('invalid', 'Esse horário já passou.');
-  const startsAt = start.toISOString();
+  const startsAt = requireAhead(turn, startOf(turn, request));
   const appointment = createAppointment(ctx, turn.user, { title, startsAt }, turn.message.channel);
   const reply = confirm(ctx, turn, 'Marcado', appointment);
   return repeats ? { ...reply, text: sentences(reply.text, ONLY_ONCE) } : reply;
@@ -78,7 +81,7 @@ export function moveAppointment(
   const { timezone } = turn.user;
   const before = wallTimeAt(new Date(appointment.startsAt), timezone);
   const start = instantAt({ ...before, ...time, day: comingDate ?? before.day }, timezone);
-  const changes = { title: description ?? appointment.title, startsAt: start.toISOString() };
+  const changes = { title: description ?? appointment.title, startsAt: requireAhead(turn, start) };
   return confirm(
     ctx,
     turn,

@@ -1,4 +1,5 @@
 import type { Transaction } from '@foiquanto/contracts/transactions';
+import { isCard } from '@foiquanto/domain/accounts';
 import { upToToday, type Day } from '@foiquanto/domain/calendar';
 import { dayLabel } from '@foiquanto/domain/day-labels';
 import { rowTitle } from '@foiquanto/domain/installments';
@@ -25,12 +26,15 @@ const HEADINGS = {
 export function answerBalance(ctx: Context, { user }: Turn, scope: Scope): Reply {
   const { accounts, label } = coverageOf(ctx, user, scope);
   const balances = accounts.map((account) => withBalance(ctx, user, account));
-  const total = formatMoney(sumCents(balances.map(({ balanceCents }) => balanceCents)));
+  const totalCents = sumCents(balances.map(({ balanceCents }) => balanceCents));
   const lines = balances.map(({ name, type, balanceCents }) =>
     sentences(`${name}:`, formatMoney(balanceCents), type === 'card' ? '(cartão)' : ''),
   );
-  const heading = sentences('Seu saldo', label, `é ${total}.`);
-  return { text: bullets(heading, lines.length > 1 ? lines : []) };
+  const isDebt = totalCents < 0 && accounts.every(isCard);
+  const heading = isDebt
+    ? sentences(`Você deve ${formatMoney(-totalCents)}`, label)
+    : sentences('Seu saldo', label, `é ${formatMoney(totalCents)}`);
+  return { text: bullets(`${heading}.`, lines.length > 1 ? lines : []) };
 }
 
 function describe(transaction: Transaction, today: Day): string {

@@ -31,6 +31,7 @@ test.each([
     'Você gastou R$ 20,00 com "uber" em janeiro. Em Transporte, ao todo, foram R$ 120,00.',
   ],
   ['quanto tenho na poupança?', 'Seu saldo na conta Poupança é R$ 500,00.'],
+  ['últimas 2 compras', 'Seus últimos gastos:\n• Uber, R$ 20,00, hoje\n• Mercado, R$ 85,00, ontem'],
   ['últimos 2 gastos', 'Seus últimos gastos:\n• Uber, R$ 20,00, hoje\n• Mercado, R$ 85,00, ontem'],
   [
     'resumo do mês',
@@ -42,10 +43,27 @@ test.each([
   expect(say(question)).toBe(answer);
 });
 
+test('a short question asks the one before it again, with one part changed', () => {
+  const { say } = startChatWithHistory();
+  say('quanto gastei hoje?');
+
+  expect(say('e ontem')).toBe('Você gastou R$ 85,00 ontem.');
+  expect(say('e com transporte?')).toBe('Não há gastos com Transporte ontem.');
+  expect(say('e no mês?')).toBe('Você gastou R$ 120,00 com Transporte em janeiro.');
+  expect(say('e paguei a luz')).toBe('Luz: foi quanto?');
+});
+
 test('"saldo" gives the total and each account', () => {
   const { say } = startChatWithHistory();
 
   expect(say('saldo')).toMatch(/^Seu saldo é −R\$ 20,00\.\n• Corrente: −R\$ 520,00\n/);
+});
+
+test("a card's balance is told as what is owed", () => {
+  const { say } = startChat({ accounts: HOUSEHOLD });
+  say('gasolina 100 no inter');
+
+  expect(say('quanto devo no inter?')).toBe('Você deve R$ 100,00 no cartão Inter.');
 });
 
 test('an instalment counts once its day comes', () => {
