@@ -7,50 +7,47 @@ import { NOUN_OF_VERB } from '../vocabulary/nouns-of-verbs.ts';
 
 const MOST_LABELS = 4;
 
-function isShouted(text: string): boolean {
-  return text.length > 3 && text === text.toUpperCase();
-}
+type Side = 'previous' | 'next';
 
 /** The vocabulary's spelling where only accents, capitals or a typo differ: "farmacia", "IFOOD". */
-function spell(piece: Piece): string {
-  const { term, key, text } = piece;
+function spell({ term, key, text, misspelt }: Piece): string {
+  const plain = (words: string): string => fold(words).replace(/[ -]+/g, ' ');
   if (term && fold(text) === 'das') return 'DAS';
-  if (
-    term &&
-    (piece.misspelt || fold(term.spelling).replaceAll('-', ' ') === key.replaceAll(' - ', ' '))
-  )
-    return term.spelling;
-  if (!isLabel(piece)) return fold(text) === 'para' ? 'para' : key;
-  if (!isShouted(text)) return text;
+  if (term && (misspelt || plain(term.spelling) === plain(key))) return term.spelling;
+  if (SMALL_WORDS.has(key) && fold(text) !== 'para') return key;
+  const isShouted = text.length > 3 && text === text.toUpperCase();
+  if (!isShouted) return text;
   return term ? text.toLowerCase() : capitalize(text.toLowerCase());
 }
 
-function isInfinitive({ term, text }: Piece): boolean {
-  return !term && /^\p{Ll}+[aei]r$/u.test(text);
+function joinsList(piece: Piece): boolean {
+  return is(piece, 'e', ',');
 }
 
-/** The label next to this one, with the small words between them, if they form one name. */
-function stepFrom(label: Piece, side: 'previous' | 'next', within: Set<Piece>): Piece[] {
+/** A name runs on through any preposition, but back only through "de" and "no". */
+function links(piece: Piece, side: Side): boolean {
+  if (joinsList(piece)) return true;
+  return side === 'next'
+    ? isIn(piece, SMALL_WORDS) && !is(piece, 'por')
+    : isIn(piece, OF_WORDS) || is(piece, 'no', 'na');
+}
+
+/** "Salão fazer escova" ends at the verb, and "fornecedor pela conta PJ" at the account. */
+function endsName({ term, text, key }: Piece, side: Side): boolean {
+  return (!term && /^\p{Ll}+[aei]r$/u.test(text)) || (key === 'conta' && side === 'next');
+}
+
+/** The label beside this one, with the small words between them, if they form one name. */
+function stepFrom(label: Piece, side: Side, within: Set<Piece>): Piece[] {
   const step: Piece[] = [];
-  for (
-    let piece = label[side];
-    piece && within.has(piece) && step.length < 3;
-    piece = piece[side]
-  ) {
-    step.push(piece);
-    const isList = step.some(({ key }) => key === 'e' || key === ',');
-    if (isInfinitive(piece) || (is(piece, 'conta') && side === 'next')) break;
-    if (isLabel(piece)) return !isList || (piece.term && label.term) ? step : [];
-    const links =
-      side === 'next'
-        ? isIn(piece, SMALL_WORDS) && piece.key !== 'por'
-        : OF_WORDS.has(piece.key) || is(piece, 'no', 'na');
-    if (!links && piece.key !== 'e' && piece.key !== ',') break;
-  }
-  return [];
+  let piece = label[side];
+  for (; piece && links(piece, side) && step.length < 2; piece = piece[side]) step.push(piece);
+  if (!piece || !within.has(piece) || !isLabel(piece) || endsName(piece, side)) return [];
+  // Only known things make a list: "shampoo e sabonete".
+  return step.some(joinsList) && !(piece.term && label.term) ? [] : [...step, piece];
 }
 
-function nameAround(anchor: Piece, story: Story): Piece[] {
+function nameAround(anchor: Piece, story: Story): string {
   const within = new Set(story.pieces);
   const name = [anchor];
   for (let labels = 1; labels < MOST_LABELS; labels += 1) {
@@ -58,31 +55,26 @@ function nameAround(anchor: Piece, story: Story): Piece[] {
     if (before.length > 0) name.unshift(...before.toReversed());
     else name.push(...stepFrom(name.at(-1) ?? anchor, 'next', within));
   }
-  return name;
+  const words = name
+    .filter((piece) => !(isIn(piece, ARTICLES) && is(piece.previous, 'e', ',')))
+    .map(spell);
+  return words.join(' ').replaceAll(' ,', ',').replaceAll('°', 'º').replace(/\s+/g, ' ');
 }
 
 /** What a person would have typed in a form: "Ração do gato", not the sentence. */
 export function describe(story: Story, subject: Piece | undefined): string {
+  const { main, governor, clauses, pieces } = story;
   const noun = NOUN_OF_VERB.get(subject?.key ?? '');
   if (noun) return noun;
 
-  const anchor = isLabel(subject)
-    ? subject
-    : [...story.main.pieces, ...story.governor.pieces].find(
-        (piece) => isLabel(piece) && story.pieces.includes(piece),
-      );
+  const near = clauses.includes(governor) ? [...main.pieces, ...governor.pieces] : main.pieces;
+  const anchor = isLabel(subject) ? subject : near.find(isLabel);
   if (!anchor)
-    return story.pieces.some((piece) => is(piece, 'pix'))
+    return pieces.some((piece) => is(piece, 'pix'))
       ? 'Pix'
-      : (NOUN_OF_VERB.get(story.governor.verb?.key ?? '') ?? '');
+      : (NOUN_OF_VERB.get(governor.verb?.key ?? '') ?? '');
 
-  const name = nameAround(anchor, story)
-    .filter((piece) => !(is(piece.previous, 'e', ',') && isIn(piece, ARTICLES)))
-    .map(spell)
-    .join(' ')
-    .replaceAll(' ,', ',')
-    .replaceAll('°', 'º')
-    .replace(/\s+/g, ' ');
+  const name = nameAround(anchor, story).slice(0, LIMITS.descriptionCharacters);
   // "iFood" and "iPhone" keep their own capitals.
-  return (/^.\p{Lu}/u.test(name) ? name : capitalize(name)).slice(0, LIMITS.descriptionCharacters);
+  return /^.\p{Lu}/u.test(name) ? name : capitalize(name);
 }

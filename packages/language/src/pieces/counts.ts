@@ -10,11 +10,12 @@ const LARGEST_USUAL_COUNT = 12;
 const A_FEW = 4;
 const LARGEST_PARTY = 9;
 
-/** "Pizzas" is a plural; "ônibus" and "Americanas" only end like one. */
+/** "Pizzas" is a plural; "ônibus" and "Carlos" only end like one. */
 function isPluralNoun(piece: Piece | undefined): boolean {
   if (!piece || !isLabel(piece)) return false;
   const [word = ''] = piece.key.split(' ');
-  if (!word.endsWith('s')) return false;
+  const isName = !piece.term && /^\p{Lu}\p{Ll}/u.test(piece.text);
+  if (!word.endsWith('s') || isName) return false;
   return !isDecisive(piece.term) || !fold(piece.term?.spelling ?? '').startsWith(word);
 }
 

@@ -28,6 +28,7 @@ function either([one = '', other = '']: string[]): Span | null {
 }
 
 export const AMOUNT_RULES: Rule[] = [
+  // 40 ou 50, entre 40 e 50
   rule(`${CURRENCY}?(${NUMBER}) ou ${CURRENCY}?(${NUMBER})(?: ${MONEY_WORD})?`, either),
   rule(`entre ${CURRENCY}?(${NUMBER}) e ${CURRENCY}?(${NUMBER})(?: ${MONEY_WORD})?`, either),
 
@@ -42,6 +43,7 @@ export const AMOUNT_RULES: Rule[] = [
     either([digits.join(''), digits[1] ?? '']),
   ),
 
+  // 13 reais e 45 centavos, 42 vírgula 90, 35 e 90, 2 e meio
   rule(
     String.raw`${CURRENCY}?([\d.]+)(?: ${MONEY_WORD})?(?: e| com| ,)? ${CENTAVOS} centavos?`,
     marked,
@@ -55,7 +57,8 @@ export const AMOUNT_RULES: Rule[] = [
     marked,
   ),
   rule(String.raw`(\d+) (?:${MONEY_WORD} )?e meio`, ([reais = '']) => marked([reais, '50'])),
-  rule(String.raw`(\d) , (\d\d) ${MONEY_WORD}`, (digits) =>
+  // "Vendi mais duas, 40" or "bala 2, 40"
+  rule(String.raw`(\d) , (\d\d)(?: ${MONEY_WORD}|(?= $))`, (digits) =>
     either([digits.join(','), digits[1] ?? '']),
   ),
   // A space that slipped in beside the comma: "118, 50".
@@ -74,6 +77,7 @@ export const AMOUNT_RULES: Rule[] = [
       amount && { amount: { cents: amount.cents * 1000, marked: true, otherCents: amount.cents } }
     );
   }),
+  // R$ 50, 50 reais, and last a number alone
   rule(`${CURRENCY}(?:- )?(${NUMBER})(?: ${MONEY_WORD})?`, marked),
   rule(String.raw`(${NUMBER}) (?:(?:de )?reais|${MONEY_WORD}|r|\$(?! \d))`, marked),
   rule(`(${NUMBER})`, ([figure = '']) => {

@@ -84,6 +84,7 @@ function numeric([day, month, year]: string[], setting: Setting): Span | null {
 
 /** Longer forms come first, since the first rule to match a word keeps it. */
 export const DATE_RULES: Rule[] = [
+  // 2027-01-05, 05.01.27, 5/1, dia 5 do 1, 5 de janeiro
   rule(String.raw`(20\d\d)-(\d\d)-(\d\d)`, (groups, setting) =>
     numeric(groups.toReversed(), setting),
   ),
@@ -96,6 +97,7 @@ export const DATE_RULES: Rule[] = [
     ([day, month = '', year], setting) =>
       dated(dayNumber(day), Number(MONTHS.get(month)), year, setting),
   ),
+  // dia 5, with or without its month
   rule(`dia ${DAY} do mes passado|mes passado(?: ,)?(?: no)? dia ${DAY}`, (days, { today }) => ({
     date: inMonth(dayNumber(days.join('')), today, -1),
   })),
@@ -109,6 +111,7 @@ export const DATE_RULES: Rule[] = [
     date: nearestDay(dayNumber(day), setting),
   })),
 
+  // Weekdays, with or without their week
   rule(
     `${WEEKDAY} da semana passada|semana passada(?: ,)?(?: n[ao])? ${WEEKDAY}`,
     (names, { today }) => weekdayInWeek(names.join(''), today, -1),
@@ -133,10 +136,12 @@ export const DATE_RULES: Rule[] = [
     date: latestWeekday(name, tense === 'past' ? today : addDays(today, 7)),
   })),
 
+  // 2ª feira
   rule('([2-6]) (?:° |a )(?:- )?feira', ([ordinal], { today }) => ({
     date: latestWeekday(fold(WEEKDAY_NAMES[Number(ordinal) - 1] ?? ''), today),
   })),
 
+  // 3 dias atrás, há 3 dias, daqui a 3 dias, ontem, no Natal
   rule(`(?:(?:ha|a|faz) )?${STRETCH} atras`, (stretch, { today }) => shifted(stretch, today, -1)),
   rule(
     `(?:hoje )?(?:ha|a|faz|fazem|tem) ${STRETCH}(?! (?:de|sem) )(?: que)?`,

@@ -36,7 +36,7 @@ export const MOVEMENT_CUES = {
     morreram, voou, voaram, sumiu, evaporou, rodou, vazou, dancou, renovou, levou, levaram, comeu,
     passou, passaram, usei, corri, abri, resolvemos, escolhi, atendi, cedi, desentupi, repus, refiz,
     conclui, cumpri, subi, desci, vivi, dormi, sofri, botamos, colocamos, passamos, chamamos,
-    alugamos, trocamos, mandamos, reservamos, usamos, fez, esqueci,
+    alugamos, trocamos, mandamos, reservamos, usamos, fez, esqueci, tira,
   `,
   /** What something came to. */
   cost: `

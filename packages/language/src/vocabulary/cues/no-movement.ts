@@ -90,7 +90,7 @@ export const NO_MOVEMENT_CUES = {
     cancela, cancelar, desfaz, desfazer, simula, simular, simule, simulacao, cenario, previsao,
     relatorio, extrato, resumo, exporta, exportar, planilha, grafico, mostra, mostre, mostrar,
     me diz, me diga, me fala, me manda, me mande, me passa, me ajuda, calcula, confere, lista,
-    guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai, cria pra, tira,
+    guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai, cria pra,
   `,
   asking: `
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,

@@ -35,9 +35,11 @@ export const STRUCTURE_CUES = {
   `,
   /** Asks for the message to be recorded. */
   note: `
-    anota, anote, anotar, anota ai, registra, registre, registrar, lanca, lancar, adiciona, adicionar, marca ai, bota ai, poe ai, coloca ai,
-    salva, inclui, esqueci de anotar, esqueci de lancar, esqueci de registrar, esqueci de falar, esqueci de avisar, esqueci de mandar,
-    esqueci de te falar, esqueci de contar, esqueci de dizer, informo, informar, comunico, avisar, contar
+    anota, anote, anotar, anota ai, registra, registre, registrar, lanca, lancar, adiciona,
+    adicionar, marca ai, bota ai, poe ai, coloca ai, salva, inclui, esqueci de anotar,
+    esqueci de lancar, esqueci de registrar, esqueci de falar, esqueci de avisar, esqueci de mandar,
+    esqueci de te falar, esqueci de contar, esqueci de dizer, informo, informar, comunico, avisar,
+    contar, poe, bota, coloca, tem mais,
   `,
   /** A question that expects no answer. */
   rhetorical: `
