@@ -2,7 +2,8 @@ import type { Camera, ViewfinderProps } from '@foiquanto/mobile/services/camera'
 import type { MediaFile } from '@foiquanto/mobile/services/media';
 import { useEffect } from 'react';
 import { blankPhoto } from '../media.ts';
-import { cacheFile, createFakePermission } from './media.ts';
+import { cacheFile } from './media.ts';
+import { createFakePermission } from './permission.ts';
 
 export function createFakeCamera() {
   const cache = new Set<MediaFile>();
@@ -15,7 +16,7 @@ export function createFakeCamera() {
   }
 
   const camera = {
-    permission: createFakePermission(),
+    ...createFakePermission(),
     Viewfinder,
     pickFromGallery: async () => cacheFile(cache, gallery.photo),
   } satisfies Camera;

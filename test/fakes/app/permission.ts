@@ -7,6 +7,7 @@ export function createFakePermission(): NeedsPermission & { deny: () => void } {
     getPermission: async () => status,
     async requestPermission() {
       status = { ...status, granted: status.canAskAgain };
+      return status;
     },
     deny() {
       status = { granted: false, canAskAgain: false };

@@ -1,7 +1,8 @@
 import type { MediaFile } from '@foiquanto/mobile/services/media';
 import type { Microphone, Recorder } from '@foiquanto/mobile/services/recorder';
 import { silentAudio } from '../media.ts';
-import { cacheFile, createFakePermission } from './media.ts';
+import { cacheFile } from './media.ts';
+import { createFakePermission } from './permission.ts';
 
 export function createFakeRecorder() {
   const cache = new Set<MediaFile>();
@@ -10,7 +11,7 @@ export function createFakeRecorder() {
     stop: async () => cacheFile(cache, silentAudio(2)),
   };
   const recorder = {
-    permission: createFakePermission(),
+    ...createFakePermission(),
     useMicrophone: () => microphone,
   } satisfies Recorder;
   return { ...recorder, cache };

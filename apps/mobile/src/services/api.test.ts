@@ -42,8 +42,7 @@ test('a write is reported, and a read is not', async () => {
 test('a server that hangs times out after 15 seconds', async () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
-  const hang: Fetch = (_url, { signal }) =>
-    new Promise((_resolve, reject) => signal?.addEventListener('abort', reject));
+  const hang: Fetch = () => new Promise(() => {});
   const onFailure = vi.fn();
   void createApi({ url, fetch: hang }).get('/me', z.unknown()).catch(onFailure);
 
@@ -58,6 +57,19 @@ test('an unreachable server asks for a connection', async () => {
   const api = createApi({ url, fetch: () => Promise.reject(new TypeError('Network failed')) });
 
   await expect(api.get('/me', z.unknown())).rejects.toThrow('Precisa de conexão');
+});
+
+test('a download cut short fails, though Android would hand over the half that came', async () => {
+  const half = new Uint8Array([1, 2]);
+  async function* breakOff() {
+    yield half;
+    throw new Error('Connection reset');
+  }
+  const response = new Response(ReadableStream.from(breakOff()));
+  response.arrayBuffer = async () => half.buffer;
+  const api = createApi({ url, fetch: async () => response });
+
+  await expect(api.download('/me/export')).rejects.toThrow('Precisa de conexão');
 });
 
 test("a proxy's error page keeps its status and is never shown", async () => {

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, errorReplySchema } from '@foiquanto/contracts/errors';
 import type { z } from 'zod';
 import { ApiError } from './api-error.ts';
-import { exchange, FILE_TIMEOUT_MS, TIMEOUT_MS, type Reply } from './exchange.ts';
+import { exchange, type Reply, type Transfer } from './exchange.ts';
 import type { Fetch } from './network.ts';
 
 export type Query = Record<string, string | number | undefined>;
@@ -50,12 +50,12 @@ function read<Body>({ status, bytes }: Reply, schema: z.ZodType<Body>): Body {
 }
 
 export function createApi({ url, fetch, token, onUnauthorized, onWrite }: ApiOptions): Api {
-  async function send(path: string, request: RequestInit, timeoutMs: number): Promise<Reply> {
+  async function send(path: string, request: RequestInit, transfer: Transfer): Promise<Reply> {
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(typeof request.body === 'string' && { 'content-type': 'application/json' }),
     };
-    const reply = await exchange(fetch, url + path, { ...request, headers }, timeoutMs);
+    const reply = await exchange(fetch, url + path, { ...request, headers }, transfer);
     if (reply.status < 300) return reply;
     if (reply.status === ERROR_STATUS.unauthorized && token) onUnauthorized?.(token);
     throw new ApiError({ ...read(reply, errorReplySchema).error, status: reply.status });
@@ -65,18 +65,18 @@ export function createApi({ url, fetch, token, onUnauthorized, onWrite }: ApiOpt
     return async <Body>(path: string, body?: unknown, schema?: z.ZodType<Body>) => {
       const reply =
         body instanceof FormData
-          ? await send(path, { method, body }, FILE_TIMEOUT_MS)
-          : await send(path, { method, body: JSON.stringify(body) }, TIMEOUT_MS);
+          ? await send(path, { method, body }, 'upload')
+          : await send(path, { method, body: JSON.stringify(body) }, 'json');
       onWrite?.();
       return schema && read(reply, schema);
     };
   }
 
   return {
-    get: async (path, schema) => read(await send(path, { method: 'GET' }, TIMEOUT_MS), schema),
+    get: async (path, schema) => read(await send(path, { method: 'GET' }, 'json'), schema),
     post: writer('POST'),
     patch: writer('PATCH'),
     delete: writer('DELETE'),
-    download: async (path) => (await send(path, { method: 'GET' }, FILE_TIMEOUT_MS)).bytes,
+    download: async (path) => (await send(path, { method: 'GET' }, 'download')).bytes,
   };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
-import type { MediaFile, Permission } from './media.ts';
+import type { MediaFile } from './media.ts';
+import type { NeedsPermission } from './permission.ts';
 
 export interface Shutter {
   takePhoto: () => Promise<MediaFile>;
@@ -9,8 +10,7 @@ export interface ViewfinderProps {
   onReady: (shutter: Shutter) => void;
 }
 
-export interface Camera {
-  permission: Permission;
+export interface Camera extends NeedsPermission {
   /** The live picture, which fills its parent. */
   Viewfinder: ComponentType<ViewfinderProps>;
   /** Needs no permission. Null when the user picks nothing. */

@@ -2,9 +2,3 @@
 export interface MediaFile extends Blob {
   delete: () => void;
 }
-
-export interface Permission {
-  check: () => Promise<{ granted: boolean }>;
-  /** Asks the user, unless they have already answered for good. */
-  request: () => Promise<{ granted: boolean }>;
-}

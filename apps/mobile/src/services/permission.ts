@@ -9,7 +9,8 @@ interface PermissionStatus {
 
 export interface NeedsPermission {
   getPermission: () => Promise<PermissionStatus>;
-  requestPermission: () => Promise<unknown>;
+  /** Asks the user, unless they have already answered for good. */
+  requestPermission: () => Promise<PermissionStatus>;
 }
 
 export type PermissionName = 'notifications' | 'calendar';

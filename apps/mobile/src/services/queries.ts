@@ -56,7 +56,7 @@ export function useApiList<Item>(
   });
 }
 
-/** The items of a long list that have been fetched so far; `fetchNextPage` adds more. */
+/** The items of a long list that have been fetched so far; `fetchMore` adds a page. */
 export function useApiPages<Item>(
   path: string,
   item: z.ZodType<Item>,
@@ -71,4 +71,13 @@ export function useApiPages<Item>(
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
+}
+
+/** A list tells of its end once, and during a refetch `fetchNextPage` only waits for that. */
+export async function fetchMore(pages: UseInfiniteQueryResult<unknown[]>): Promise<void> {
+  let latest = pages;
+  while (latest.hasNextPage && latest.data?.length === pages.data?.length) {
+    latest = await pages.fetchNextPage({ cancelRefetch: false });
+    if (latest.isError) return;
+  }
 }

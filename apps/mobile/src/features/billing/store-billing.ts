@@ -41,7 +41,11 @@ async function checkOut(sku: string, userId: string): Promise<Purchase | Failure
   };
 
   return new Promise((resolve) => {
-    const listeners = [purchaseUpdatedListener(settle), purchaseErrorListener(settle)];
+    const listeners = [
+      // On a second try iOS gives the same unfinished purchase, which by default is not reported.
+      purchaseUpdatedListener(settle, { dedupeTransactionIOS: false }),
+      purchaseErrorListener(settle),
+    ];
     function settle(result: Purchase | Failure): void {
       for (const listener of listeners) listener.remove();
       resolve(result);

@@ -6,7 +6,7 @@ import { useUser } from '../../services/signed-in.ts';
 import { Sheet, type SheetProps } from '../../ui/sheets/Sheet.tsx';
 import { DeniedState, UnavailableState } from '../../ui/States.tsx';
 import { Upload } from '../capture/Upload.tsx';
-import { usePermission } from '../capture/use-permission.ts';
+import { usePermissionRequest } from '../capture/permission-request.ts';
 import { Recording } from './Recording.tsx';
 
 interface AudioSourceProps {
@@ -15,7 +15,7 @@ interface AudioSourceProps {
 }
 
 function AudioSource({ onAudio, onType }: AudioSourceProps): ReactNode {
-  const permission = usePermission(useServices().recorder.permission);
+  const permission = usePermissionRequest(useServices().recorder);
   if (permission === 'pending') return null;
   if (permission === 'granted') return <Recording onDone={onAudio} />;
   return (

@@ -3,6 +3,7 @@ import { draftSchema } from '@foiquanto/contracts/transactions';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '../../services/services.ts';
+import { createTurns } from '../../services/turns.ts';
 
 const entrySchema = z.object({
   /** The transaction's id on the server too, so that sending it twice saves it once. */
@@ -39,14 +40,8 @@ function withEntry(entries: QueuedEntry[], entry: QueuedEntry): QueuedEntry[] {
 export function createQueue(storage: KeyValueStore, userId: string): Queue {
   const key = `queue:${userId}`;
   const store = createStore<{ entries: QueuedEntry[] }>(() => ({ entries: [] }));
+  const inTurn = createTurns();
   let loaded = false;
-  let previous: Promise<unknown> = Promise.resolve();
-
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const done = previous.then(work);
-    previous = Promise.allSettled([done]);
-    return done;
-  }
 
   async function readOnce(): Promise<void> {
     if (loaded) return;

@@ -9,7 +9,7 @@ import { Column } from '../../ui/Layout.tsx';
 import { DeniedState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { radius, useColors } from '../../ui/theme.ts';
-import { usePermission } from '../capture/use-permission.ts';
+import { usePermissionRequest } from '../capture/permission-request.ts';
 
 /** Leaves room for both buttons on a small phone. */
 const VIEWFINDER_SHARE = 0.48;
@@ -22,7 +22,7 @@ interface PhotoSourceProps {
 /** The camera, and the gallery, which works even when the camera is denied. */
 export function PhotoSource({ onPhoto, onType }: PhotoSourceProps): ReactNode {
   const { camera } = useServices();
-  const permission = usePermission(camera.permission);
+  const permission = usePermissionRequest(camera);
   const [shutter, setShutter] = useState<Shutter | null>(null);
   const height = useWindowDimensions().height * VIEWFINDER_SHARE;
   const backgroundColor = useColors().well;

@@ -38,10 +38,8 @@ async function pickFromGallery(): Promise<File | null> {
 }
 
 export const deviceCamera: Camera = {
-  permission: {
-    check: ExpoCamera.getCameraPermissionsAsync,
-    request: ExpoCamera.requestCameraPermissionsAsync,
-  },
+  getPermission: ExpoCamera.getCameraPermissionsAsync,
+  requestPermission: ExpoCamera.requestCameraPermissionsAsync,
   Viewfinder,
   pickFromGallery,
 };

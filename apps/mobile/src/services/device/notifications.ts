@@ -1,6 +1,7 @@
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifications, PhoneNotification, ScheduledNotification } from '../notifications.ts';
+import { createTurns } from '../turns.ts';
 
 const { DAILY, DATE } = Expo.SchedulableTriggerInputTypes;
 const channelId = 'notices';
@@ -41,12 +42,7 @@ async function post(
 }
 
 // Two schedules that overlapped would leave each notification twice.
-let lastChange = Promise.resolve();
-
-function inTurn(change: () => Promise<void>): Promise<void> {
-  lastChange = lastChange.then(change, change);
-  return lastChange;
-}
+const inTurn = createTurns();
 
 function onOpen(listener: (href: string) => void): () => void {
   function open(response: Expo.NotificationResponse | null): void {

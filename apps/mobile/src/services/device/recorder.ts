@@ -12,7 +12,7 @@ import type { Microphone, Recorder } from '../recorder.ts';
 
 const SPEECH_QUALITY = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
 
-function createMicrophone(recorder: AudioRecorder): Microphone & { abandon: () => void } {
+function createMicrophone(recorder: AudioRecorder): Microphone & { release: () => void } {
   let unfinished: File | null = null;
   return {
     async start() {
@@ -28,8 +28,10 @@ function createMicrophone(recorder: AudioRecorder): Microphone & { abandon: () =
       if (!file) throw new Error('Nothing was recorded.');
       return file;
     },
-    abandon() {
+    release() {
       if (unfinished?.exists) unfinished.delete();
+      // Otherwise iOS stays set up for recording, with Bluetooth headphones at call quality.
+      void setAudioModeAsync({ allowsRecording: false });
     },
   };
 }
@@ -38,11 +40,12 @@ function useMicrophone(): Microphone {
   // On unmount, expo-audio stops the recorder but leaves its file behind.
   const recorder = useAudioRecorder(SPEECH_QUALITY);
   const microphone = useMemo(() => createMicrophone(recorder), [recorder]);
-  useEffect(() => microphone.abandon, [microphone]);
+  useEffect(() => microphone.release, [microphone]);
   return microphone;
 }
 
 export const deviceRecorder: Recorder = {
-  permission: { check: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
+  getPermission: getRecordingPermissionsAsync,
+  requestPermission: requestRecordingPermissionsAsync,
   useMicrophone,
 };

@@ -8,6 +8,7 @@ import {
 } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import type { KeyValueStore } from '../services.ts';
+import { createTurns } from '../turns.ts';
 
 const KEY_NAME = 'storage-key';
 
@@ -29,11 +30,15 @@ async function loadKey(): Promise<AESEncryptionKey> {
 }
 
 async function readSealed(name: string, key: AESEncryptionKey): Promise<string | null> {
-  const sealed = await AsyncStorage.getItem(name);
-  if (sealed === null) return null;
+  const base64 = await AsyncStorage.getItem(name);
+  if (base64 === null) return null;
   // Its type also allows base64, but on Android fromCombined takes only bytes.
-  const bytes = Uint8Array.from(atob(sealed), (character) => character.charCodeAt(0));
-  return new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(bytes), key));
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const sealed = AESSealedData.fromCombined(bytes);
+  const opened = await aesDecryptAsync(sealed, key);
+  // Older versions of Android leave the tag's length in zeros after the text.
+  const length = sealed.combinedSize - sealed.ivSize - sealed.tagSize;
+  return new TextDecoder().decode(opened.slice(0, length));
 }
 
 async function writeSealed(name: string, text: string, key: AESEncryptionKey): Promise<void> {
@@ -43,21 +48,19 @@ async function writeSealed(name: string, text: string, key: AESEncryptionKey): P
 
 export function createSealedStorage(): KeyValueStore {
   let key: AESEncryptionKey | undefined;
-  let previous: Promise<unknown> = Promise.resolve();
-
   // Sealing takes time, and without turns an older value could be written over a newer one.
-  function inTurn<Result>(work: (key: AESEncryptionKey) => Promise<Result>): Promise<Result> {
-    const result = previous.then(async () => {
+  const inTurn = createTurns();
+
+  function withKey<Result>(work: (key: AESEncryptionKey) => Promise<Result>): Promise<Result> {
+    return inTurn(async () => {
       key ??= await loadKey();
       return work(key);
     });
-    previous = Promise.allSettled([result]);
-    return result;
   }
 
   return {
-    getItem: (name) => inTurn((key) => readSealed(name, key)),
-    setItem: (name, text) => inTurn((key) => writeSealed(name, text, key)),
+    getItem: (name) => withKey((key) => readSealed(name, key)),
+    setItem: (name, text) => withKey((key) => writeSealed(name, text, key)),
     removeItem: (name) => inTurn(() => AsyncStorage.removeItem(name)),
   };
 }
