@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLatePurchases } from '../features/billing/use-late-purchases.ts';
+import { OutboxProvider } from '../features/chat/OutboxProvider.tsx';
 import { useNotifications } from '../features/notifications/use-notifications.ts';
 import { QueueProvider } from '../features/offline/QueueProvider.tsx';
 import { useQueueReplay } from '../features/offline/use-queue-replay.ts';
@@ -16,10 +17,12 @@ export function SignedInLayout(): ReactNode {
   return (
     <SignedInProvider key={session.token} session={session}>
       <QueueProvider>
-        <SheetHost>
-          <SignedInStack />
-          <PaywallSheet />
-        </SheetHost>
+        <OutboxProvider>
+          <SheetHost>
+            <SignedInStack />
+            <PaywallSheet />
+          </SheetHost>
+        </OutboxProvider>
         <BackgroundWork />
       </QueueProvider>
     </SignedInProvider>

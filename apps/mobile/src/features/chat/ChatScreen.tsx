@@ -1,7 +1,6 @@
 import { chatMessageInputSchema } from '@foiquanto/contracts/chat';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useOnline } from '../../services/online.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { ListScreen } from '../../ui/Screen.tsx';
@@ -12,9 +11,6 @@ import { useOutbox } from './outbox.ts';
 import { useChatStatus } from './queries.ts';
 import { RemainingConversations } from './RemainingConversations.tsx';
 import { ThreadList } from './ThreadList.tsx';
-
-/** Below this, the header has no room for both the conversations left and the button's icon. */
-const FULL_HEADER_WIDTH = 390;
 
 function openForm(): void {
   router.navigate('/transaction/new');
@@ -36,7 +32,6 @@ export function ChatScreen(): ReactNode {
   const status = useChatStatus();
   const outbox = useOutbox();
   const [draft, setDraft] = useDraft();
-  const isNarrow = useWindowDimensions().width < FULL_HEADER_WIDTH;
 
   function sendDraft(): void {
     const { data, error } = chatMessageInputSchema.safeParse({ text: draft });
@@ -49,11 +44,7 @@ export function ChatScreen(): ReactNode {
     <ListScreen
       title="Conversa"
       note={status && <RemainingConversations status={status} />}
-      action={{
-        label: 'Formulário',
-        icon: isNarrow ? undefined : 'create-outline',
-        onPress: openForm,
-      }}
+      action={{ label: 'Formulário', icon: 'create-outline', onPress: openForm }}
       footer={
         <>
           <NeedsConnection />

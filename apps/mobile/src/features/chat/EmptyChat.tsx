@@ -22,7 +22,7 @@ export function EmptyChat({ onExample }: { onExample: (text: string) => void }):
       </Column>
       <Column gap="s" style={styles.examples}>
         {EXAMPLES.map((example) => (
-          <Inline key={example}>
+          <Inline key={example} style={styles.example}>
             <Chip tall label={example} onPress={() => onExample(example)} />
           </Inline>
         ))}
@@ -39,5 +39,6 @@ export function EmptyChat({ onExample }: { onExample: (text: string) => void }):
 
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.l },
-  examples: { alignItems: 'center' },
+  examples: { alignItems: 'center', maxWidth: '100%' },
+  example: { maxWidth: '100%' },
 });

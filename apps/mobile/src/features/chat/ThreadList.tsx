@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { fetchMore } from '../../services/queries.ts';
 import { useUser } from '../../services/signed-in.ts';
 import { Column } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
@@ -12,7 +13,8 @@ import { QuickReplies } from './QuickReplies.tsx';
 import { buildThread, type ThreadItem } from './thread.ts';
 
 // The list is upside down, so its top is the newest message: it follows unless scrolled away.
-const FOLLOW_NEWEST = { minIndexForVisible: 0, autoscrollToTopThreshold: size.row };
+// The margin covers a reply that comes while the list is still gliding to a tall bubble.
+const FOLLOW_NEWEST = { minIndexForVisible: 0, autoscrollToTopThreshold: 4 * size.row };
 
 interface ThreadListProps {
   outbox: Outbox;
@@ -63,8 +65,10 @@ export function ThreadList({ outbox, quickReplies, onExample }: ThreadListProps)
         sendingId ? null : <QuickReplies choices={quickReplies} onPick={outbox.send} />
       }
       ListFooterComponent={pages.isFetchingNextPage ? <ActivityIndicator /> : null}
-      onEndReached={() => void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false }))}
+      onEndReached={() => void fetchMore(pages)}
       maintainVisibleContentPosition={FOLLOW_NEWEST}
+      // Android finds the row to hold in place by its index, which clipping would shift.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={[styles.list, { borderColor }]}

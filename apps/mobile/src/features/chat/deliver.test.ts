@@ -5,7 +5,7 @@ import { deliver } from './deliver.ts';
 const MESSAGE = { id: 'one', message: 'uber 20', sentAt: '2027-01-14T15:00:00.000Z' };
 
 function socketThatIs(connected: boolean) {
-  return { ...createFakeSocket(), isConnected: () => connected, emit: vi.fn() };
+  return { ...createFakeSocket(), isConnected: () => connected, emit: vi.fn(), connect: vi.fn() };
 }
 
 beforeEach(() => void vi.useFakeTimers());
@@ -32,6 +32,16 @@ test('a message that timed out is not sent when the connection returns', async (
   socket.replay('connect');
 
   expect(socket.emit).not.toHaveBeenCalled();
+});
+
+test('an open socket that gives no reply is opened anew for the retry', async () => {
+  const socket = socketThatIs(true);
+  const answer = deliver(socket, MESSAGE);
+
+  vi.runAllTimers();
+
+  await expect(answer).rejects.toThrow();
+  expect(socket.connect).toHaveBeenCalledOnce();
 });
 
 test('a fault at the server fails the message', async () => {

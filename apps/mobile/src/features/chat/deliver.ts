@@ -9,7 +9,15 @@ export function deliver(socket: Socket, { id, message }: Unanswered): Promise<Ch
   const send = (): void => socket.emit('chat:message', { id, text: message });
 
   const answer = new Promise<ChatAnswer>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('No reply came in time.')), TIMEOUT_MS);
+    function giveUp(): void {
+      reject(new Error('No reply came in time.'));
+      // After a change from Wi-Fi to mobile data, a dead socket passes for open a while longer.
+      if (!socket.isConnected()) return;
+      socket.disconnect();
+      socket.connect();
+    }
+
+    const timer = setTimeout(giveUp, TIMEOUT_MS);
     stops.push(
       () => clearTimeout(timer),
       socket.on('connect', send),

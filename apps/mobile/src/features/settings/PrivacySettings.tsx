@@ -8,6 +8,7 @@ import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { confirm } from '../../ui/sheets/confirm.tsx';
 import { toast } from '../../ui/toast.tsx';
+import { useOutbox } from '../chat/outbox.ts';
 import { useQueue } from '../offline/QueueProvider.tsx';
 import { useSignOut } from '../session/session.ts';
 
@@ -19,6 +20,7 @@ export function PrivacySettings(): ReactNode {
   const { shareFile } = useServices();
   const { api, user } = useSignedIn();
   const queue = useQueue();
+  const outbox = useOutbox();
   const signOut = useSignOut();
 
   async function exportData(): Promise<void> {
@@ -36,7 +38,7 @@ export function PrivacySettings(): ReactNode {
     });
     if (!agreed) return;
     await api.delete('/me');
-    await queue.clear();
+    await Promise.all([queue.clear(), outbox.erase()]);
     await signOut();
     toast('Sua conta foi excluída.');
   }
