@@ -32,9 +32,12 @@ function findVerbFor(clause: Clause, { before, after, previous }: Neighbours): C
     return justBefore;
 
   const lastAct = before.findLast(({ stance, relative }) => stance === 'did' && !relative);
-  const since = lastAct?.sentence ?? 0;
+  // An act in a later sentence, or after "mas", leaves behind what was said before it.
+  const isSuperseded = ({ sentence, index }: Clause): boolean =>
+    lastAct !== undefined &&
+    (sentence < lastAct.sentence || (index < lastAct.index && isCue(lastAct.pieces[0], 'but')));
   const earlier =
-    before.findLast((other) => decides(other) && !other.relative && other.sentence >= since) ??
+    before.findLast((other) => decides(other) && !other.relative && !isSuperseded(other)) ??
     before.findLast((other) => isMovement(other.stance) && other.relative && !previous) ??
     lastAct;
   if (earlier) return earlier;
@@ -52,7 +55,7 @@ function opensWithPause({ pieces: [first] }: Clause): boolean {
 /** A payment that names nothing new. One that someone made for the sender is not theirs. */
 function settles({ stance, verb, pieces }: Clause): boolean {
   return (
-    isMovement(stance) &&
+    (isMovement(stance) || (stance === 'did' && is(verb, 'levei', 'peguei', 'trouxe', 'fechei'))) &&
     !pieces.some(isKnownLabel) &&
     !(is(verb, 'pagou') && is(verb?.next, 'pra mim'))
   );

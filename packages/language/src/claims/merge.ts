@@ -82,9 +82,16 @@ function byNewTerm({ hasNewTerm }: Pair): Verdict {
   return hasNewTerm ? 'both' : undefined;
 }
 
-/** "A camisa 10 do Santos por 329". */
-function byPrice({ later, said: [first], hasNewLabel }: Pair): Verdict {
+/** "A camisa 10 do Santos por 329", "camisa 10 do Bahia 249,90". */
+function byPrice({ earlier, later, said: [first], hasNewLabel }: Pair): Verdict {
   const continuesName = isLabel(first) && first?.previous?.kind === 'word';
+  if (
+    continuesName &&
+    !earlier.marked &&
+    is(earlier.piece.next, 'do', 'da') &&
+    isLabel(earlier.piece.previous)
+  )
+    return 'later';
   return is(later.piece.previous, 'por') && (!hasNewLabel || continuesName) ? 'later' : undefined;
 }
 

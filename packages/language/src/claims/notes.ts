@@ -36,6 +36,15 @@ function statesAFact({ main, pieces }: Story): boolean {
   return !namesItsOwn && !hasCue(pieces, 'cost', 'did');
 }
 
+/** "50 reais num lanche é roubo", "100 reais não dá pra nada". */
+function isOpinion({ main }: Story): boolean {
+  const after = main.pieces.at(-1)?.next;
+  return (
+    (after?.text === 'é' && isLabel(after.next) && !after.next?.term) ||
+    main.pieces.some((piece) => is(piece, 'nao') && isCue(piece.next, 'wondering'))
+  );
+}
+
 /** "A gasolina tá cara, 6,49". */
 function continuesRemark({ main, clauses }: Story, claim: Claim): boolean {
   const hasOwnTerm = namesTerm(main.pieces);
@@ -67,9 +76,13 @@ export function readsAsNote(story: Story, claim: Claim): boolean {
   const { main, pieces } = story;
   if (claim.marked && hasCue(main.pieces, 'settled', 'inflow') && !hasCue(main.pieces, 'habit'))
     return true;
-  if (isAboutSomethingElse(story)) return false;
+  // "Alcatra 39,99 o quilo" is a price tag.
+  const isPriceTag =
+    /^(o|por) (kg|quilo|kilo|litro|metro)$/.test(claim.piece.next?.key ?? '') &&
+    !pieces.some((piece) => piece.count);
+  if (isPriceTag || isAboutSomethingElse(story)) return false;
   if (pieces.some(isFlow) || hasCue(pieces, 'note')) return true;
-  if (statesAFact(story) || continuesRemark(story, claim)) return false;
+  if (isOpinion(story) || statesAFact(story) || continuesRemark(story, claim)) return false;
   if (claim.marked) return true;
   // "O ônibus 432 atrasou".
   if (hasCue(main.pieces, 'happened') || !isTerse(story)) return false;

@@ -83,10 +83,12 @@ function startOfVerb(verb: Piece): Piece {
   return start;
 }
 
-/** "Gastei foi 16" and "tá devendo" are one verb each. */
-function continuesVerb(piece: Piece): boolean {
-  if (isCue(piece, 'cost')) return isVerb(piece.previous) && !isCue(piece.previous, 'quoting');
-  return isVerb(piece.previous) && !isCue(piece, 'paid', 'bought', 'received', 'sold');
+/** "Gastei foi 16" and "tá devendo" are one verb each, and "que mostrei custa" two. */
+function continuesVerb(verb: Piece): boolean {
+  const { previous } = verb;
+  if (!isVerb(previous) || isCue(verb, 'paid', 'bought', 'received', 'sold')) return false;
+  if (isCue(verb, 'cost')) return !isCue(previous, 'quoting');
+  return !(isCue(previous, 'did', 'bought') && isCue(verb, 'quoting', 'intending', 'owing'));
 }
 
 /** Speech has no commas, so each further verb opens a clause. */

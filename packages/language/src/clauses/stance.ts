@@ -63,7 +63,11 @@ export function verbOf(pieces: Piece[], amount: Piece | undefined): Piece | unde
   const verb = pieces.find((piece) => isVerb(piece) && piece.cue !== 'note');
   if (!verb) return undefined;
   // "R$ 90 no Bar Tem Tudo".
-  const comesTooLate = verb.cue === 'quoting' && amount !== undefined && verb.start > amount.start;
+  const comesTooLate =
+    verb.cue === 'quoting' &&
+    amount !== undefined &&
+    verb.start > amount.start &&
+    !is(verb, 'venceu', 'vencia', 'subiu', 'aumentou');
   // "Seu Pix agendado foi efetivado".
   const isOvertaken =
     verb.cue === 'owing' &&

@@ -1,6 +1,7 @@
 import { isDecisive } from '../lexicon/terms.ts';
 import { hasCue, is, isIn, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
 import { isIncomeByItself, isMoney } from '../pieces/signs.ts';
+import { WORKPLACES } from '../vocabulary/context.ts';
 import { TO_WORDS } from '../vocabulary/grammar.ts';
 import { CUSTOMERS } from '../vocabulary/people.ts';
 import { CARD_USING_VERBS, HANDING_VERBS, LOOSE_VERBS } from '../vocabulary/verbs.ts';
@@ -10,10 +11,14 @@ function namesIncome({ term }: Piece): boolean {
   return term?.income !== undefined && term.income.rank !== 'hint';
 }
 
-/** "Ganhei um tênis de 300" and "me pagou um almoço" bring goods, not money. */
-function bringsGoods({ next: article }: Piece): boolean {
-  const object = is(article, 'um', 'uma') ? article?.next : undefined;
-  return object !== undefined && isDecisive(object.term) && !namesIncome(object);
+/** "Ganhei o tênis de 300" and "me pagou um almoço" bring goods, not money. */
+function bringsGoods(verb: Piece): boolean {
+  const isGift = is(verb, 'ganhei') || is(verb.previous, 'empresa', 'firma');
+  const hasArticle = is(verb.next, 'um', 'uma') || (isGift && is(verb.next, 'o', 'a'));
+  const { term } = (hasArticle ? verb.next?.next : undefined) ?? {};
+  return isGift
+    ? term?.expense !== undefined && !term.income
+    : isDecisive(term) && (term?.income?.rank ?? 'hint') === 'hint';
 }
 
 /** "Ganhou 83 pontos", "recebi uma notícia". */
@@ -50,11 +55,11 @@ function stanceOfOthers(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stanc
   // In speech the amount may come after a pause: "mandou pra mim é cento e cinquenta".
   const isCutShort = is(verb.next, 'pra mim') || verb.next?.text === 'é';
   if (isIn(verb, LOOSE_VERBS) && !pieces.some(isMoney) && !isCutShort) return 'silent';
-  if (bringsGoods(verb) && !hasCue(pieces, 'payer')) return 'unmoved';
+  if (bringsGoods(verb) && !pieces.some((piece) => isIn(piece, CUSTOMERS))) return 'unmoved';
   if (verb.cue === 'theyPaid' && isTheirOwnPurchase(pieces)) return 'unmoved';
 
   const isIncome = (piece: Piece): boolean =>
-    isIncomeByItself(piece) || piece.term?.income?.category === 'investments';
+    isIncomeByItself(piece) || is(piece, 'sinal') || piece.term?.income?.category === 'investments';
   if (hasCue(pieces, 'toMe', 'payer', 'downPayment') || pieces.some(isIncome)) return 'in';
   const namesReceiver = pieces.some((piece) => isLabel(piece) && isLedBy(piece, TO_WORDS));
   return (verb.cue === 'theySent' || hasDebtor) && !namesReceiver ? 'in' : 'unmoved';
@@ -76,6 +81,8 @@ export function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): 
     isIn(verb.previous, CUSTOMERS) ||
     (isLabel(verb.previous) && pieces.some((piece) => is(piece, 'de sinal')));
   if (isIn(verb, HANDING_VERBS) && isToSender && pieces.some(isMoney)) return 'in';
+
+  if (is(verb, 'vendeu', 'recebeu') && isIn(verb.previous, WORKPLACES)) return 'in';
 
   switch (verb.cue) {
     case 'paid':

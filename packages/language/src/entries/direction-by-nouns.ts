@@ -56,6 +56,21 @@ function byPlusSign({ main: { amount }, pieces }: Story): Direction | undefined 
   return !pieces[0]?.previous || is(amount.previous?.previous, '\n') ? 'income' : undefined;
 }
 
+/** "Entrada de 350", "receita: 320". Elsewhere these are a ticket and a prescription. */
+function byHeading({ pieces: [first], main }: Story): Direction | undefined {
+  const isHeading =
+    is(first, 'entrada', 'entrada de', 'receita', 'renda') &&
+    !isLabel(first?.next) &&
+    !isLabel(first?.next?.next) &&
+    !is(first?.next, 'do', 'da', 'no', 'na', 'pro', 'pra');
+  if (!isHeading) return undefined;
+  // "Entrada de 500 na moto" is a down payment.
+  const isForPurchase = main.pieces.some(
+    ({ term }) => term?.expense && !term.income && term !== first?.term,
+  );
+  return isForPurchase && !is(first, 'receita') ? undefined : 'income';
+}
+
 /** "Caiu a bolsa, 700", but not "o celular caiu, 300". */
 function byArrival({ main, clauses }: Story): Direction | undefined {
   const before = clauses[clauses.indexOf(main) - 1];
@@ -101,6 +116,7 @@ export function directionByNouns(story: Story): Direction {
   }
   return (
     byPlusSign(story) ??
+    byHeading(story) ??
     byArrival(story) ??
     byLackOfWords(story) ??
     byNoun(main.pieces) ??

@@ -2,6 +2,7 @@ import type { Story } from '../claims/claim.ts';
 import { isMovement, type Clause } from '../clauses/clause.ts';
 import { hasCue, is, isIn, leadIn, type Piece } from '../pieces/piece.ts';
 import { isFlow, isGerund } from '../pieces/signs.ts';
+import { WORKPLACES } from '../vocabulary/context.ts';
 import { CUSTOMERS, GIG_APPS } from '../vocabulary/people.ts';
 import { EARNING_VERBS, GIVING_VERBS, WORKING_VERBS } from '../vocabulary/verbs.ts';
 import { directionByNouns, type Direction } from './direction-by-nouns.ts';
@@ -47,14 +48,14 @@ function byTakings(story: Story): Direction | undefined {
   const closesTheDay = is(verb, 'fechei', 'fechamos') && is(amount.previous, 'com');
   if (leadIn(amount) !== verb && !closesTheDay) return undefined;
 
-  if (is(verb, 'fez') || pieces.some(isWork)) return 'income';
+  if (isIn(verb?.previous, WORKPLACES) || pieces.some(isWork)) return 'income';
   if (pieces.some(isSpending)) return 'expense';
   return story.pieces.some(isWork) ? 'income' : 'unclear';
 }
 
 /** "Devolvi 50 pro cliente". */
-function byGiving({ main }: Story): Direction | undefined {
-  return isIn(main.verb, GIVING_VERBS) ? 'expense' : undefined;
+function byGiving({ governor }: Story): Direction | undefined {
+  return isIn(governor.verb, GIVING_VERBS) ? 'expense' : undefined;
 }
 
 /** "Ela levou por 330. Já me pagou." */

@@ -47,9 +47,15 @@ function findUnfinished(claims: Claim[], clauses: Clause[], pieces: Piece[]): Te
   return [{ story: storyOf(claim.clause, claim.governor, clauses), claim, maybeUnpaid: true }];
 }
 
+/** "35 + 48". */
+function isArithmetic(pieces: Piece[]): boolean {
+  return pieces.length > 2 && pieces.every(({ amount, key }) => amount ?? /^[-+=/]$/.test(key));
+}
+
 /** The movements of money that a message reports, in the order it gives them. */
 export function readEntries(text: string, sender: Sender): Entry[] {
   const pieces = readPieces(text, { ...sender, tense: 'past' });
+  if (isArithmetic(pieces)) return [];
   const clauses = readClauses(pieces);
   const claims = findClaims(clauses);
   const movements = findMovements(claims, clauses);

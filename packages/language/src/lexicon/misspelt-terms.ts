@@ -56,7 +56,7 @@ function isLikelyTypo(typed: string, word: string): boolean {
 export function guessTerm(word: string): Term | undefined {
   const stem = stemOf(fold(word));
   if (stem.length < 4 || COMMON_WORDS.has(stem)) return undefined;
-  const unjoined = byStem.get(stem.replace(/^(?:n[oa]|d[eoa]|pr[oa])(?=.{4}|luz|gas)/, ''));
+  const unjoined = byStem.get(stem.replace(/^(?:n[oa]|d[eoa])(?=.{4}|luz|gas)/, ''));
   const alike = undiminished(stem) ?? bySound.get(soundOf(word)) ?? unjoined;
   if (alike) return alike;
   const slipped = byFirstLetter.get(stem.charAt(0))?.find((known) => isLikelyTypo(stem, known));

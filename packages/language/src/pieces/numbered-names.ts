@@ -80,6 +80,11 @@ function isAddress({ piece: { previous }, hasRival }: BareNumber): boolean {
   return !isDecisive(previous?.term) || isIn(previous?.previous, CONTRACTIONS);
 }
 
+/** "Pedido 4521". */
+function isOrderNumber({ piece, value }: BareNumber): boolean {
+  return is(piece.previous, 'pedido') && /^\d{4,}$/.test(piece.text) && value % 10 !== 0;
+}
+
 /** "Apartamento 302" is the second door on the third floor. */
 function isDoor({ piece: { previous, text } }: BareNumber): boolean {
   return (
@@ -103,6 +108,7 @@ const KINDS_OF_NAME = [
   isBusLine,
   isAddress,
   isDoor,
+  isOrderNumber,
   standsBeforePrice,
 ];
 

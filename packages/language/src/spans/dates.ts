@@ -22,7 +22,7 @@ const ORDINAL_USE =
 // "Dom" and "seg" are also part of names, so they count only where a date fits.
 const NOT_IN_A_NAME = String.raw`(?!(?<=[a-z]{3} )(?:dom|seg|sex|qua|qui) (?!\S+ei |n[oa] |de )[a-z])`;
 const WEEKDAY = `${NOT_IN_A_NAME}(${anyOf(WEEKDAYS.keys())})(?:(?: -)? feira)?${ORDINAL_USE}`;
-const STRETCH = String.raw`(?:exatamente |exatos |uns |umas )?(\d{1,3}|um|uma) (dia|semana|mes)(?:s|es)?`;
+const STRETCH = String.raw`(?:exatamente |exat[oa]s |uns |umas )?(\d{1,3}|um|uma) (dia|semana|mes)(?:s|es)?`;
 
 /** A date this near ahead is a day to come, rather than the same date last year. */
 const NEAR_FUTURE_DAYS = 90;

@@ -1,3 +1,5 @@
+import { WEEKDAYS } from '../vocabulary/calendar.ts';
+import { anyOf } from '../vocabulary/list.ts';
 import { NOT_AFTER_CURRENCY, NOT_MONEY } from './shapes.ts';
 import { rule, type Rule, type Span } from './span.ts';
 
@@ -28,6 +30,11 @@ export const TIME_RULES: Rule[] = [
   // Without its accent "às" is also an article, as in "as 2 pizzas".
   rule(`${AT} ${HOUR}${MINUTES}${NOT_MONEY}(?! (?!pras )[a-z]{3,}s )`, timeOf),
   rule(`${HOUR} (?:h|hs|hr|hrs)${MINUTES}`, timeOf),
+  // After a day or a meeting, "7 e 30" is a time rather than R$ 7,30.
+  rule(
+    `(?<=(?:${anyOf(WEEKDAYS.keys())}|amanha|reuniao) )${HOUR} e (15|30|45)${NOT_MONEY}(?! (?:de|n[oa]) )`,
+    timeOf,
+  ),
   rule(`${HOUR} e (meia)`, timeOf),
   rule(`(?:ao )?meio(?: -)? dia${MINUTES}`, ([minutes = '']) => timeOf(['12', minutes])),
   rule(`(?:a )?meia(?: -)? noite${MINUTES}`, ([minutes = '']) => timeOf(['0', minutes])),

@@ -12,12 +12,12 @@ export interface Token {
 const LINK = String.raw`(?:https?://|www\.)\S+`;
 // Short words that people run into an amount. Any other few letters before digits are a model: "HB20".
 const RUN_ON_WORD =
-  'rs?|brl|x|k|e|de|em|por|foi|deu|uns|pg|dia|[aà]s|mil|luz|g[aá]s|bar|p[aã]o|net|pix|vr|pet';
+  'rs|brl|x|k|e|de|em|por|foi|deu|uns|pg|dia|[aà]s|mil|luz|g[aá]s|bar|p[aã]o|net|pix|vr|pet';
 const MODEL = String.raw`(?!(?:${RUN_ON_WORD})\d)\p{L}{1,3}\d[\p{L}\d]*(?![\p{L}\d]|[.,]\d)`;
 const WORD = String.raw`${LINK}|${MODEL}|[234]d\b|\p{L}+(?:[&']\p{L}+)?`;
 // Dates, times and document numbers stay whole, so that no part of one is taken for an amount.
 const NUMBER = String.raw`\d{1,2}h\d\d(?!\d)|\d+(?:[.,:/-]\d+)*`;
-const TOKEN = new RegExp(String.raw`(r ?\$|r(?=\d))|(${WORD})|(${NUMBER})|\n|\S`, 'giu');
+const TOKEN = new RegExp(String.raw`(r ?\$|r(?=[\d.]+,\d))|(${WORD})|(${NUMBER})|\n|\S`, 'giu');
 
 function tokenOf(match: RegExpExecArray): Token {
   const [typed, currency, word, number] = match;

@@ -57,7 +57,9 @@ export const SUPPLIES: CategoryKey[] = ['groceries', 'food', 'shopping', 'person
 /** Supplies bought for one of these are a cost of business: "tintura pro salão". */
 export const WORKPLACES = setOf(`
   salao, oficina, loja, lojinha, lanchonete, barbearia, estudio, trailer, empresa, firma, fazenda,
-  roca, bar, restaurante, padaria, pizzaria, confeitaria, consultorio, escritorio, encomenda, encomendas
+  roca, bar, restaurante, padaria, pizzaria, confeitaria, consultorio, escritorio, encomenda,
+  encomendas, mercearia, mercadinho, acougue, barraca, banca, quiosque, boteco, comercio, clinica,
+  atelie, maquininha,
 `);
 
 /** The first rule that fits decides. */

@@ -33,6 +33,7 @@ export const SPLITTING_WORDS = setOf(
 /** An amount before one of these is only for comparison: "30 a mais que ontem". */
 export const ASIDE_AFTER = setOf(`
   bruto, off, a mais que, mais caro, mais barato, incluso, inclusa, inclusos, a menos que,
+  de orcamento, de aumento,
 `);
 
 /** These name a part of the purchase before, not a new one: "e 15 na volta". */
@@ -70,5 +71,6 @@ export const PLAIN_WORDS = setOf(`
   quanto que foi mesmo, quanto e que foi mesmo, fazendo favor, faz favor, foi quanto mesmo, ah ta,
   entao ta, em claro, atrasados, restantes, combinados, redondos, certinhos, suados, inteiros,
   extras, liquidos, fixos, virgula, ponto final, a mais que, a menos, mais caro, mais barato,
-  mais cedo, mais tarde, a menos que, quase que eu esqueco, quase que esqueci,
+  mais cedo, mais tarde, a menos que, quase que eu esqueco, quase que esqueci, meia duzia,
+  meia hora, qualquer coisa, de orcamento, de aumento,
 `);

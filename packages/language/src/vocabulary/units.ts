@@ -30,7 +30,7 @@ export const NUMBERED_THINGS = list(`
   fps, versao, capitulo, pagina, episodio, temporada, salmo, versiculo, nivel, fase, top, turma,
   portao de embarque, poltrona, guiche, rodada, leito, andar, rota, ultimas, primeiras, proximos,
   proximas, maiores, hino, artigo, lei, questao, exercicio, licao, assento, erro, setor, fileira,
-  escala,
+  escala, liga, disque, disca,
 `);
 
 /** A small number after one of these is a model or a size, where a large one is a price. */

@@ -126,9 +126,9 @@ export const businessCosts: Topic = {
 
     frete,
 
-    barraca, banca, freguesa, freguês, ateliê, vender, produção, meu negócio, minha loja,
-    minha lojinha, meu salão, minha oficina, minha lanchonete, meu restaurante, meu bar,
-    meu comércio, minha confeitaria,
+    barraca, banca, freguesa, freguês, ateliê, vender, produção, meu negócio,
+
+
 
     terceirizei, job, comissão, cliente, post,
 
@@ -142,8 +142,8 @@ export const businessCosts: Topic = {
 
     vaca, boi, rebanho, bovino, suíno, roça, cafezal, ordenha, pastagem, capim, farelo, aviário,
     galinheiro, chiqueiro, apiário, agrícola, clientela, portfólio, estande, consignação, designer,
-    programador, freelancer, plugin, preset, catálogo, brinde, escritório, minha empresa,
-    minha barbearia,
+    programador, freelancer, plugin, preset, catálogo, brinde, escritório,
+
 
     salário, secretária, recepcionista, garçom extra, vitrine,
 

@@ -28,7 +28,7 @@ export const business: Topic = {
 
     laticínio, cooperativa, frigorífico, transportadora, safra, sacas, gado,
 
-    meu salão, minha loja, minha lojinha, meu pet shop, minha oficina, minha barraca, barraca,
+    barraca,
     movimento,
 
     gorjeta, banda, show,
@@ -48,5 +48,9 @@ export const business: Topic = {
     entregue,
 
     aula, construtora, nota,
+
+    vendeu,
+
+    salão, lojinha, oficina, barbearia, lanchonete,
   `,
 };

@@ -32,5 +32,7 @@ export const debts: Topic = {
   hints: `
     fatura, parcela, prestação, crediário, juros, rotativo, acordo, financeira, fiado, pendura,
     devia, devendo, quitei, quitar, amortizei, renegociei,
+
+    emprestou, emprestado,
   `,
 };

@@ -118,6 +118,8 @@ export const housing: Topic = {
     limpeza do lote, húmus, substrato, argila expandida, esterco,
 
     muda de rosa, muda de flor, muda de árvore,
+
+    lavar o sofá,
   `,
   places: `
     imobiliária, senhorio, locador, dono da casa, dono do apartamento, síndico, síndica, zelador,
@@ -186,5 +188,7 @@ export const housing: Topic = {
     engenharia,
 
     garagem,
+
+    podou, árvore,
   `,
 };

@@ -131,6 +131,8 @@ export const shopping: Topic = {
     velcro, entretela, tricoline, viscose, linha de costura,
 
     peita,
+
+    bombeta,
   `,
   places: `
     shopping, loja de roupa, loja de calçados, loja de departamento, loja de móveis,

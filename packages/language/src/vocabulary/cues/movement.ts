@@ -19,7 +19,8 @@ export const MOVEMENT_CUES = {
     me depenou, ressarci, restitui, indenizei, cobri, pagamento de fatura recebido,
     pagamento da fatura recebido, fiz o reembolso, fiz um reembolso, fiz o estorno, fiz um estorno,
     fiz a devolucao do dinheiro, fiz o repasse, fiz um adiantamento, fiz o acerto,
-    quem pagou fui eu, fui eu que paguei, por minha conta,
+    quem pagou fui eu, fui eu que paguei, por minha conta, me fez pagar, me fez gastar,
+    me fez comprar, me fizeram pagar,
   `,
   /** The same, but a number right after may count the goods. */
   bought: `
@@ -88,8 +89,7 @@ export const MOVEMENT_CUES = {
   managed: `
     acabei de, acabo de, acabamos de, acabou de, acaba de, cabei de, terminei de, tive que, tive de,
     tivemos que, precisei, consegui, conseguimos, resolvi, decidi, inventei de, aproveitei pra,
-    fui obrigado a, fui obrigada a, o jeito foi, me fez, lembrei de, acabei, acabamos,
-    sobrou pra mim,
+    fui obrigado a, fui obrigada a, o jeito foi, lembrei de, acabei, acabamos, sobrou pra mim,
   `,
   /** Nouns and participles, which give a direction where no verb does. */
   outflow: `

@@ -28,7 +28,10 @@ export const NO_MOVEMENT_CUES = {
     vence, vencem, vencendo, vencimento, a vencer, a pagar, a receber, devo, devendo, me deve,
     fiquei devendo, falta, faltam, faltando, pendente, em aberto, agendado, agendada, foi agendado,
     agendei, programado, programada, previsto, prevista, fatura fechou, fatura fechada,
-    pre aprovado, pre - aprovado, fatura deu, fatura ficou, fatura aberta,
+    pre aprovado, pre - aprovado, fatura deu, fatura ficou, fatura aberta, atrasei,
+    esqueci o boleto, esqueci a conta, gerado, foi gerado, emitido, foi emitido, em analise,
+    em processamento, aguardando pagamento, ta aguardando, so pago, so recebo, pago depois,
+    pago na entrega, pago quando, fico devendo,
   `,
   /** A price or a state, with no sale. */
   quoting: `
@@ -42,6 +45,10 @@ export const NO_MOVEMENT_CUES = {
     pedi um orcamento, pedi orcamento, to com, to a, to pagando, to gastando, to ganhando,
     to vendendo, to recebendo, to fazendo, to no, to na, to em, to sem, somos, eramos, estamos em,
     anda, sai por, sai a, gira em torno de, beira, comeca em, passou de, passaram de, passa de,
+    marquei, remarquei, solicitei, solicitou, contestei, reclamei, emiti, simulei, pedi reembolso,
+    pedi o reembolso, pedi estorno, pedi o estorno, possui, fui aprovado, fui aprovada,
+    mandei a cobranca, mandei o boleto, dolar fechou, achei um, achei uma, encontrei um,
+    encontrei uma, achei passagem,
   `,
   /** A bill that came, which is not yet a bill that was paid. */
   billed: `
@@ -55,7 +62,7 @@ export const NO_MOVEMENT_CUES = {
     acumulado, parcial, proposta de, orcamento de, oferta de emprego, lance de, a partir de,
     na faixa de, total aplicado, total investido, total guardado, patrimonio, disp, sld,
     total da fatura, fatura atual, gastos no mes, gasto no mes, total do mes, litro a, quilo a,
-    valor bruto, o bruto, salario bruto, cupom de,
+    valor bruto, o bruto, salario bruto, cupom de, aumento de, reajuste de, de ate,
   `,
   /** Takes back all that the message says. */
   denied: `
@@ -65,6 +72,7 @@ export const NO_MOVEMENT_CUES = {
     tentativa de compra, nem anota, nao anota, nao anote, nao precisa anotar, nao registra,
     nao lanca, era zoeira, zoeira, to brincando, era brincadeira, e brincadeira, de brincadeira,
     pegadinha, aproveite, compre agora, compre ja, clique aqui, nao perca, garanta ja, contrate,
+    so hoje, ultimas unidades, imperdivel, ganhe, concorra, nao reconheco,
   `,
   /** Takes back what came before it. */
   kidding: 'mentira, so que nao, sqn',
@@ -72,12 +80,12 @@ export const NO_MOVEMENT_CUES = {
   calledOff: `
     desisti, desistimos, cancelei, de graca, gratis, cortesia, deixei la, deixei pra la,
     deixei pra depois, nao levei, nao fechei, nao aceitei, recusei, nem pensar, nao quis, nao fiz,
-    fica pra proxima, nao passou, nao deu certo, nao rolou, nao comprei, nao peguei,
-    nao tive coragem, devolvi pra prateleira, deixei na loja, fui embora, vim embora,
-    ficou pra depois, deixei no carrinho, no carrinho, nao finalizei, nao conclui, nao fui,
-    nao pedi, deixei quieto, passei reto, resisti, me segurei, cancelaram, compra cancelada,
-    foi cancelada, pagamento cancelado, pix cancelado, foi por conta, ficou por conta,
-    por conta da casa, por conta da empresa, por conta dele, por conta dela,
+    fica pra proxima, nao deu certo, nao rolou, nao comprei, nao peguei, nao tive coragem,
+    devolvi pra prateleira, deixei na loja, fui embora, vim embora, ficou pra depois,
+    deixei no carrinho, no carrinho, nao finalizei, nao conclui, nao fui, nao pedi, deixei quieto,
+    passei reto, resisti, me segurei, cancelaram, compra cancelada, foi cancelada,
+    pagamento cancelado, pix cancelado, foi por conta, ficou por conta, por conta da casa,
+    por conta da empresa, por conta dele, por conta dela, cartao nao passou,
   `,
   /** Something asked of the assistant, other than recording. */
   request: `
@@ -91,6 +99,8 @@ export const NO_MOVEMENT_CUES = {
     relatorio, extrato, resumo, exporta, exportar, planilha, grafico, mostra, mostre, mostrar,
     me diz, me diga, me fala, me manda, me mande, me passa, me ajuda, calcula, confere, lista,
     guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai, cria pra,
+    programa o, programa um, programe, faz um pix, faca um pix, transfere, divide, multiplica,
+    converte, paga pra mim, me notifica, separa, soma,
   `,
   asking: `
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,
@@ -108,6 +118,7 @@ export const NO_MOVEMENT_CUES = {
   smallTalk: `
     teste, testando, nota, redacao, placar, gol, gols, pressao, glicose, glicemia, colesterol,
     febre, temperatura, termometro, balanca, peso, pesando, idade, altura, feliz, parabens, sorte,
-    recorde, ranking, score, fila, sensacao, prova, simulado, enem, reuniao,
+    recorde, ranking, score, fila, sensacao, prova, simulado, enem, reuniao, emagreci, beijos,
+    abracos, desculpas,
   `,
 } as const;

@@ -8,7 +8,7 @@ export const STRUCTURE_CUES = {
     quer dizer, quis dizer, digo, alias, ou melhor, na verdade, minto, pera, perai, pera ai, espera, ops, errei, corrigindo, correcao,
     me enganei, perdao, nao nao, o que foi no, falei errado
   `,
-  total: 'total, no total, ao todo, tudo, totalizando, somando, tudo junto, soma',
+  total: 'total, no total, ao todo, tudo, totalizando, somando, tudo junto',
   /** Of the several sums on a receipt, the one that moved. */
   finalSum: `
     valor pago, valor cobrado, valor debitado, valor liquido, valor final, total pago,
