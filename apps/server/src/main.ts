@@ -5,7 +5,9 @@ import { readConfig } from './settings.ts';
 import { runProgram } from './setup-error.ts';
 import { stopRequested } from './signals.ts';
 
-const log = createLog('info');
+// A log on a full disk only loses lines this way. Pino's own destination would freeze the server.
+process.stdout.on('error', () => {});
+const log = createLog('info', process.stdout);
 
 // Node's own report would print the error's message, which can quote a user's data.
 process.on('uncaughtException', (err) => {
@@ -15,7 +17,7 @@ process.on('uncaughtException', (err) => {
 
 await runProgram(async () => {
   const config = readConfig(process.env);
-  const services = servicesFromSettings(process.env, config.publicUrl);
+  const services = await servicesFromSettings(process.env, config.publicUrl);
   const server = await startServer(createContext(config, services, log));
 
   for (const [name, service] of Object.entries(services)) {

@@ -4,12 +4,12 @@ import { readConfig } from './settings.ts';
 
 const DATA_KEY = 'ab'.repeat(32);
 
-function setUp(env) {
+async function setUp(env) {
   return servicesFromSettings(env, readConfig(env).publicUrl);
 }
 
-test('with only a key, every outside service is off', () => {
-  expect(setUp({ DATA_KEY, SMTP_URL: '' })).toMatchObject({
+test('with only a key, every outside service is off', async () => {
+  expect(await setUp({ DATA_KEY, SMTP_URL: '' })).toMatchObject({
     mailer: null,
     whatsapp: null,
     speech: null,
@@ -28,12 +28,12 @@ test.each([
   ['SMTP_URL', 'https://mail.example'],
   ['WHISPER_URL', 'localhost:8080'],
   ['GOOGLE_PLAY_KEY_FILE', 'missing.pem'],
-])('%s set to %s is refused by name', (name, value) => {
-  expect(() => setUp({ DATA_KEY, [name]: value })).toThrow(`${name} must`);
+])('%s set to %s is refused by name', async (name, value) => {
+  await expect(setUp({ DATA_KEY, [name]: value })).rejects.toThrow(`${name} must`);
 });
 
-test('a service that is half set up names what it lacks', () => {
-  expect(() => setUp({ DATA_KEY, WHATSAPP_ACCESS_TOKEN: 'token' })).toThrow(
+test('a service that is half set up names what it lacks', async () => {
+  await expect(setUp({ DATA_KEY, WHATSAPP_ACCESS_TOKEN: 'token' })).rejects.toThrow(
     'WHATSAPP_APP_SECRET must be set.',
   );
 });

@@ -12,8 +12,6 @@ import {
   wholeNumberSetting,
   type Environment,
 } from '../settings.ts';
-import { createAppStore } from './app-store.ts';
-import { createGooglePlay } from './google-play.ts';
 import { ownReader } from './own-reader.ts';
 import { createSmtpMailer } from './smtp.ts';
 import { systemClock } from './system-clock.ts';
@@ -84,9 +82,12 @@ function speechFrom(env: Environment): Speech | null {
   return settings && createWhisper(settings.WHISPER_URL);
 }
 
-function appStoreFrom(env: Environment): Store | null {
+// The stores' libraries are large, so each is loaded only once it is set up.
+
+async function appStoreFrom(env: Environment): Promise<Store | null> {
   const settings = settingsOf(appStoreSchema, env);
   if (!settings) return null;
+  const { createAppStore } = await import('./app-store.ts');
   return createAppStore({
     bundleId: settings.APP_STORE_BUNDLE_ID,
     appId: settings.APP_STORE_APP_ID,
@@ -97,9 +98,10 @@ function appStoreFrom(env: Environment): Store | null {
   });
 }
 
-function googlePlayFrom(env: Environment): Store | null {
+async function googlePlayFrom(env: Environment): Promise<Store | null> {
   const settings = settingsOf(googlePlaySchema, env);
   if (!settings) return null;
+  const { createGooglePlay } = await import('./google-play.ts');
   return createGooglePlay({
     packageName: settings.GOOGLE_PLAY_PACKAGE_NAME,
     accountEmail: settings.GOOGLE_PLAY_ACCOUNT_EMAIL,
@@ -107,9 +109,9 @@ function googlePlayFrom(env: Environment): Store | null {
   });
 }
 
-export function servicesFromSettings(env: Environment, publicUrl: string): Services {
-  const apple = appStoreFrom(env);
-  const google = googlePlayFrom(env);
+export async function servicesFromSettings(env: Environment, publicUrl: string): Promise<Services> {
+  const apple = await appStoreFrom(env);
+  const google = await googlePlayFrom(env);
   return {
     clock: systemClock,
     reader: ownReader,
