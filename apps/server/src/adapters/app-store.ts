@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import {
   AppStoreServerAPIClient,
   AutoRenewStatus,
@@ -8,6 +7,7 @@ import {
   type LastTransactionsItem,
 } from '@apple/app-store-server-library';
 import type { Store, StoreSubscription } from '../features/billing/stores.ts';
+import { withinTime } from './time-limit.ts';
 
 export interface AppStoreSettings {
   bundleId: string;
@@ -21,12 +21,6 @@ export interface AppStoreSettings {
 // App Review and TestFlight buy in the sandbox. Apple's other environments skip the signature check.
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
 const TIMEOUT_MS = 10_000;
-
-/** Apple's client takes neither a timeout nor an abort signal. */
-async function timeOut(): Promise<never> {
-  await setTimeout(TIMEOUT_MS, undefined, { ref: false });
-  throw new Error('The App Store did not answer in time.');
-}
 
 async function readState(
   verifier: SignedDataVerifier,
@@ -74,7 +68,7 @@ export function createAppStore(settings: AppStoreSettings): Store {
       if (!environment) return null;
       const { prefix, api, verifier } = environment;
       const id = externalId.slice(prefix.length);
-      const { data = [] } = await Promise.race([api.getAllSubscriptionStatuses(id), timeOut()]);
+      const { data = [] } = await withinTime(TIMEOUT_MS, api.getAllSubscriptionStatuses(id));
       const latest = data
         .flatMap((group) => group.lastTransactions ?? [])
         .find((item) => item.originalTransactionId === id);

@@ -6,16 +6,17 @@ import { createSmtpMailer } from './smtp.ts';
 
 const MAIL = { to: 'pessoa@example.com', subject: 'Seu link', text: 'Abra no celular.' };
 
-async function mailerFor(handlers) {
+async function mailerFor(handlers, timeoutMs?: number) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    closeTimeout: 1,
     ...handlers,
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
   const url = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  return createSmtpMailer({ url, from: 'Foi Quanto <oi@foiquanto.example>' });
+  return createSmtpMailer({ url, from: 'Foi Quanto <oi@foiquanto.example>' }, timeoutMs);
 }
 
 test('a mail reaches the SMTP server whole', async () => {
@@ -38,4 +39,10 @@ test('a mail that the server refuses is an error', async () => {
   const mailer = await mailerFor({ onRcptTo: (_to, _session, done) => done(new Error('Full')) });
 
   await expect(mailer.send(MAIL)).rejects.toThrow('Full');
+});
+
+test('a server that stalls is given up on', async () => {
+  const mailer = await mailerFor({ onConnect: () => {} }, 20);
+
+  await expect(mailer.send(MAIL)).rejects.toThrow();
 });

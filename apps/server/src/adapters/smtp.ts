@@ -1,25 +1,30 @@
 import { createTransport } from 'nodemailer';
 import type { Mailer } from '../features/auth/mailer.ts';
+import { withinTime } from './time-limit.ts';
 
-export interface SmtpSettings {
+interface SmtpSettings {
   url: string;
   from: string;
 }
 
 // The defaults run to minutes, and the app waits 15 seconds for an answer.
-const STEP_TIMEOUT_MS = 7000;
+const TIMEOUT_MS = 10_000;
 
-export function createSmtpMailer({ url, from }: SmtpSettings): Mailer {
+export function createSmtpMailer(
+  { url, from }: SmtpSettings,
+  timeoutMs: number = TIMEOUT_MS,
+): Mailer {
   const transport = createTransport({
     url,
-    dnsTimeout: STEP_TIMEOUT_MS,
-    connectionTimeout: STEP_TIMEOUT_MS,
-    greetingTimeout: STEP_TIMEOUT_MS,
-    socketTimeout: STEP_TIMEOUT_MS,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      // Nodemailer times each step alone, and a slow server can stay just inside every one.
+      await withinTime(timeoutMs, transport.sendMail({ ...mail, from }));
     },
   };
 }

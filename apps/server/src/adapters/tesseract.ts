@@ -1,10 +1,10 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import type { Ocr } from '../features/receipts/ocr.ts';
 import { removeShadows } from './remove-shadows.ts';
+import { TimeLimitError, withinTime } from './time-limit.ts';
 
 const LANGUAGE_FILE = '@tesseract.js-data/por/4.0.0_best_int/por.traineddata.gz';
 
@@ -50,8 +50,10 @@ export const tesseractOcr: Ocr = {
     const passes = await Promise.all(PASS_WIDTHS.map((width) => scaleTo(page, width)));
     const worker = await startWorker();
     try {
-      const givingUp = setTimeout<string[]>(TIME_LIMIT_MS, [], { ref: false });
-      return await Promise.race([recognizeEach(worker, passes), givingUp]);
+      return await withinTime(TIME_LIMIT_MS, recognizeEach(worker, passes));
+    } catch (error) {
+      if (error instanceof TimeLimitError) return [];
+      throw error;
     } finally {
       await worker.terminate();
     }

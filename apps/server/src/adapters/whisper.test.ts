@@ -8,7 +8,7 @@ import { createWhisper } from './whisper.ts';
 async function transcribeWith(routes: Hono, audio = silentAudio(1), timeoutMs?: number) {
   const server = await serveOnLoopback(routes);
   onTestFinished(server.stop);
-  return createWhisper(`${server.url}/`, timeoutMs).transcribe(audio);
+  return createWhisper(server.url, timeoutMs).transcribe(audio);
 }
 
 test('segments become one Portuguese text, even when cut inside a number', async () => {

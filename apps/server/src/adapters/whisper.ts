@@ -33,7 +33,7 @@ function inferenceForm(audio: Uint8Array): FormData {
 export function createWhisper(url: string, timeoutMs: number = TIMEOUT_MS): Speech {
   return {
     async transcribe(audio) {
-      const response = await fetch(`${url.replace(/\/$/, '')}/inference`, {
+      const response = await fetch(`${url}/inference`, {
         method: 'POST',
         body: inferenceForm(audio),
         signal: AbortSignal.timeout(timeoutMs),
