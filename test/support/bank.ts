@@ -25,7 +25,7 @@ export async function startBankCustomer() {
 
   async function waitForFirstSync(id: string): Promise<Connection> {
     const read = (): Promise<Connection> => user.get(`/connections/${id}`);
-    await expect.poll(read, { timeout: 20_000 }).not.toMatchObject({ stage: 'syncing' });
+    await expect.poll(read).not.toMatchObject({ stage: 'syncing' });
     const connection = await read();
     expect(connection.stage, server.logLines.join('')).toBe('synced');
     return connection;

@@ -1,5 +1,5 @@
 import { recipientsAwaitingMessages } from '@foiquanto/server/features/whatsapp/outbox';
-import { vi } from 'vitest';
+import { expect } from 'vitest';
 import type { Sandbox } from './sandbox.ts';
 import type { TestUser } from './user.ts';
 import { PHONE, seedLinkedNumber } from './whatsapp.ts';
@@ -14,10 +14,7 @@ export async function acceptNotices(
   await user.patch(`/whatsapp-numbers/${id}`, { acceptsNotices: true });
 
   return async () => {
-    await vi.waitUntil(() => recipientsAwaitingMessages(server.ctx).length === 0, {
-      interval: 1,
-      timeout: 10_000,
-    });
+    await expect.poll(() => recipientsAwaitingMessages(server.ctx), { interval: 1 }).toEqual([]);
     return server.fakes.whatsapp.sentTo(e164).map((message) => message.text);
   };
 }

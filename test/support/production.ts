@@ -14,6 +14,9 @@ export interface Production {
   url: string;
   dataDir: string;
   dataKey: string;
+  /** These two are for a test that starts the server in a way of its own. */
+  entryFile: string;
+  settings: Settings;
   pid(): number | undefined;
   /** All that the server has printed, across restarts. */
   output(): string;
@@ -43,11 +46,11 @@ async function buildRelease(): Promise<string> {
 }
 
 function launch(
-  release: string,
+  entryFile: string,
   env: Settings,
   lines: string[],
 ): Promise<{ child: ChildProcess; port: string }> {
-  const child = spawn(process.execPath, [join(release, 'dist', 'main.js')], { env });
+  const child = spawn(process.execPath, [entryFile], { env });
   return new Promise((resolve, reject) => {
     child.on('close', () => reject(new Error(`The server did not start:\n${lines.join('\n')}`)));
     createInterface(child.stderr).on('line', (line) => lines.push(line));
@@ -62,6 +65,7 @@ function launch(
 /** Builds the production server and runs it on a loopback port, with a throwaway data folder. */
 export async function startProduction(settings: Settings = {}): Promise<Production> {
   const release = await buildRelease();
+  const entryFile = join(release, 'dist', 'main.js');
   const scratch = mkdtempSync(join(tmpdir(), 'foiquanto-'));
   const env = {
     DATA_KEY: randomBytes(32).toString('hex'),
@@ -70,7 +74,7 @@ export async function startProduction(settings: Settings = {}): Promise<Producti
     ...settings,
   };
   const lines: string[] = [];
-  let running = await launch(release, env, lines);
+  let running = await launch(entryFile, env, lines);
 
   async function kill(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
     const { child } = running;
@@ -82,6 +86,8 @@ export async function startProduction(settings: Settings = {}): Promise<Producti
     url: `http://127.0.0.1:${running.port}`,
     dataDir: env.DATA_DIR,
     dataKey: env.DATA_KEY,
+    entryFile,
+    settings: { ...env, PORT: running.port },
     pid: () => running.child.pid,
     output: () => lines.join('\n'),
     kill,
@@ -92,7 +98,7 @@ export async function startProduction(settings: Settings = {}): Promise<Producti
     },
     async restart(changes) {
       await kill();
-      running = await launch(release, { ...env, ...changes, PORT: running.port }, lines);
+      running = await launch(entryFile, { ...env, ...changes, PORT: running.port }, lines);
     },
     async stop() {
       await kill('SIGTERM');

@@ -1,3 +1,4 @@
+import type { ChatReply } from '@foiquanto/contracts/chat';
 import { io, type Socket } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
@@ -12,4 +13,8 @@ export function connectSocket(url: string, token: string): Promise<Socket> {
 
 export function nextEvent<Payload>(socket: Socket, name: string): Promise<Payload> {
   return new Promise((resolve) => socket.once(name, resolve));
+}
+
+export function sendToChat(socket: Socket, message: unknown): Promise<ChatReply> {
+  return nextEvent(socket.emit('chat:message', message), 'chat:reply');
 }

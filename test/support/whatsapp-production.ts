@@ -8,7 +8,7 @@ export async function signUpWithNumber(
   url: string,
   graph: MockGraph,
   e164: string,
-): Promise<Client> {
+): Promise<Client & { token: string }> {
   const credentials = { email: `user${e164}@example.com`, password: 'uma senha comprida' };
   const { token } = await createClient(url).post<Session>('/auth/signup', credentials);
   const user = createClient(url, token);
@@ -17,5 +17,5 @@ export async function signUpWithNumber(
   const number = await user.post<WhatsAppNumber>('/whatsapp-numbers', { e164 });
   const code = graph.sent.findLast((message) => message.address === e164)?.text;
   await user.post(`/whatsapp-numbers/${number.id}/verify`, { code });
-  return user;
+  return { ...user, token };
 }
