@@ -4,12 +4,13 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../../context.ts';
 import { Refusal } from '../../refusal.ts';
 import { recordConsent } from '../privacy/consents.ts';
-import { createUser, findUserByEmail, getUser, updateUser } from '../users/users.ts';
+import { createUser, findUserByEmail, updateUser } from '../users/users.ts';
 import { LINK_MINUTES, mailConfirmationLink } from './links.ts';
 import {
   endOtherSessions,
+  isStillOpen,
   openSession,
-  requireStillOpen,
+  SESSION_ENDED,
   type ActiveSession,
   type Admission,
 } from './sessions.ts';
@@ -37,8 +38,8 @@ export async function signUp(ctx: Context, { email, password }: Credentials): Pr
 export async function signIn(ctx: Context, { email, password }: Credentials): Promise<Admission> {
   const user = findUserByEmail(ctx, email);
   const isRight = await matches(user?.passwordHash ?? null, password);
-  // The password may have been replaced while it was being checked.
-  if (!user || !isRight || getUser(ctx, user.id).passwordHash !== user.passwordHash) {
+  // The password may have been replaced, or the account deleted, during the check.
+  if (!user || !isRight || findUserByEmail(ctx, email)?.passwordHash !== user.passwordHash) {
     throw new Refusal('unauthorized', 'E-mail ou senha incorretos.');
   }
   return { user, token: openSession(ctx, user.id, 'password') };
@@ -62,7 +63,7 @@ export async function changePassword(
   const passwordHash = await hash(password);
   ctx.commit(() => {
     // The account may have been taken back from this session while the request was under way.
-    requireStillOpen(ctx, session);
+    if (!isStillOpen(ctx, session)) throw new Refusal('unauthorized', SESSION_ENDED);
     updateUser(ctx, user.id, { passwordHash });
     endOtherSessions(ctx, session);
   });

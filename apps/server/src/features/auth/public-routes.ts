@@ -57,6 +57,7 @@ export function signInRoutes(ctx: Context): Hono {
     })
     .get('/auth/link', (c) => {
       const { token } = readQuery(c.req, linkSchema);
+      c.header('cache-control', 'no-store');
       return c.html(linkPage(`${appUrl}verify?token=${token}`));
     })
     .post('/auth/verify', async (c) => {

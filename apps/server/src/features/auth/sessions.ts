@@ -1,7 +1,6 @@
 import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { prepared } from '../../database/prepared.ts';
-import { Refusal } from '../../refusal.ts';
 import { users, type UserRow } from '../users/tables.ts';
 import { sessions, type SessionRow } from './tables.ts';
 import { hashToken, newToken } from './tokens.ts';
@@ -43,9 +42,8 @@ export function findSession(ctx: Context, token: string): ActiveSession | undefi
   return sessionByTokenHash(ctx.db).get({ tokenHash: hashToken(token) });
 }
 
-export function requireStillOpen(ctx: Context, { tokenHash }: SessionRow): void {
-  const active = sessionByTokenHash(ctx.db).get({ tokenHash });
-  if (!active) throw new Refusal('unauthorized', SESSION_ENDED);
+export function isStillOpen(ctx: Context, { tokenHash }: SessionRow): boolean {
+  return sessionByTokenHash(ctx.db).get({ tokenHash }) !== undefined;
 }
 
 export function markOpenedByLink(ctx: Context, { tokenHash }: SessionRow): void {

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 import type { Context } from '../../context.ts';
+import { isStillOpen, type ActiveSession } from '../auth/sessions.ts';
 import { readReceiptFile } from '../receipts/files.ts';
 import { receipts } from '../receipts/tables.ts';
 import { presentUser } from '../users/present.ts';
@@ -54,8 +55,12 @@ async function* rowsOf(ctx: Context, user: UserRow, table: string): AsyncGenerat
 
 async function* photosOf(ctx: Context, user: UserRow): AsyncGenerator<object[]> {
   for (const { key } of ctx.db.select().from(receipts).where(eq(receipts.userId, user.id)).all()) {
-    const photo = await readReceiptFile(ctx, user.id, key);
-    yield [{ key, jpegBase64: photo.toString('base64') }];
+    // A full disk or a crash can leave half a file, which must not cost the user the rest.
+    const photo = await readReceiptFile(ctx, user.id, key).catch((err: unknown) => {
+      ctx.log.error({ err }, 'photo not exported');
+      return null;
+    });
+    yield [{ key, jpegBase64: photo?.toString('base64') ?? null }];
   }
 }
 
@@ -71,11 +76,19 @@ async function* jsonList(name: string, slices: AsyncIterable<object[]>): AsyncGe
 }
 
 /** One JSON document, in pieces, so that years of photos are never in memory together. */
-export async function* exportUser(ctx: Context, user: UserRow): AsyncGenerator<string> {
+async function* documentOf(ctx: Context, user: UserRow): AsyncGenerator<string> {
   yield `{\n"user": ${JSON.stringify(presentUser(ctx, user))}`;
   for (const table of tablesOfUserData(ctx)) {
     yield* jsonList(toCamelCase(table), rowsOf(ctx, user, table));
   }
   yield* jsonList('receiptPhotos', photosOf(ctx, user));
   yield '\n}\n';
+}
+
+/** A download can be stalled for days, and must not go on once its session has been shut out. */
+export async function* exportUser(ctx: Context, active: ActiveSession): AsyncGenerator<string> {
+  for await (const piece of documentOf(ctx, active.user)) {
+    if (!isStillOpen(ctx, active.session)) return;
+    yield piece;
+  }
 }

@@ -7,14 +7,14 @@ import { exportUser } from './export.ts';
 export function privacyRoutes(ctx: Context): Hono<SignedIn> {
   return new Hono<SignedIn>()
     .get('/me/export', (c) => {
-      const json = ReadableStream.from(exportUser(ctx, c.var.user));
+      const json = ReadableStream.from(exportUser(ctx, c.var));
       return c.body(json.pipeThrough(new TextEncoderStream()), 200, {
         'content-type': 'application/json; charset=utf-8',
         'content-disposition': 'attachment; filename="foi-quanto-meus-dados.json"',
       });
     })
-    .delete('/me', (c) => {
-      eraseUser(ctx, c.var.user);
+    .delete('/me', async (c) => {
+      await eraseUser(ctx, c.var.user);
       return c.body(null, 204);
     });
 }

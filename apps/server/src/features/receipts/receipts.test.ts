@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Scan } from '@foiquanto/contracts/capture';
 import { DAY_MS } from '@foiquanto/domain/time';
@@ -51,6 +51,16 @@ test('the file on disk shows nothing of the photo', async () => {
   const photo = await user.get<Buffer>(`${path}/photo`);
 
   expect(readFileSync(file).includes(photo.subarray(0, 16))).toBe(false);
+});
+
+test('a photo that a full disk cut short does not spoil the data export', async () => {
+  const { user, receiptKey, file } = await scanned();
+
+  truncateSync(file, 100);
+
+  expect((await user.get('/me/export')).receiptPhotos).toEqual([
+    { key: receiptKey, jpegBase64: null },
+  ]);
 });
 
 test('another user can neither see a receipt nor attach it', async () => {

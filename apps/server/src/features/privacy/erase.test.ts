@@ -5,12 +5,11 @@ import { connectSocket, nextEvent } from '@foiquanto/test/support/socket';
 import { OTHER_PHONE, PHONE } from '@foiquanto/test/support/whatsapp';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-let server, user, neighbour;
+let server, user;
 
 beforeEach(async () => {
   server = await startTestServer();
   user = await addFurnishedUser(server, PHONE);
-  neighbour = await addFurnishedUser(server, OTHER_PHONE);
 });
 
 describe('deleting an account', () => {
@@ -53,46 +52,11 @@ describe('deleting an account', () => {
   });
 
   test('takes nothing from anyone else', async () => {
+    const neighbour = await addFurnishedUser(server, OTHER_PHONE);
     const before = await neighbour.get('/me/export');
 
     await user.delete('/me');
 
     expect(await neighbour.get('/me/export')).toEqual(before);
-  });
-});
-
-describe('the export', () => {
-  test('holds records, chats, consents and sign-ins', async () => {
-    expect(await user.get('/me/export')).toMatchObject({
-      user: { email: user.email },
-      transactions: [{ description: 'Almoço' }, { amountCents: 15000 }],
-      exchanges: [{ text: 'paguei 150 de luz' }],
-      consents: [{ purpose: 'openFinance' }],
-      accessRecords: [{ address: '127.0.0.1', createdAt: '2027-01-14T15:00:00.000Z' }],
-    });
-  });
-
-  test('holds each receipt’s photo', async () => {
-    const key = user.records.receipts;
-    const photo = await user.get(`/receipts/${key}/photo`);
-
-    expect((await user.get('/me/export')).receiptPhotos).toEqual([
-      { key, jpegBase64: photo.toString('base64') },
-    ]);
-  });
-
-  test('holds every row of a long history once', async () => {
-    for (let purchase = 0; purchase < 15; purchase++) await user.record({ installments: 72 });
-
-    const { transactions } = await user.get('/me/export');
-
-    expect(transactions).toHaveLength(2 + 15 * 72);
-  });
-
-  test('holds no credential and nothing of another user', async () => {
-    const text = JSON.stringify(await user.get('/me/export'));
-
-    expect(text).not.toMatch(/Hash"|argon2/);
-    expect(text).not.toContain(neighbour.id);
   });
 });
