@@ -41,6 +41,10 @@ test('items on one line or two lose their codes and quantities', () => {
   ]);
 });
 
+test('a barcode that runs into its price makes no item', () => {
+  expect(read('DIPIRONA 789100031550112,90', 'TOTAL 12,90').items).toEqual([]);
+});
+
 test('a name printed after the CNPJ is the merchant', () => {
   const { entry } = read('CNPJ: 11.222.333/0001-81 PADARIA ESTRELA LTDA', 'TOTAL 9,00');
 

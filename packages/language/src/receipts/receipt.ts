@@ -4,6 +4,7 @@ import {
   type CategoryKey,
   type CategoryType,
 } from '@foiquanto/domain/categories';
+import { MAX_AMOUNT_CENTS } from '@foiquanto/domain/money';
 import { categorize } from '../mentions.ts';
 import type { Doubt, Entry } from '../reading.ts';
 import { judgeDate } from './date.ts';
@@ -46,7 +47,9 @@ function doubtOf({ total, unpaid, direction, date }: Findings): Doubt | null {
 function itemsOf(passes: Line[][]): ReceiptItem[] {
   const found = passes.map((lines) => itemFigures(readFigures(lines)));
   const [fullest = []] = found.sort((a, b) => b.length - a.length);
-  return fullest.map(({ label, amountCents }) => ({ description: itemName(label), amountCents }));
+  return fullest
+    .filter(({ amountCents }) => amountCents <= MAX_AMOUNT_CENTS)
+    .map(({ label, amountCents }) => ({ description: itemName(label), amountCents }));
 }
 
 /** A company's legal name often says nothing, and then its dearest known item decides. */
