@@ -6,7 +6,7 @@ import { readSheet } from 'read-excel-file/node';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createClient } from '../support/client.ts';
 import { startProduction, type Production } from '../support/production.ts';
-import { connectSocket, nextEvent } from '../support/socket.ts';
+import { connectSocket, sendToChat } from '../support/socket.ts';
 
 const ROWS = 10_000;
 
@@ -57,8 +57,7 @@ async function exportWhileChatting(format: string) {
     .finally(() => events.push('file'));
 
   for (const text of ['paguei 150 de luz', 'almoço 32', 'uber 23,90']) {
-    socket.emit('chat:message', { text });
-    await nextEvent(socket, 'chat:reply');
+    await sendToChat(socket, { text });
     events.push('reply');
   }
   return { file: await download, events };

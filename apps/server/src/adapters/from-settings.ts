@@ -13,7 +13,6 @@ import {
   type Environment,
 } from '../settings.ts';
 import { ownReader } from './own-reader.ts';
-import { createSmtpMailer } from './smtp.ts';
 import { systemClock } from './system-clock.ts';
 import { tesseractOcr } from './tesseract.ts';
 import { createWhatsAppCloud, GRAPH_API_URL } from './whatsapp-cloud.ts';
@@ -58,10 +57,13 @@ function settingsOf<Schema extends z.ZodObject>(
   return isWanted ? readSettings(schema, env) : null;
 }
 
-function mailerFrom(env: Environment, publicUrl: string): Mailer | null {
+// The mail and store libraries are large, so each is loaded only once it is set up.
+
+async function mailerFrom(env: Environment, publicUrl: string): Promise<Mailer | null> {
   const settings = settingsOf(mailSchema, env);
   if (!settings) return null;
   const from = settings.MAIL_FROM ?? `Foi Quanto <nao-responda@${new URL(publicUrl).hostname}>`;
+  const { createSmtpMailer } = await import('./smtp.ts');
   return createSmtpMailer({ url: settings.SMTP_URL, from });
 }
 
@@ -81,8 +83,6 @@ function speechFrom(env: Environment): Speech | null {
   const settings = settingsOf(speechSchema, env);
   return settings && createWhisper(settings.WHISPER_URL);
 }
-
-// The stores' libraries are large, so each is loaded only once it is set up.
 
 async function appStoreFrom(env: Environment): Promise<Store | null> {
   const settings = settingsOf(appStoreSchema, env);
@@ -116,7 +116,7 @@ export async function servicesFromSettings(env: Environment, publicUrl: string):
     clock: systemClock,
     reader: ownReader,
     ocr: tesseractOcr,
-    mailer: mailerFrom(env, publicUrl),
+    mailer: await mailerFrom(env, publicUrl),
     whatsapp: whatsAppFrom(env),
     speech: speechFrom(env),
     // Banks can only be reached through a licensed aggregator, and no adapter for one is included.
