@@ -12,7 +12,7 @@ export function SignInScreen(): ReactNode {
           icon="link"
           look="brand"
           title="Receber link por e-mail"
-          note="Esqueceu a senha? Entre sem ela."
+          note="Se você esqueceu a senha"
           onPress={() => router.navigate('/magic-link')}
         />
       </Group>

@@ -1,13 +1,12 @@
-import { sessionSchema } from '@foiquanto/contracts/auth';
-import type { User } from '@foiquanto/contracts/users';
-import { router, useLocalSearchParams } from 'expo-router';
+import { sessionSchema, type Session } from '@foiquanto/contracts/auth';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ApiError } from '../../services/api-error.ts';
 import { goBack } from '../../ui/navigation.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState, FailureState, LoadingState } from '../../ui/States.tsx';
-import { toast } from '../../ui/toast.tsx';
-import { useSession, useSessionApi } from '../session/session.ts';
+import { useSessionApi } from '../session/session.ts';
+import { EnterSession } from './EnterSession.tsx';
 
 /** Where a mailed link lands, whether or not someone is signed in. */
 export function VerifyScreen(): ReactNode {
@@ -26,26 +25,14 @@ export function VerifyScreen(): ReactNode {
 
 function LinkCheck({ token, onRetry }: { token?: string; onRetry: () => void }): ReactNode {
   const api = useSessionApi();
-  const { begin } = useSession();
-  const [user, setUser] = useState<User | null>(null);
+  const [session, setSession] = useState<Session | null>(null);
   const [error, setError] = useState<unknown>(null);
 
-  const verify = useEffectEvent(async () => {
-    const session = await api.post('/auth/verify', { token }, sessionSchema);
-    await begin(session);
-    return session.user;
-  });
+  const verify = useEffectEvent(() => api.post('/auth/verify', { token }, sessionSchema));
 
   useEffect(() => {
-    verify().then(setUser, setError);
+    verify().then(setSession, setError);
   }, []);
-
-  // A new session rebuilds the signed-in screens, so this must come after that render.
-  useEffect(() => {
-    if (!user) return;
-    toast(`Você entrou como ${user.email}.`);
-    router.dismissTo(user.hasPassword ? '/' : '/settings/password');
-  }, [user]);
 
   if (error instanceof ApiError && error.code === 'invalid') {
     return (
@@ -58,5 +45,6 @@ function LinkCheck({ token, onRetry }: { token?: string; onRetry: () => void }):
       />
     );
   }
-  return error ? <FailureState error={error} onRetry={onRetry} /> : <LoadingState />;
+  if (error) return <FailureState error={error} onRetry={onRetry} />;
+  return session ? <EnterSession offered={session} onError={setError} /> : <LoadingState />;
 }
