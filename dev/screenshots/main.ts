@@ -4,11 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { chromium, type Browser } from 'playwright-core';
-import { createClient } from '../../test/support/client.ts';
 import { startDevServer, type DevServer } from '../server/dev-server.ts';
-import { sessionFor } from './cast.ts';
 import { dressAsPhone, openPhonePage } from './phone-page.ts';
 import type { Scene } from './scene.ts';
+import { sessionFor } from './session.ts';
 import { createStage, watchRequests } from './stage.ts';
 
 const run = promisify(execFile);
@@ -65,9 +64,8 @@ async function draw(
   await page.goto(server.url + scene.path);
   await dressAsPhone(page);
   await untilQuiet();
-  const stage = createStage(page, createClient(server.url, session?.token));
   // The picture of a scene that got stuck shows where.
-  await scene.act?.(stage).catch((error: unknown) => fail(scene, error));
+  await scene.act?.(createStage(page)).catch((error: unknown) => fail(scene, error));
 
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -93,7 +91,9 @@ await buildBundle(bundleDir);
 const browser = await launchChromium();
 const server = await startDevServer({ host: '127.0.0.1', port: 0, dataDir: join(workDir, 'data') });
 
+const usual = { ...server.ctx };
 for (const scene of scenes) {
+  Object.assign(server.ctx, usual, scene.services?.(usual));
   await draw(scene, server, browser, bundleDir).catch((error: unknown) => fail(scene, error));
 }
 

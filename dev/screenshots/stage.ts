@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from 'playwright-core';
-import type { Client } from '../../test/support/client.ts';
 import type { Stage } from './scene.ts';
 
 const QUIET_MS = 400;
@@ -23,11 +22,10 @@ export function watchRequests(page: Page): () => Promise<void> {
   };
 }
 
-export function createStage(page: Page, api: Client): Stage {
+export function createStage(page: Page): Stage {
   const exact = { exact: true };
   return {
     page,
-    api,
     // The last match is the topmost, in a sheet or on the screen in front.
     tap: (name) =>
       page
@@ -37,5 +35,7 @@ export function createStage(page: Page, api: Client): Stage {
         .last()
         .click(),
     fill: (label, text) => page.getByLabel(label, exact).last().fill(text),
+    scrollTo: (text) => page.getByText(text).last().scrollIntoViewIfNeeded(),
+    goOffline: () => page.evaluate('phone.network.setOnline(false)'),
   };
 }

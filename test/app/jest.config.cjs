@@ -15,6 +15,9 @@ function project(platform) {
     rootDir: join(__dirname, '../..'),
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
     testMatch: ['**/*.test.tsx'],
+    clearMocks: true,
+    // React's many reads of these are slow through the sandbox's global object.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
@@ -31,7 +34,7 @@ module.exports = {
   rootDir: '../..',
   projects: [project('ios'), project('android')],
   testTimeout: 60_000,
-  // The default leaves a core free, which on two cores means one file at a time.
-  maxWorkers: '100%',
+  // The default leaves a core free, which on two cores means one phone at a time.
+  maxWorkers: 2,
   globalSetup: '<rootDir>/test/app/start-host.cjs',
 };

@@ -3,7 +3,7 @@ import type { User } from '@foiquanto/contracts/users';
 import type { Clock } from '@foiquanto/domain/time';
 import { LAST_DATA_KEY, saveSession } from '@foiquanto/mobile/features/session/session-store';
 import { ServicesContext, type Services } from '@foiquanto/mobile/services/services';
-import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { createFakePhone, type FakePhone } from '../fakes/app/phone.ts';
@@ -29,7 +29,7 @@ export async function setUpPhone(server: Server, user?: { token: string }): Prom
 /** Starts the real app at a route, first killing the one that is running. */
 export async function launch(phone: Services, location = '/'): Promise<void> {
   await cleanupAsync();
-  render(
+  await renderAsync(
     <ServicesContext value={phone}>
       <ExpoRoot context={getMockContext(ROUTES)} location={location} />
     </ServicesContext>,

@@ -4,7 +4,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { withExistingDatabase } from '@foiquanto/server/database/open';
-import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import sharp from 'sharp';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { blankPhoto, uploadOf } from '../fakes/media.ts';
 import { createClient } from '../support/client.ts';
 import { startProduction } from '../support/production.ts';
 
@@ -31,6 +33,12 @@ function fingerprint() {
 test('production says which services are off, and has no development routes', async () => {
   expect(server.output()).toContain('whatsapp is not set up');
   expect((await user.send('POST', '/dev/trial-expiry')).status).toBe(404);
+});
+
+test('the bundle finds the OCR engine and its language data', async () => {
+  const strip = await sharp(blankPhoto()).resize(1000, 20).toBuffer();
+
+  expect((await user.send('POST', '/receipts', uploadOf(strip))).status).toBe(201);
 });
 
 test('the operator can list support tickets', async () => {
@@ -73,7 +81,7 @@ test('asked to stop, the server first answers the request under way', async () =
   await once(slow, 'continue');
 
   const exitCode = server.kill('SIGTERM');
-  await vi.waitFor(() => expect(server.output()).toContain('stopping'), 10_000);
+  await expect.poll(server.output).toContain('stopping');
   const [response] = await once(slow.end('{"summaryHour":9}'), 'response');
 
   expect(response.resume().statusCode).toBe(200);

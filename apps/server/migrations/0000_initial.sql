@@ -108,7 +108,10 @@ CREATE TABLE `imported_lines` (
 	`kind` text NOT NULL,
 	`amount_cents` integer NOT NULL,
 	`date` text NOT NULL,
+	`installment_number` integer,
+	`wired_at` integer,
 	`transaction_id` text NOT NULL,
+	`synced_id` text,
 	PRIMARY KEY(`account_id`, `external_id`),
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade

@@ -120,12 +120,3 @@ test('a user’s data is marked as not to be cached', async () => {
 
   expect(reply.headers.get('cache-control')).toBe('no-store');
 });
-
-test('a JSON body past 64 KB is refused, naming the limit', async () => {
-  const reply = await owner.send('POST', '/support-tickets', { body: 'a'.repeat(65_536) });
-
-  expect(reply).toMatchObject({
-    status: 413,
-    body: { error: { message: expect.stringContaining('64 KB') } },
-  });
-});

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
@@ -21,10 +21,21 @@ export interface RunningServer {
 }
 
 const DRAIN_MS = 8000;
+const IDLE_CHECK_MS = 50;
 
 export function createContext(config: Config, services: Services, log: Logger): Context {
   const db = openDatabase(config.dataDir, config.dataKey);
   return { ...services, ...createCommits(db), config, db, log, realtime: createRealtime() };
+}
+
+/** Lets the requests under way be answered, but waits for no connection that is only kept alive. */
+async function closeConnections(ctx: Context, http: Server): Promise<void> {
+  const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+  const idleCheck = setInterval(() => http.closeIdleConnections(), IDLE_CHECK_MS);
+  // This closes the HTTP server too.
+  await ctx.realtime.close();
+  clearInterval(idleCheck);
+  clearTimeout(deadline);
 }
 
 export async function startServer(
@@ -42,10 +53,7 @@ export async function startServer(
   return {
     port: (http.address() as AddressInfo).port,
     stop: async () => {
-      const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-      // This closes the HTTP server too, once the requests under way have been answered.
-      await ctx.realtime.close();
-      clearTimeout(deadline);
+      await closeConnections(ctx, http);
       await Promise.all(workers.map((worker) => worker.stop()));
       ctx.db.$client.close();
     },

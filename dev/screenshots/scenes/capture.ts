@@ -5,6 +5,8 @@ import type { Scene, Stage } from '../scene.ts';
 const path = '/transaction/new';
 const OCR_TIMEOUT_MS = 60_000;
 
+const NEVER_ANSWER = 'window.fetch = () => new Promise(() => {}); null';
+
 const COUPON: Row[] = [
   ...centred('SUPERMERCADO BOA COMPRA LTDA', 'Nota Fiscal de Consumidor Eletrônica', ''),
   priced('ARROZ INTEGRAL', 2890),
@@ -25,7 +27,7 @@ async function scanCoupon({ page, tap }: Stage): Promise<void> {
 
 async function showItems(stage: Stage): Promise<void> {
   await scanCoupon(stage);
-  await stage.page.getByText('Queijo Minas').scrollIntoViewIfNeeded();
+  await stage.scrollTo('Queijo Minas');
 }
 
 async function showPhoto(stage: Stage): Promise<void> {
@@ -43,7 +45,9 @@ function sheetScene(name: string, taps: string[], phoneScript = ''): Scene {
 
 export const scenes: Scene[] = [
   sheetScene('capture-camera', ['Ler comprovante']),
-  sheetScene('capture-denied', ['Ler comprovante'], 'phone.camera.permission.granted = false'),
+  sheetScene('capture-denied', ['Ler comprovante'], 'phone.camera.deny()'),
+  sheetScene('capture-progress', ['Ler comprovante', 'Tirar foto'], NEVER_ANSWER),
+  sheetScene('capture-offline', ['Ler comprovante'], 'phone.network.setOnline(false)'),
   sheetScene('capture-recording', ['Ditar']),
   sheetScene('capture-dictated', ['Ditar', 'Concluir']),
   { name: 'capture-scanned', path, act: scanCoupon },

@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
     'comprei um apartamento de cobertura na praia por 99.999.999,99 em 72x',
   ]),
   chatScene('chat-offline', ['caiu o salário, 5200'], async (stage) => {
-    await stage.page.evaluate('phone.network.setOnline(false)');
+    await stage.goOffline();
     await send(stage);
   }),
   chatScene('chat-count', [], ({ tap }) => tap(/conversas hoje/)),

@@ -38,7 +38,7 @@ async function fillPurchase({ tap, fill }: Stage): Promise<void> {
 }
 
 async function saveOffline(stage: Stage): Promise<void> {
-  await stage.page.evaluate('phone.network.setOnline(false)');
+  await stage.goOffline();
   await stage.tap('Adicionar transação');
   await fillPurchase(stage);
   await stage.tap(/^Salvar/);
@@ -49,15 +49,16 @@ async function startCategory({ tap }: Stage): Promise<void> {
   await tap('Nova categoria');
 }
 
+async function editCard({ tap }: Stage): Promise<void> {
+  await tap('Nubank');
+  await tap('Editar');
+}
+
 const EXTREMES = { user: 'trial', prepare: prepareExtremes } as const;
 
 export const scenes: Scene[] = [
   { name: 'dashboard', path: '/' },
-  {
-    name: 'dashboard-end',
-    path: '/',
-    act: ({ page }) => page.getByText('Saúde financeira').scrollIntoViewIfNeeded(),
-  },
+  { name: 'dashboard-end', path: '/', act: ({ scrollTo }) => scrollTo('Saúde financeira') },
   { name: 'dashboard-empty', path: '/', user: 'free' },
   { name: 'dashboard-long', path: '/', ...EXTREMES },
   { name: 'transactions', path: '/transactions' },
@@ -65,6 +66,8 @@ export const scenes: Scene[] = [
   { name: 'transactions-long', path: '/transactions', ...EXTREMES },
   { name: 'transactions-offline', path: '/transactions', act: saveOffline },
   { name: 'transactions-period', path: '/transactions', act: ({ tap }) => tap(/^Período/) },
+  { name: 'transactions-filtered', path: '/transactions?categoryId=debts' },
+  { name: 'transaction-edit', path: '/transactions', act: ({ tap }) => tap(/^Café/) },
   { name: 'transaction-form', path: '/transaction/new', act: fillPurchase },
   { name: 'transaction-form-errors', path: '/transaction/new', act: ({ tap }) => tap(/^Salvar/) },
   { name: 'transaction-form-category', path: '/transaction/new', act: startCategory },
@@ -77,5 +80,12 @@ export const scenes: Scene[] = [
   { name: 'accounts', path: '/accounts' },
   { name: 'accounts-long', path: '/accounts', ...EXTREMES },
   { name: 'accounts-actions', path: '/accounts', ...EXTREMES, act: ({ tap }) => tap(/^Carteira/) },
+  { name: 'accounts-edit', path: '/accounts', act: editCard },
+  {
+    name: 'accounts-paywall',
+    path: '/accounts',
+    ...EXTREMES,
+    act: ({ tap }) => tap('Adicionar conta'),
+  },
   { name: 'accounts-form', path: '/account/new', act: ({ fill }) => fill('Saldo hoje', '150000') },
 ];

@@ -51,7 +51,12 @@ async function planToExtremes(user: TestUser, ctx: Context): Promise<void> {
 }
 
 const SCREENS = ['planning', 'budgets', 'forecast', 'goals', 'calendar', 'rewards', 'alerts'];
-const FORMS = ['budgets', 'scenarios', 'goals', 'appointments'];
+const FORMS = [
+  { name: 'budgets', list: '/budgets', item: 'Delivery' },
+  { name: 'scenarios', list: '/forecast', item: 'Curso de inglês' },
+  { name: 'goals', list: '/goals', item: 'Viagem a Salvador' },
+  { name: 'appointments', list: '/calendar', item: 'Dentista' },
+];
 
 export const scenes: Scene[] = [
   ...SCREENS.flatMap((name): Scene[] => [
@@ -59,7 +64,12 @@ export const scenes: Scene[] = [
     { name: `${name}-empty`, path: `/${name}`, user: 'free' },
     { name: `${name}-long`, path: `/${name}`, user: 'trial', prepare: planToExtremes },
   ]),
-  ...FORMS.map((name) => ({ name: `${name}-form`, path: `/${name}/new` })),
+  ...FORMS.flatMap(({ name, list, item }): Scene[] => [
+    { name: `${name}-form`, path: `/${name}/new` },
+    { name: `${name}-edit`, path: list, act: ({ tap }) => tap(item) },
+  ]),
+  { name: 'rewards-end', path: '/rewards', act: ({ scrollTo }) => scrollTo('Histórico de XP') },
+  { name: 'forecast-end', path: '/forecast', act: ({ scrollTo }) => scrollTo(/^Até/) },
   { name: 'goals-contribution', path: '/goals', act: ({ tap }) => tap(/^Guardar/) },
   {
     name: 'calendar-day',

@@ -3,6 +3,11 @@ import type { Scene } from '../scene.ts';
 export const scenes: Scene[] = [
   { name: 'settings', path: '/settings' },
   {
+    name: 'settings-end',
+    path: '/settings',
+    act: ({ scrollTo }) => scrollTo('Excluir minha conta'),
+  },
+  {
     name: 'settings-deletion',
     path: '/settings',
     user: 'free',

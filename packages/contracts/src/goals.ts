@@ -7,7 +7,6 @@ export const goalFieldsSchema = z.object({
   savedCents: signedCentsSchema.min(0, 'O valor guardado não pode ser negativo.'),
   deadline: daySchema,
 });
-export type GoalFields = z.infer<typeof goalFieldsSchema>;
 
 export const newGoalSchema = goalFieldsSchema.partial({ savedCents: true });
 export type NewGoal = z.infer<typeof newGoalSchema>;
@@ -16,7 +15,6 @@ export const goalChangesSchema = goalFieldsSchema.partial();
 export type GoalChanges = z.infer<typeof goalChangesSchema>;
 
 export const contributionSchema = z.object({ amountCents: amountCentsSchema });
-export type Contribution = z.infer<typeof contributionSchema>;
 
 export const goalSchema = goalFieldsSchema.extend({
   id: idSchema,

@@ -9,14 +9,16 @@ import { fold } from '@foiquanto/domain/text';
 import { storyOf } from './claims/stories.ts';
 import { readClauses } from './clauses/read-clauses.ts';
 import { categoryOf } from './entries/category.ts';
-import { findNamed } from './entries/own-category.ts';
+import { finderOf } from './entries/named-category.ts';
 import { findSubject } from './entries/subject.ts';
 import { guessMisspelt } from './pieces/misspellings.ts';
 import { isLabel, isRunOn, type Piece } from './pieces/piece.ts';
 import { readPieces } from './pieces/read-pieces.ts';
 import type { Mentions, Sender, Tense } from './reading.ts';
 
-const CATEGORY_NAMES = CATEGORY_KEYS.map((id) => ({ id, name: SYSTEM_CATEGORIES[id].name }));
+const findSystemCategory = finderOf(
+  CATEGORY_KEYS.map((id) => ({ id, name: SYSTEM_CATEGORIES[id].name })),
+);
 
 function findTopic(
   pieces: Piece[],
@@ -46,7 +48,7 @@ export function findMentions(text: string, sender: Sender, tense: Tense): Mentio
 
   // "Sexta, dia 22" is exact in its number.
   const date = pieces.find((piece) => piece.date && /\d/.test(piece.key))?.date ?? first('date');
-  const named = findNamed(pieces, CATEGORY_NAMES);
+  const named = findSystemCategory(pieces);
   const topic = findTopic(pieces, 'expense') ?? findTopic(pieces, 'income');
   // "Mercado Livre" holds a category's name and is not that category.
   const namesCategory =
@@ -69,7 +71,7 @@ export function findMentions(text: string, sender: Sender, tense: Tense): Mentio
     accountIds: first('accountIds') ?? [],
     categoryKey: namesCategory ? named.id : (topic?.category ?? null),
     namesCategory,
-    ownCategoryId: findNamed(pieces, sender.ownCategories)?.id ?? null,
+    ownCategoryId: finderOf(sender.ownCategories ?? [])(pieces)?.id ?? null,
     keyword: fold(keyword) || null,
     undated: withoutDates(pieces),
   };

@@ -4,7 +4,7 @@ import { useAction } from './action.ts';
 import { Row, type RowProps } from './Row.tsx';
 import { useColors } from './theme.ts';
 
-interface ActionRowProps extends Omit<RowProps, 'onPress' | 'accessory'> {
+interface ActionRowProps extends Omit<RowProps, 'onPress'> {
   work: () => Promise<unknown>;
 }
 
@@ -12,6 +12,6 @@ interface ActionRowProps extends Omit<RowProps, 'onPress' | 'accessory'> {
 export function ActionRow({ work, ...row }: ActionRowProps): ReactNode {
   const { inkMuted } = useColors();
   const { run, busy } = useAction(work);
-  const accessory = busy ? <ActivityIndicator color={inkMuted} /> : undefined;
+  const accessory = busy ? <ActivityIndicator color={inkMuted} /> : row.accessory;
   return <Row {...row} aria-busy={busy} accessory={accessory} onPress={run} />;
 }

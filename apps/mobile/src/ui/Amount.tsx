@@ -32,6 +32,11 @@ export function Amount({ cents, type = 'expense', color, ...text }: AmountProps)
   );
 }
 
+/** A difference, which always shows its sign. */
+export function NetAmount(props: Omit<AmountProps, 'type'>): ReactNode {
+  return <Amount {...props} type={props.cents > 0 ? 'income' : 'expense'} />;
+}
+
 interface FigureProps {
   cents: number;
   variant?: 'figure' | 'cardFigure';

@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: size.button,
     minWidth: size.target,
+    maxWidth: '100%',
     paddingHorizontal: space.xxl,
     paddingVertical: space.s,
     borderRadius: radius.capsule,

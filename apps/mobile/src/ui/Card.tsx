@@ -17,7 +17,7 @@ export function useControlColors(): { fill: ColorName; ink: ColorName } {
   return CONTROL_ON[use(SurfaceContext)];
 }
 
-interface CardProps extends ViewProps {
+export interface CardProps extends ViewProps {
   onPress?: () => void;
 }
 

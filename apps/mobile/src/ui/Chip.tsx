@@ -47,12 +47,7 @@ export function Chip({
       style={[styles.chip, tall && styles.tall, look ? tinted : plain]}
     >
       {icon && <Icon name={icon} size={16} look={look} />}
-      <Text
-        variant="label"
-        weight={look ? '600' : '500'}
-        numberOfLines={1}
-        style={look && { color: tint.ink }}
-      >
+      <Text variant="label" weight={look ? '600' : '500'} style={look && { color: tint.ink }}>
         {label}
       </Text>
       {opens && <Icon name="chevron-down" size={14} look={look} />}
@@ -71,6 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.m,
+    paddingVertical: space.xs,
     borderRadius: radius.capsule,
     borderWidth: 1,
   },

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon.tsx';
 import { Inline } from './Layout.tsx';
 import { TONES, type Tone } from './palette.ts';
 import { Text } from './Text.tsx';
-import { radius, space, useTint } from './theme.ts';
+import { radius, space, useLargeText, useTint } from './theme.ts';
 
 interface NoticeProps {
   message: string;
@@ -21,13 +21,16 @@ export function Notice({
   icon = 'information-circle',
   link,
 }: NoticeProps): ReactNode {
+  const flexBasis = useLargeText() ? '100%' : 0;
   return (
     <Inline style={[styles.notice, { backgroundColor: useTint(tone).fill }]}>
       <Icon name={icon} size={18} look={tone} />
-      <Text variant="note" color="ink" weight="500" style={styles.message}>
-        {message}
-      </Text>
-      {link && <Button {...link} kind="link" />}
+      <Inline grow wrap style={styles.words}>
+        <Text variant="note" color="ink" weight="500" style={[styles.message, { flexBasis }]}>
+          {message}
+        </Text>
+        {link && <Button {...link} kind="link" />}
+      </Inline>
     </Inline>
   );
 }
@@ -38,7 +41,6 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-/** A word on the state of something, such as "Premium" or "Somente leitura". */
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   return (
     <Inline gap="xs" style={[styles.badge, { backgroundColor: useTint(tone).fill }]}>
@@ -50,8 +52,13 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   );
 }
 
+export function PremiumBadge(): ReactNode {
+  return <Badge icon="lock-closed" label="Premium" />;
+}
+
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: space.m, borderRadius: radius.tile },
-  message: { flex: 1, paddingVertical: 10 },
+  words: { rowGap: 0 },
+  message: { flexGrow: 1, paddingVertical: 10 },
   badge: { paddingHorizontal: space.s, paddingVertical: 2, borderRadius: radius.capsule },
 });

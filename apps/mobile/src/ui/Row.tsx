@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-nati
 import { Icon } from './Icon.tsx';
 import { Column, Inline } from './Layout.tsx';
 import { Text } from './Text.tsx';
-import { size, space, useColors, useLargeText } from './theme.ts';
+import { size, space, useColors, useLargeText, useNarrowScreen } from './theme.ts';
 import { Tile, type Emblem } from './Tile.tsx';
 
 export interface RowFrameProps extends Partial<Emblem>, AccessibilityProps {
@@ -63,18 +63,23 @@ export interface RowProps extends RowFrameProps {
 /** Its children, such as a progress bar, go under the title and value. */
 export function Row({ title, note, value, children, ...frame }: RowProps): ReactNode {
   const largeText = useLargeText();
+  const wideNote = useNarrowScreen() && !largeText;
+  const noteLine = typeof note === 'string' ? <Text variant="note">{note}</Text> : note;
   return (
     <RowFrame {...frame}>
       <Column gap="s">
-        <Inline wrap style={styles.line}>
-          <Column style={[styles.titles, largeText && styles.wholeLine]}>
-            <Text weight="500" numberOfLines={largeText ? undefined : 3}>
-              {title}
-            </Text>
-            {typeof note === 'string' ? <Text variant="note">{note}</Text> : note}
-          </Column>
-          {typeof value === 'string' ? <Text color="inkMuted">{value}</Text> : value}
-        </Inline>
+        <Column>
+          <Inline wrap style={styles.line}>
+            <Column style={[styles.titles, largeText && styles.wholeLine]}>
+              <Text weight="500" numberOfLines={value && !largeText ? 3 : undefined}>
+                {title}
+              </Text>
+              {!wideNote && noteLine}
+            </Column>
+            {typeof value === 'string' ? <Text color="inkMuted">{value}</Text> : value}
+          </Inline>
+          {wideNote && noteLine}
+        </Column>
         {children}
       </Column>
     </RowFrame>
@@ -92,7 +97,7 @@ const styles = StyleSheet.create({
   },
   hairline: { position: 'absolute', top: 0, left: space.l, right: 0, borderTopWidth: 1 },
   afterTile: { left: space.l + size.tile + space.m },
-  line: { rowGap: space.xs },
+  line: { rowGap: 0 },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '46%' },
   wholeLine: { flexBasis: '100%' },
 });

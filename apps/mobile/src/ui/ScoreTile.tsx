@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from './Card.tsx';
+import { GridCard } from './Grid.tsx';
 import { Inline } from './Layout.tsx';
 import { ProgressBar } from './ProgressBar.tsx';
 import { Text } from './Text.tsx';
@@ -8,29 +8,29 @@ import { Text } from './Text.tsx';
 interface ScoreTileProps {
   label: string;
   value: string;
-  note?: string;
+  note: string;
   /** From 0 to 1. */
   share: number;
   onPress: () => void;
 }
 
-/** A small card with a score and its bar, to stand beside another. */
+/** A score and its bar, as a card of a Grid. */
 export function ScoreTile({ label, value, note, share, onPress }: ScoreTileProps): ReactNode {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <GridCard onPress={onPress} style={styles.tile}>
       <Text variant="label" color="inkMuted">
         {label}
       </Text>
       <Inline wrap style={styles.score}>
         <Text variant="title">{value}</Text>
-        {note !== undefined && <Text variant="note">{note}</Text>}
+        <Text variant="note">{note}</Text>
       </Inline>
       <ProgressBar share={share} label="Progresso" />
-    </Card>
+    </GridCard>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, justifyContent: 'space-between' },
-  score: { alignItems: 'baseline' },
+  tile: { justifyContent: 'space-between' },
+  score: { alignItems: 'baseline', rowGap: 0 },
 });

@@ -17,7 +17,7 @@ export function Section({ title, link, footnote, children }: SectionProps): Reac
   return (
     <Column gap="s">
       {title !== undefined && (
-        <Inline spread>
+        <Inline spread wrap>
           <Text variant="heading" role="heading">
             {title}
           </Text>

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.s,
+    paddingVertical: space.xs,
     borderRadius: radius.capsule,
   },
 });

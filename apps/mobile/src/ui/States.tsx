@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ApiError, messageOf } from '../services/api-error.ts';
 import { useServices } from '../services/services.ts';
 import { Button, type ButtonProps } from './Button.tsx';
@@ -54,13 +54,12 @@ export function OfflineState(props: Pick<EmptyStateProps, 'action' | 'link'>): R
   );
 }
 
-export function FailureState({
-  error,
-  onRetry,
-}: {
+interface FailureStateProps {
   error: unknown;
   onRetry: () => void;
-}): ReactNode {
+}
+
+export function FailureState({ error, onRetry }: FailureStateProps): ReactNode {
   const retry = { label: 'Tentar de novo', kind: 'secondary', onPress: onRetry } as const;
   if (error instanceof ApiError && error.code === 'unreachable') {
     return <OfflineState action={retry} />;
@@ -108,14 +107,11 @@ export function AfterAMoment({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function LoadingState(): ReactNode {
-  const { well, inkMuted } = useColors();
-  const block = [styles.block, { backgroundColor: well }];
+  const block = { borderRadius: radius.card, backgroundColor: useColors().well };
   return (
     <AfterAMoment>
       <Column gap="l" accessible aria-label="Carregando" aria-busy>
-        <View style={[block, { height: 2 * size.row }]}>
-          <ActivityIndicator color={inkMuted} />
-        </View>
+        <View style={[block, { height: 2 * size.row }]} />
         <View style={[block, { height: 3 * size.row }]} />
       </Column>
     </AfterAMoment>
@@ -130,5 +126,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
     paddingHorizontal: space.s,
   },
-  block: { borderRadius: radius.card, justifyContent: 'center' },
 });

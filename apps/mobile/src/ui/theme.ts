@@ -44,3 +44,8 @@ export function useTint(look: Look): Tint {
 export function useLargeText(): boolean {
   return useWindowDimensions().fontScale > 1.3;
 }
+
+/** Below this, a note has too little room beside an amount or a header's button. */
+export function useNarrowScreen(): boolean {
+  return useWindowDimensions().width < 390;
+}

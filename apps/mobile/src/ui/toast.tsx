@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useDockTop } from './dock-geometry.ts';
 import { Text } from './Text.tsx';
@@ -25,8 +26,18 @@ function ToastBubble({ message }: { message?: string }): ReactNode {
 const CONFIG: ToastConfig = { plain: ({ text1 }) => <ToastBubble message={text1} /> };
 
 export function ToastHost(): ReactNode {
-  const bottomOffset = useDockTop() + space.l;
-  return <Toast config={CONFIG} type="plain" position="bottom" bottomOffset={bottomOffset} />;
+  // The library's own way of clearing the keyboard works on iOS alone.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottomOffset = Math.max(keyboardHeight, useDockTop()) + space.l;
+  return (
+    <Toast
+      config={CONFIG}
+      type="plain"
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={bottomOffset}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

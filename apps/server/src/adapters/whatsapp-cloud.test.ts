@@ -95,6 +95,14 @@ test('a call that is never answered ends by itself', async () => {
   await expect(send('Anotado.')).rejects.toMatchObject({ code: null });
 });
 
+test('an answer that stops halfway ends by itself', async () => {
+  const { graph, send } = await setUp(50);
+  const halfAnswer = new ReadableStream({ start: (stream) => stream.enqueue(Buffer.from('{')) });
+  graph.interfere = () => new Response(halfAnswer);
+
+  await expect(send('Anotado.')).rejects.toMatchObject({ code: null });
+});
+
 test('a file is downloaded up to the size allowed, and not past it', async () => {
   const { graph, cloud } = await setUp();
   graph.media.set('801', Buffer.from('voice'));

@@ -1,13 +1,8 @@
 import { ERROR_STATUS, type ErrorReply } from '@foiquanto/contracts/errors';
-import Sqlite from 'better-sqlite3';
 import type { ErrorHandler } from 'hono';
 import type { Context } from '../context.ts';
+import { isStorageFault } from '../database/storage-fault.ts';
 import { Refusal } from '../refusal.ts';
-
-/** A locked database or a full disk: nothing was saved, and a later try may work. */
-function isStorageFault(error: unknown): boolean {
-  return error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|FULL|IOERR)/.test(error.code);
-}
 
 /** Logs what was not expected, and gives the user a message that reveals none of it. */
 export function asRefusal(ctx: Context, error: unknown): Refusal {

@@ -4,7 +4,7 @@ import type { Context } from '../context.ts';
 export interface Job {
   /** Its last run is stored under this name, so that a restart does not repeat it. */
   name: string;
-  /** The least time between two runs. After downtime it runs once, however many were missed. */
+  /** The least time between two runs; 0 for every round. Missed runs are not made up for. */
   everyMs: number;
   /** Long work yields between slices, and returns early once the signal says to stop. */
   run: (ctx: Context, signal: AbortSignal) => void | Promise<void>;

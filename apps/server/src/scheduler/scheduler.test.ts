@@ -45,6 +45,19 @@ test("one user's failure stops nobody else, and only that user is tried again", 
   expect(run.mock.calls.map(([, user]) => user.id)).toEqual([first, second, first]);
 });
 
+test('a full disk ends the round, and the next one serves everybody', async () => {
+  const { ctx, addUser } = await startTestServer();
+  const [first, second] = [addUser().id, addUser().id];
+  const run = vi.fn().mockImplementationOnce(() => {
+    throw Object.assign(new Error(), { code: 'SQLITE_FULL' });
+  });
+
+  await runDueJobs(ctx, [dailyJob(run)]);
+  await runDueJobs(ctx, [dailyJob(run)]);
+
+  expect(run.mock.calls.map(([, user]) => user.id)).toEqual([first, first, second]);
+});
+
 test('two rounds at once serve a user once', async () => {
   const { ctx, addUser } = await startTestServer();
   const run = vi.fn();

@@ -21,6 +21,7 @@ function noteRun(ctx: Context, job: Job, ranAt: Date): void {
 
 async function runIfDue(ctx: Context, job: Job, signal: AbortSignal): Promise<void> {
   try {
+    if (job.everyMs === 0) return await job.run(ctx, signal);
     if (!isDue(ctx, job)) return;
     const startedAt = ctx.clock.now();
     await job.run(ctx, signal);

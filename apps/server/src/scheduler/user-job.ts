@@ -1,9 +1,11 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { weekOf, type Day } from '@foiquanto/domain/calendar';
 import { wallTimeAt } from '@foiquanto/domain/time';
-import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, notExists, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../context.ts';
+import type { Database } from '../database/open.ts';
+import { prepared } from '../database/prepared.ts';
 import { users, type UserRow } from '../features/users/tables.ts';
 import { getUser } from '../features/users/users.ts';
 import type { Job } from './job.ts';
@@ -34,23 +36,23 @@ function roundIn(ctx: Context, job: UserJob, timezone: string): Round {
   return { timezone, hour, day: job.every === 'week' ? weekOf(day).from : day };
 }
 
-function usersDue(ctx: Context, job: UserJob, round: Round): { id: string }[] {
-  const runOfRound = ctx.db
+/** Its placeholders are the fields of a `Round`. */
+function isDueInRound(db: Database, job: UserJob): SQL | undefined {
+  const runOfRound = db
     .select()
     .from(userJobRuns)
     .where(
       and(
         eq(userJobRuns.userId, users.id),
         eq(userJobRuns.job, job.name),
-        gte(userJobRuns.ranOn, round.day),
+        gte(userJobRuns.ranOn, sql.placeholder('day')),
       ),
     );
-  const hourHasCome = sql`${job.hour} <= ${round.hour}`;
-  return ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.timezone, round.timezone), hourHasCome, notExists(runOfRound)))
-    .all();
+  return and(
+    eq(users.timezone, sql.placeholder('timezone')),
+    sql`${job.hour} <= ${sql.placeholder('hour')}`,
+    notExists(runOfRound),
+  );
 }
 
 /** The run is noted in the same commit as its work, which is what makes it happen only once. */
@@ -69,12 +71,16 @@ function runOnce(ctx: Context, job: UserJob, round: Round, userId: string): void
 
 /** Only the present day or week is ever due, so downtime is caught up with one run and no flood. */
 export function forEachUser(job: UserJob): Job {
+  const usersDue = prepared((db) =>
+    db.select({ id: users.id }).from(users).where(isDueInRound(db, job)),
+  );
+
   async function run(ctx: Context, signal: AbortSignal): Promise<void> {
     const zones = ctx.db.selectDistinct({ timezone: users.timezone }).from(users).all();
     for (const { timezone } of zones) {
       await letOthersRun();
       const round = roundIn(ctx, job, timezone);
-      const due = usersDue(ctx, job, round);
+      const due = usersDue(ctx.db).all({ ...round });
       await inSlices(ctx, signal, due, ({ id }) => runOnce(ctx, job, round, id));
     }
   }

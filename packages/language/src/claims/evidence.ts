@@ -17,8 +17,11 @@ function isDenied({ pieces }: Story, claim: Claim): boolean {
 /** "Cobrou 800 e eu desisti", "deu 150, pago amanhã". */
 function fellThrough({ main, clauses }: Story): boolean {
   const after = clauses.filter((clause) => clause.index >= main.index);
-  const leavesItUnpaid = ({ stance, amount, relative, pieces }: Clause): boolean =>
-    stance === 'unmoved' && !amount && !relative && !pieces.some(isKnownLabel);
+  const leavesItUnpaid = ({ stance, amount, relative, verb, pieces }: Clause): boolean =>
+    stance === 'unmoved' &&
+    !amount &&
+    (!relative || is(verb, 'pagou', 'bancou')) &&
+    !pieces.some(isKnownLabel);
   return after.some(leavesItUnpaid) || hasCue(piecesOf(after), 'calledOff');
 }
 

@@ -46,7 +46,7 @@ export function isUnitPrice({ piece, clause }: Claim): boolean {
   return (
     piece.previous?.key === 'de' &&
     isLabel(piece.previous.previous) &&
-    before.some((other) => other.count && /^\d+$/.test(other.key))
+    before.some((other) => other.count && /^\d+$/.test(other.key) && isLabel(other.next))
   );
 }
 
@@ -61,5 +61,5 @@ function countBefore(price: Piece): number | undefined {
 export function multiply(claim: Claim): Claim {
   const times =
     installmentsPricedBy(claim) ?? (isUnitPrice(claim) ? countBefore(claim.piece) : undefined);
-  return times ? { ...claim, cents: Math.round(claim.cents * times), marked: true } : claim;
+  return times ? { ...claim, cents: Math.round(claim.cents * times) } : claim;
 }

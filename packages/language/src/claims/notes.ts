@@ -67,7 +67,8 @@ function isNameAndNumber({ pieces }: Story, { piece: { previous, next } }: Claim
     piece.kind === 'word'
       ? isLabel(piece) || isIn(piece, SMALL_WORDS) || isCue(piece, 'not', 'correction')
       : !piece.time;
-  const isAtEdge = !previous || (next?.kind !== 'word' && !isIn(previous, SMALL_WORDS));
+  const isAtEdge =
+    !previous || (next?.kind !== 'word' && !isIn(previous, SMALL_WORDS) && !is(previous, 'faz'));
   return isAtEdge && pieces.every(fits);
 }
 

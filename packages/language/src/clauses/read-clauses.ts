@@ -25,7 +25,8 @@ function placeClauses(sentencePieces: Piece[], sentence: number): Placed[] {
     for (const pieces of splitClauses(phrase)) {
       // "Nem sei quanto foi o uber, mas o almoço deu 30."
       if (!hasMark && isCue(pieces[0], 'but')) asked = false;
-      asked ||= hasCue(pieces, 'asking');
+      asked ||=
+        hasCue(pieces, 'asking') && !pieces.some((piece) => is(piece, 'tanto', 'tao', 'tanta'));
       placed.push({ pieces, sentence, asked });
     }
   }

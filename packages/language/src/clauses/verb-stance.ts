@@ -2,7 +2,7 @@ import { isDecisive } from '../lexicon/terms.ts';
 import { hasCue, is, isIn, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
 import { isIncomeByItself, isMoney } from '../pieces/signs.ts';
 import { WORKPLACES } from '../vocabulary/context.ts';
-import { TO_WORDS } from '../vocabulary/grammar.ts';
+import { POSSESSIVES, TO_WORDS } from '../vocabulary/grammar.ts';
 import { CUSTOMERS } from '../vocabulary/people.ts';
 import { CARD_USING_VERBS, HANDING_VERBS, LOOSE_VERBS } from '../vocabulary/verbs.ts';
 import type { Stance } from './clause.ts';
@@ -21,11 +21,11 @@ function bringsGoods(verb: Piece): boolean {
     : isDecisive(term) && (term?.income?.rank ?? 'hint') === 'hint';
 }
 
-/** "Ganhou 83 pontos", "recebi uma notícia". */
-function bringsSomethingElse({ next }: Piece, pieces: Piece[]): boolean {
+/** "Ganhou 83 pontos", "recebi uma notícia", "pelo menos ganhamos". */
+function bringsSomethingElse({ key, next }: Piece, pieces: Piece[]): boolean {
   const hasObject =
     is(next, 'um', 'uma') || (next?.kind === 'span' && /^\d/.test(next.key) && !next.date);
-  return hasObject && !pieces.some(isMoney);
+  return (hasObject || key === 'ganhamos') && !pieces.some(isMoney);
 }
 
 /** "Minha filha gastou 200 no meu cartão". */
@@ -59,7 +59,10 @@ function stanceOfOthers(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stanc
   if (verb.cue === 'theyPaid' && isTheirOwnPurchase(pieces)) return 'unmoved';
 
   const isIncome = (piece: Piece): boolean =>
-    isIncomeByItself(piece) || is(piece, 'sinal') || piece.term?.income?.category === 'investments';
+    isIncomeByItself(piece) ||
+    is(piece, 'sinal') ||
+    (isIn(piece.previous, POSSESSIVES) && piece.term?.income?.category === 'salary') ||
+    piece.term?.income?.category === 'investments';
   if (hasCue(pieces, 'toMe', 'payer', 'downPayment') || pieces.some(isIncome)) return 'in';
   const namesReceiver = pieces.some((piece) => isLabel(piece) && isLedBy(piece, TO_WORDS));
   return (verb.cue === 'theySent' || hasDebtor) && !namesReceiver ? 'in' : 'unmoved';
@@ -75,6 +78,8 @@ function stanceOfManaging({ next }: Piece, pieces: Piece[]): Stance {
 
 /** What a clause's verb says of money, were nothing to deny it. */
 export function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stance {
+  // "Quem pagou o jantar fui eu".
+  if (is(verb.previous, 'quem') && is(pieces.at(-1)?.next, 'fui')) return 'out';
   if (usesSendersCard(verb, pieces)) return 'out';
   const isToSender =
     is(verb.previous, 'me') ||

@@ -1,6 +1,6 @@
 import type { CategoryKey, CategoryType } from '@foiquanto/domain/categories';
 import type { Story } from '../claims/claim.ts';
-import { hasCue, is, isIn, isLedBy, type Piece } from '../pieces/piece.ts';
+import { hasCue, is, isIn, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
 import {
   CONTEXT_RULES,
   SUPPLIES,
@@ -29,7 +29,8 @@ function fits({ into, when }: ContextRule, piece: Piece, subject: Piece): boolea
   if (sense?.category !== into) return false;
   switch (when) {
     case 'mentioned':
-      return true;
+      // "Um cachorro" is not the sender's.
+      return !is(piece.previous, 'um', 'uma');
     case 'named':
       return sense.rank !== 'hint';
     case 'whoWasPaid':
@@ -42,16 +43,18 @@ function fits({ into, when }: ContextRule, piece: Piece, subject: Piece): boolea
 }
 
 /** "O forno da minha padaria", "tintura pro salão". */
-function isForWork(category: CategoryKey, subject: Piece, { pieces }: Story): boolean {
+function isForWork(category: CategoryKey, { pieces }: Story): boolean {
   const isSupplied = (place: Piece): boolean =>
-    SUPPLIES.includes(category) && place.start > subject.start && isLedBy(place, TO_WORDS);
+    SUPPLIES.includes(category) &&
+    pieces.some((piece) => isLabel(piece) && piece.start < place.start) &&
+    isLedBy(place, TO_WORDS);
   return pieces.some(
     (piece) => isIn(piece, WORKPLACES) && (is(piece.previous, 'meu', 'minha') || isSupplied(piece)),
   );
 }
 
 function inContext(category: CategoryKey, subject: Piece, story: Story): CategoryKey {
-  if (isForWork(category, subject, story)) return 'businessCosts';
+  if (isForWork(category, story)) return 'businessCosts';
   const applies = (rule: ContextRule): boolean =>
     rule.turns.includes(category) && story.pieces.some((piece) => fits(rule, piece, subject));
   return CONTEXT_RULES.find(applies)?.into ?? category;

@@ -50,7 +50,10 @@ function byTakings(story: Story): Direction | undefined {
 
   if (isIn(verb?.previous, WORKPLACES) || pieces.some(isWork)) return 'income';
   if (pieces.some(isSpending)) return 'expense';
-  return story.pieces.some(isWork) ? 'income' : 'unclear';
+  const saysWhatWasDone = story.clauses.some(
+    (clause) => clause.relative && isIn(clause.verb, WORKING_VERBS),
+  );
+  return saysWhatWasDone || story.pieces.some(isWork) ? 'income' : 'unclear';
 }
 
 /** "Devolvi 50 pro cliente". */

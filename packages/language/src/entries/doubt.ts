@@ -16,7 +16,13 @@ interface Findings {
 /** "Jantar 120 dividido por 3" gives the whole bill, and the sender may have paid it all or a part. */
 function shareOfSplitBill({ main, pieces }: Story, claim: Claim): number | undefined {
   const split = main.pieces.find((piece) => isIn(piece, SPLITTING_WORDS));
-  if (!split || claim.stance === 'out' || hasCue(pieces, 'share', 'each')) return undefined;
+  if (
+    !split ||
+    is(split.next?.next, 'bolso', 'bico') ||
+    claim.stance === 'out' ||
+    hasCue(pieces, 'share', 'each')
+  )
+    return undefined;
   if (pieces.some((piece) => piece.installments ?? (piece.amount && piece !== claim.piece)))
     return undefined;
   const people = pieces.find((piece) => piece.count && piece.start > split.start)?.count ?? 2;

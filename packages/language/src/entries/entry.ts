@@ -5,7 +5,7 @@ import { categoryOf } from './category.ts';
 import { describe } from './description.ts';
 import { directionOf } from './direction.ts';
 import { findDoubt } from './doubt.ts';
-import { findNamed } from './own-category.ts';
+import { finderOf } from './named-category.ts';
 import type { Told } from './shared-details.ts';
 import { findSubject } from './subject.ts';
 import { readTransfer } from './transfer.ts';
@@ -51,7 +51,7 @@ export function toEntry(told: Told, sender: Sender): Entry {
     amountCents: claim?.cents ?? null,
     description: describe(purpose, topic),
     categoryKey,
-    ownCategoryId: findNamed(purpose.pieces, sender.ownCategories)?.id ?? null,
+    ownCategoryId: finderOf(sender.ownCategories ?? [])(purpose.pieces)?.id ?? null,
     date: date ?? sender.today,
     installments: type === 'expense' && !transfer ? installments : 1,
     method: methodOf(how),

@@ -24,7 +24,7 @@ function setsTheScene({ stance, verb, pieces }: Clause): boolean {
   // "Tô sem fogão faz 10 dias" is how long, not when.
   if (/^(faz|ha|tem) /.test(pieces[at]?.key ?? '')) return false;
   const isPast =
-    is(verb, 'tava', 'era', 'tinha', 'fiquei') ||
+    is(verb, 'tava', 'era', 'tinha', 'fiquei', 'queria') ||
     hasCue(pieces, 'cost', 'happened', 'billed', 'arrived') ||
     pieces.some(isFlow);
   return isPast || at <= 2 || pieces.some(isKnownLabel);
@@ -50,7 +50,11 @@ function hasStamp({ pieces, stance, sentence }: Clause, main: Clause): boolean {
 function sharesTheDay(clause: Clause, main: Clause): boolean {
   const { stance, relative, verb } = clause;
   if (stance === 'unmoved' || verb?.cue === 'owing' || is(verb, 'venceu', 'vencia')) return false;
-  if (stance === 'remark' && (relative || verb?.cue === 'intending')) return false;
+  if (
+    stance === 'remark' &&
+    (relative || (verb?.cue === 'intending' && !is(verb, 'queria', 'queriam')))
+  )
+    return false;
   if (clause.index < main.index) return isOnlyADate(clause) || setsTheScene(clause);
   return (isOnlyADate(clause) && !relative) || hasStamp(clause, main);
 }
@@ -59,6 +63,10 @@ function sharesTheDay(clause: Clause, main: Clause): boolean {
 function datingClauses({ main, governor, clauses }: Story): Clause[] {
   const others = clauses.filter((clause) => clause !== main && sharesTheDay(clause, main));
   return [
+    ...clauses.filter(
+      ({ relative, verb, index }) =>
+        relative && is(verb, 'paguei', 'gastei', 'recebi') && index === main.index + 1,
+    ),
     ...(main.stance === 'unmoved' ? [] : [main]),
     ...clauses.filter((clause) => clause === governor),
     ...others.filter((clause) => clause.index < main.index).toReversed(),

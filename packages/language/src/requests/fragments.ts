@@ -4,7 +4,7 @@ import { correctionOf, LATEST, saysSomething } from './correction.ts';
 import { NOT } from './phrases/amendments.ts';
 import { readRequest } from './read-request.ts';
 import type { Amendment } from './request.ts';
-import { newPrice, newPurpose, readValue } from './value.ts';
+import { newPrice, newPurpose, readValue, type Value } from './value.ts';
 import { has, textOf, type Word } from './words.ts';
 
 /** Words with no verb that are known to be a correction: "na verdade 45", "errei, farmácia". */

@@ -39,6 +39,8 @@ test.each([
   ['não foi hoje, foi ontem', { date: '2027-01-13' }],
   ['foi no débito, não no crédito', { method: 'debit' }],
   ['parcelei em 3x', { installments: 3 }],
+  ['foi em 12', { installments: 12, amountCents: null }],
+  ['muda a data pra 11', { date: '2027-01-11', amountCents: null }],
   ['foi à vista', { installments: 1 }],
   ['coloca em lazer', { categoryId: 'leisure' }],
   ['categoria saúde', { categoryId: 'health' }],
@@ -59,14 +61,18 @@ test.each([
   'foi sem querer',
   'errei, desfaz',
   'já tinha anotado, pode apagar',
+  'apaga, mandei no chat errado',
   'esquece',
 ])('"%s" undoes the latest', (text) => {
   expect(read(text)).toMatchObject({ kind: 'undo', subject: { words: [] } });
 });
 
-test.each(['errei', 'tá errado', 'muda a categoria'])('"%s" does not say what is right', (text) => {
-  expect(read(text)).toMatchObject({ kind: 'unclear' });
-});
+test.each(['errei', 'tá errado', 'muda a categoria', 'não foi no crédito'])(
+  '"%s" does not say what is right',
+  (text) => {
+    expect(read(text)).toMatchObject({ kind: 'unclear' });
+  },
+);
 
 test.each([
   '45',
@@ -90,6 +96,7 @@ test.each([
   'saiu 80 no pix',
   'coloca no mercado 30',
   'troca de pneu por 300',
+  'troca de óleo 210, pastilha 165, total 375',
   'na verdade também gastei 20',
   'muda o limite de mercado pra 600',
 ])('"%s" amends nothing', (text) => {

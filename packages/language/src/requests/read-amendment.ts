@@ -3,7 +3,8 @@ import type { Sender } from '../reading.ts';
 import { readSubject } from './details.ts';
 import { readAfterthought, readFragment } from './fragments.ts';
 import { isFlatNo, withoutManner } from './manner.ts';
-import { readAdjustment, readInstallmentPrice, readOrder, readReplacement } from './orders.ts';
+import { readAdjustment, readInstallmentPrice, readReplacement } from './new-amounts.ts';
+import { readOrder } from './orders.ts';
 import {
   CORRECTING,
   IS_WRONG,
@@ -20,6 +21,7 @@ import { readWholeRemark } from './remarks.ts';
 import type { Amendment } from './request.ts';
 import { readStatement } from './statements.ts';
 import { readUndo } from './undo.ts';
+import { numberedFieldIn, withUnit } from './units.ts';
 import {
   around,
   has,
@@ -36,7 +38,7 @@ import {
 const RETYPED = [
   /^\*[^*\s][^*]*$/,
   /^[^*]*[^*\s]\*$/,
-  /^(?:(?:n[aã]o|op[sa]|eita|desculpa),? )+(?:r\$ ?)?\d[\d.,]*$/i,
+  /^(?:(?:n[aã]o|op[sa]|eita|desculp[ae]|foi mal|ali[aá]s),? )+(?:r\$ ?)?\d[\d.,]*(?: reais)?$/i,
   /^\d[\d.,]* (?:n[aã]o,|e n[aã]o) \d[\d.,]*$/i,
 ];
 
@@ -61,16 +63,17 @@ function readComplaint(words: Word[], sender: Sender): Amendment | null {
   return { kind: 'unclear', subject, canStandAlone: subject.words.length > 0 };
 }
 
-/** Reads a message as undoing or correcting an earlier one. Quoting one makes that far likelier. */
-export function readAmendment(text: string, sender: Sender, isQuoting: boolean): Amendment | null {
-  const all = splitWords(text);
-  if (all.length > MAX_REPLY_WORDS || readWholeRemark(all)) return null;
-  const words = withoutManner(all);
-  if (words.length === 0 || opensWith(words, ASKING)) return null;
+function gistOf(words: Word[]): Word[] {
+  return withUnit(trim(without(words, REGRETS), COURTESIES));
+}
 
-  const said = trim(without(words, REGRETS), COURTESIES);
-  const undo = readUndo(said, sender);
-  if (undo) return undo;
+function readCorrection(
+  text: string,
+  words: Word[],
+  sender: Sender,
+  isQuoting: boolean,
+): Amendment | null {
+  const said = gistOf(words);
   if (has(said, BUDGET) || has(said, REMIND) || tellsOfAnother(said, sender)) return null;
 
   const order = isFlatNo(said[0]) ? said.slice(1) : said;
@@ -87,4 +90,17 @@ export function readAmendment(text: string, sender: Sender, isQuoting: boolean):
   if (!isDeclared && has(words, SECOND_THOUGHTS) && !has(words, CORRECTING)) return null;
   if (has(said, LINKING)) return readStatement(said, sender, isDeclared);
   return isDeclared ? readFragment(said, sender) : readAfterthought(said, sender);
+}
+
+/** Reads a message as undoing or correcting an earlier one. Quoting one makes that far likelier. */
+export function readAmendment(text: string, sender: Sender, isQuoting: boolean): Amendment | null {
+  const all = splitWords(text);
+  if (all.length > MAX_REPLY_WORDS || readWholeRemark(all)) return null;
+  const words = withoutManner(all);
+  if (words.length === 0 || opensWith(words, ASKING)) return null;
+
+  const amendment =
+    readUndo(gistOf(words), sender) ?? readCorrection(text, words, sender, isQuoting);
+  if (amendment?.kind !== 'unclear') return amendment;
+  return { ...amendment, field: numberedFieldIn(words)?.name };
 }

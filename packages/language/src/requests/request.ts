@@ -50,8 +50,14 @@ export interface Correction extends AboutRecord {
   description: string | null;
 }
 
-/** `unclear` says that a record is wrong, but not what would be right. */
-export type Amendment = Correction | (AboutRecord & { kind: 'undo' | 'unclear' });
+/** It says that a record is wrong, but not what would be right. */
+export interface Complaint extends AboutRecord {
+  kind: 'unclear';
+  /** What a bare number in answer would be, if not the amount: "data". */
+  field?: string;
+}
+
+export type Amendment = Correction | Complaint | (AboutRecord & { kind: 'undo' });
 
 /** A message read as the answer to a follow-up question. */
 export interface Answer {

@@ -2,6 +2,7 @@ import { findMentions } from '../mentions.ts';
 import type { Sender } from '../reading.ts';
 import { correctionOf, namesRecord, saysSomething } from './correction.ts';
 import { labelOf, readSubject } from './details.ts';
+import { isFlatNo } from './manner.ts';
 import {
   CORRECTING,
   FIELDS,
@@ -80,7 +81,8 @@ function weigh(subject: Subject, value: Value, mark: Mark, sender: Sender): Amen
 
   if (loose.length === 0) {
     const canStandAlone = mark === 'implied' && namesRecord({ ...subject, position: null });
-    return saysSomething(details) ? correctionOf({ subject, details, canStandAlone }) : null;
+    const meant = { ...subject, amountCents: subject.amountCents ?? value.deniedCents };
+    return saysSomething(details) ? correctionOf({ subject: meant, details, canStandAlone }) : null;
   }
   if (details.amountCents === null) {
     if (mark === 'implied' && isComment(subject, value)) return null;
@@ -89,6 +91,11 @@ function weigh(subject: Subject, value: Value, mark: Mark, sender: Sender): Amen
   const replacesIt = mark === 'declared' || (mark === 'worded' && details.categoryId !== null);
   if (!replacesIt) return newPrice(subject, value);
   return newPurpose(subject, value, sender) ?? correctionOf({ subject, details });
+}
+
+/** "Não foi ontem" says what is wrong, and "não, foi ontem" what is right. */
+function endsInDenial(lead: Word[]): boolean {
+  return has(lead.slice(-1), NOT) && !isFlatNo(lead.at(-1));
 }
 
 /** A record, a verb, and what is true of it: "era 45", "o uber foi ontem". */
@@ -119,5 +126,7 @@ export function readStatement(
 
   const mark = markOf(words, isDeclared);
   if (mark === 'implied' && readsAsEntry(words, subject, value, sender)) return null;
-  return weigh(subject, value, mark, sender);
+  const amendment = weigh(subject, value, mark, sender);
+  if (!amendment || restated || !endsInDenial(sides.before)) return amendment;
+  return { kind: 'unclear', subject: amendment.subject, canStandAlone: amendment.canStandAlone };
 }

@@ -16,6 +16,8 @@ export interface Value {
   details: Details;
   /** The words that name a thing or a category, or that mean nothing to the reader. */
   loose: string[];
+  /** The "40" of "45 e não 40", which is what the record holds now. */
+  deniedCents: number | null;
 }
 
 /** In "45 e não 40" or "40 não, 45", the part that is not denied. */
@@ -29,7 +31,14 @@ function affirmed(words: Word[]): Word[] {
 export function readValue(said: Word[], sender: Sender): Value {
   const words = affirmed(said);
   const rest = without(words, SAYS_EXPENSE, SAYS_INCOME, IN_ONE_PAYMENT, POINTERS, FIELDS);
-  return { words, details: readDetails(words, sender), loose: looseWords(rest, sender) };
+  const denied = without(said, NOT).filter((word) => !words.includes(word));
+  const [deniedCents = null] = findMentions(textOf(denied), sender, 'past').amountsCents;
+  return {
+    words,
+    details: readDetails(words, sender),
+    loose: looseWords(rest, sender),
+    deniedCents,
+  };
 }
 
 /** The record may be named after the verb: "foi 32 no uber". */

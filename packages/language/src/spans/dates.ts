@@ -91,6 +91,7 @@ export const DATE_RULES: Rule[] = [
   rule(String.raw`(?:dia )?(\d\d?)[/.-](\d\d?)[/.-](\d\d|20\d\d)`, numeric),
   rule(String.raw`(?:dia )?(\d\d?)/(\d\d?)`, numeric),
   rule(String.raw`(?:dia |(?=0\d\.|\d\d-))(\d\d?)[.-](\d\d?)`, numeric),
+  rule(String.raw`(?:dia )?(1) ° / (\d\d?)`, numeric),
   rule(String.raw`dia (\d\d?) do (?:mes )?(\d\d?)${NOT_MONEY}`, numeric),
   rule(
     `(?:dia )?${NOT_AFTER_CURRENCY}${DAY}(?: de| /| -)? (${MONTH})${YEAR}`,

@@ -51,6 +51,10 @@ export const INSTALLMENT_RULES: Rule[] = [
   installments(
     String.raw`(?=\d)(?<=(?:carne|cartao|crediario|credito|parcel\S+) ${A_FEW_WORDS})(\d\d?)(?= de ${PRICE})`,
   ),
+  // dividi em 3 o micro-ondas
+  installments(
+    String.raw`(?<=dividi em )(\d\d?)(?= (?:o|a|um|uma) (?!conta |jantar |almoco |pizza ))`,
+  ),
   // "Dividi em 3" may be among friends, unless it is on a card or in more parts than a table seats.
   installments(
     String.raw`(?=\d)(?<=dividi ${A_FEW_WORDS}em )(\d\d?)${NOT_MONEY}(?= ${A_FEW_WORDS}${ON_CREDIT} )`,

@@ -22,6 +22,8 @@ const MEASURED: Rule[] = [
   })),
   // 50 mg, 30%, 14º
   ignore(`${FIGURE} (?:${anyOf(MEASURES)}|[%°"])`),
+  // 52 de 60 questões, 4 séries de 12
+  ignore(String.raw`\d+(?= de \d+ questoes )|(?<=series de )\d\d?`),
   // 3 a 1, pressão 12 por 8
   ignore(String.raw`\d a \d${NOT_MONEY}|12 por 36|(?=\d)(?<=pressao (?:\S+ ){0,4})\d+ por \d+`),
 ];

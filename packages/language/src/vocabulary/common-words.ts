@@ -14,5 +14,5 @@ export const COMMON_WORDS = setOf(`
   levar, pegar, passar, deixar, voltar, tomar, saber, falar, mandar, tirar, trocar, usar, estar,
   pode, faz, fez, teve, disse, falou, fome, sede, sono, medo, cozinha, sala, quarto, fila, roda,
   vaga, carta, festa, fato, fase, mesa, rede, sorte, susto, vizinhanca, sozinho, sozinha, pouquinho,
-  rapidinho, loterica,
+  rapidinho, loterica, mainha, painho, voinha, cria, madrinha, padrinho, vozinha, tiazinha,
 `);

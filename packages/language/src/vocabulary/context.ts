@@ -52,14 +52,21 @@ export const NEVER_SMALL: CategoryKey[] = [
   'business',
 ];
 
-export const SUPPLIES: CategoryKey[] = ['groceries', 'food', 'shopping', 'personalCare', 'leisure'];
+export const SUPPLIES: CategoryKey[] = [
+  'groceries',
+  'food',
+  'shopping',
+  'personalCare',
+  'leisure',
+  'housing',
+];
 
 /** Supplies bought for one of these are a cost of business: "tintura pro salão". */
 export const WORKPLACES = setOf(`
   salao, oficina, loja, lojinha, lanchonete, barbearia, estudio, trailer, empresa, firma, fazenda,
   roca, bar, restaurante, padaria, pizzaria, confeitaria, consultorio, escritorio, encomenda,
   encomendas, mercearia, mercadinho, acougue, barraca, banca, quiosque, boteco, comercio, clinica,
-  atelie, maquininha,
+  atelie, maquininha, serralheria, marcenaria, borracharia,
 `);
 
 /** The first rule that fits decides. */
@@ -89,6 +96,8 @@ export const CONTEXT_RULES: ContextRule[] = [
   { turns: ['food', 'groceries'], into: 'delivery', when: 'named' },
   // levei o gato pra tomar vacina
   { turns: ['health'], into: 'pets', when: 'mentioned' },
+  // engoliu um brinquedo, corri pro veterinário
+  { turns: ['shopping', 'housing', 'groceries', 'food'], into: 'pets', when: 'whoWasPaid' },
   // shampoo do cachorro
   {
     turns: ['personalCare', 'shopping', 'groceries', 'food', 'travel', 'education'],

@@ -79,5 +79,5 @@ export const MONEY_WORDS = setOf(`
   reais, real, realzinho, conto, contos, pila, pilas, pau, paus, mango, mangos, prata, pratas,
   pilinha, pilinhas, continho, continhos, dinheiros, merreis, mirreis, reis, golpes, cruzeiros,
   lulas, bonoros, doletas, golpinhos, manguinhos, pratinhas, reaizinhos, realzinhos, realzao,
-  dinheirinhos, bufunfas, cruzados,
+  dinheirinhos, bufunfas, cruzados, tao, zao,
 `);

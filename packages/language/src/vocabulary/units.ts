@@ -16,7 +16,7 @@ export const MEASURES = list(`
   pts, milhas, estrelas, vezes, pessoas, lugares, bocas, portas, fios, folhas, passos, por cento,
   porcento, robux, v - bucks, vbucks, rp, vp, gemas, diamantes, moedas, coins, seguidores, likes,
   views, fps, lancamentos, transacoes, despesas, milimetro, milimetros, centimetros, quilometro,
-  de febre, de glicose, de pressao,
+  de febre, de glicose, de pressao, questoes, repeticoes,
 `);
 
 export const FOREIGN_MONEY = list(

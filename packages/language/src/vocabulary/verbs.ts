@@ -17,7 +17,7 @@ export const GIVING_VERBS = setOf(`
 export const WORKING_VERBS = setOf(`
   fiz, atendi, entreguei, instalei, consertei, cortei, pintei, lavei, montei, terminei, finalizei,
   fechei, arrumei, troquei, costurei, maquiei, tatuei, limpei, formatei, reformei, fotografei,
-  desentupi, assentei, soldei, depilei, escovei, editei, gravei
+  desentupi, assentei, soldei, depilei, escovei, editei, gravei, coloquei, apliquei, furei,
 `);
 
 /** After "me" these bring money: "minha vó me deu 100". */

@@ -7,7 +7,7 @@ import type { Api } from '../../services/api.ts';
 import { useApi } from '../../services/signed-in.ts';
 import { useAction } from '../../ui/action.ts';
 import { Group } from '../../ui/Group.tsx';
-import { Badge } from '../../ui/Notice.tsx';
+import { PremiumBadge } from '../../ui/Notice.tsx';
 import { showPaywall } from '../../ui/paywall.ts';
 import { Row } from '../../ui/Row.tsx';
 import { confirmDeletion } from '../../ui/sheets/confirm.tsx';
@@ -16,7 +16,8 @@ import { ALL_TIME, listHref } from '../transactions/list-filter.ts';
 
 function describeLoss(count: number): string {
   if (count === 0) return 'Nenhuma transação será excluída.';
-  return `${countOf(count, 'transação será excluída', 'transações serão excluídas')} junto.`;
+  const lost = countOf(count, 'transação será excluída', 'transações serão excluídas');
+  return `${lost} junto.`;
 }
 
 async function askToDelete(api: Api, { id, name }: Account): Promise<void> {
@@ -61,7 +62,7 @@ export function AccountActionsSheet({ account, ...sheet }: AccountActionsSheetPr
         <Row
           icon="create"
           title="Editar"
-          value={account.locked && <Badge icon="lock-closed" label="Premium" />}
+          value={account.locked && <PremiumBadge />}
           onPress={closing(() => edit(account))}
         />
         {!account.isDefault && !account.locked && (

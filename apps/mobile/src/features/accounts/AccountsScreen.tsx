@@ -4,16 +4,12 @@ import { sumCents } from '@foiquanto/domain/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSignedIn, useUser } from '../../services/signed-in.ts';
-import { Figure } from '../../ui/Amount.tsx';
+import { AddRow } from '../../ui/AddRow.tsx';
 import { Group } from '../../ui/Group.tsx';
-import { Column } from '../../ui/Layout.tsx';
-import { Badge } from '../../ui/Notice.tsx';
-import { showPaywall } from '../../ui/paywall.ts';
+import { Headline } from '../../ui/Headline.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
-import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { ConnectionsSection } from '../bank/ConnectionsSection.tsx';
 import { AccountRow } from './AccountRow.tsx';
 import { useAccounts } from './queries.ts';
@@ -26,12 +22,10 @@ export function AccountsScreen(): ReactNode {
       <QueryView query={query}>
         {(accounts) => (
           <>
-            <Column accessible>
-              <Text variant="label" color="inkMuted">
-                Saldo total
-              </Text>
-              <Figure cents={sumCents(accounts.map((account) => account.balanceCents))} />
-            </Column>
+            <Headline
+              label="Saldo total"
+              cents={sumCents(accounts.map((account) => account.balanceCents))}
+            />
             <AccountGroup
               title="Contas"
               addLabel="Adicionar conta"
@@ -65,8 +59,7 @@ function AccountGroup({ title, addLabel, type, accounts }: AccountGroupProps): R
   const listed = accounts.filter((account) => isCard(account) === isCard({ type }));
 
   function add(): void {
-    if (limit) showPaywall(limit);
-    else router.navigate({ pathname: '/account/new', params: { type } });
+    router.navigate({ pathname: '/account/new', params: { type } });
   }
 
   return (
@@ -75,12 +68,7 @@ function AccountGroup({ title, addLabel, type, accounts }: AccountGroupProps): R
         {listed.map((account) => (
           <AccountRow key={account.id} account={account} />
         ))}
-        <Row
-          icon="add"
-          title={addLabel}
-          value={limit && <Badge icon="lock-closed" label="Premium" />}
-          onPress={add}
-        />
+        <AddRow title={addLabel} limit={limit} onPress={add} />
       </Group>
     </Section>
   );

@@ -18,7 +18,7 @@ export const KIND_LABELS: Record<AccountKind, { label: string; icon: IconName }>
 };
 
 /** "Conta corrente · Empresa". */
-export function describeAccount({ type, kind }: Account): string {
+function describeAccount({ type, kind }: Account): string {
   const { label } = TYPE_LABELS[type];
   return kind === 'personal' ? label : `${label} · ${KIND_LABELS[kind].label}`;
 }

@@ -16,7 +16,7 @@ const KINDS: Record<Alert['kind'], Emblem & { href: string }> = {
 /** A tap marks it as read and opens what it is about. */
 export function AlertRow({ alert }: { alert: Alert }): ReactNode {
   const api = useApi();
-  const markRead = useAction(() => api.patch(`/alerts/${alert.id}`, { read: true }));
+  const markRead = useAction(() => api.patch(`/alerts/${alert.id}`, {}));
   const { icon, look, href } = KINDS[alert.kind];
   const unread = alert.readAt === null;
 

@@ -1,6 +1,6 @@
 import { alertSchema, type Alert } from '@foiquanto/contracts/alerts';
 import type { ReactNode } from 'react';
-import { useApiPages } from '../../services/queries.ts';
+import { fetchMore, useApiPages } from '../../services/queries.ts';
 import { useApi } from '../../services/signed-in.ts';
 import { useAction } from '../../ui/action.ts';
 import { Button, type ButtonProps } from '../../ui/Button.tsx';
@@ -24,7 +24,7 @@ export function AlertsScreen(): ReactNode {
           kind="secondary"
           label="Ver mais antigos"
           busy={alerts.isFetchingNextPage}
-          onPress={() => void alerts.fetchNextPage()}
+          onPress={() => void fetchMore(alerts)}
         />
       )}
       <NotificationPermission />

@@ -14,7 +14,7 @@ import { Tile } from '../../ui/Tile.tsx';
 import { useBankActions } from './actions.ts';
 import { LinkedAccounts } from './LinkedAccounts.tsx';
 import { useConnections } from './queries.ts';
-import { standingOf, type NextStep } from './standing.ts';
+import { statusOf, type NextStep } from './status.ts';
 import { TakeoverForm } from './TakeoverForm.tsx';
 
 interface Props {
@@ -26,7 +26,7 @@ export function ConnectionScreen(): ReactNode {
     <RecordScreen title="Banco" list={useConnections()}>
       {(connection) => (
         <Screen title={connection.institutionName}>
-          <StandingCard connection={connection} />
+          <StatusCard connection={connection} />
           {connection.stage === 'awaitingTakeovers' && !connection.paused && (
             <TakeoverForm key={connection.offers.length} connection={connection} />
           )}
@@ -38,8 +38,8 @@ export function ConnectionScreen(): ReactNode {
   );
 }
 
-function StandingCard({ connection }: Props): ReactNode {
-  const { icon, look, title, message, next } = standingOf(connection);
+function StatusCard({ connection }: Props): ReactNode {
+  const { icon, look, title, message, next } = statusOf(connection);
   return (
     <Card>
       <Column gap="m" aria-live="polite">

@@ -3,13 +3,12 @@ import { ALLOWANCES } from '@foiquanto/domain/plans';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '../../services/signed-in.ts';
+import { AddRow } from '../../ui/AddRow.tsx';
 import { Group } from '../../ui/Group.tsx';
-import { Badge } from '../../ui/Notice.tsx';
-import { showPaywall } from '../../ui/paywall.ts';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { useConnections } from './queries.ts';
-import { standingOf } from './standing.ts';
+import { statusOf } from './status.ts';
 
 export function ConnectionsSection(): ReactNode {
   const { data: connections = [] } = useConnections();
@@ -26,7 +25,7 @@ export function ConnectionsSection(): ReactNode {
 }
 
 function ConnectionRow({ connection }: { connection: Connection }): ReactNode {
-  const { icon, look, title } = standingOf(connection);
+  const { icon, look, title } = statusOf(connection);
   return (
     <Row
       icon={icon}
@@ -40,17 +39,14 @@ function ConnectionRow({ connection }: { connection: Connection }): ReactNode {
 
 function ConnectRow(): ReactNode {
   const { plan, available } = useUser();
-  const row = { icon: 'add', title: 'Conectar banco', note: 'Pelo Open Finance' } as const;
-
-  if (!available.bank) return <Row {...row} icon="business" note="Indisponível no momento" />;
-  if (ALLOWANCES[plan].openFinance) {
-    return <Row {...row} onPress={() => router.navigate('/bank/new')} />;
-  }
+  const title = 'Conectar banco';
+  if (!available.bank) return <Row icon="business" title={title} note="Indisponível no momento" />;
   return (
-    <Row
-      {...row}
-      value={<Badge icon="lock-closed" label="Premium" />}
-      onPress={() => showPaywall(OPEN_FINANCE_IS_PREMIUM)}
+    <AddRow
+      title={title}
+      note="Pelo Open Finance"
+      limit={ALLOWANCES[plan].openFinance ? null : OPEN_FINANCE_IS_PREMIUM}
+      onPress={() => router.navigate('/bank/new')}
     />
   );
 }

@@ -42,7 +42,7 @@ function InstitutionList({ all }: { all: Institution[] }): ReactNode {
           control={control}
           name="search"
           label="Buscar"
-          placeholder="Nome do banco ou da corretora"
+          placeholder="Banco ou corretora"
           icon="search"
           autoCorrect={false}
         />

@@ -19,8 +19,8 @@ export function BillingScreen(): ReactNode {
         {(status) => (
           <>
             <CurrentPlan status={status} />
-            <PlanActions status={status} />
             <PlanComparison />
+            <PlanActions status={status} />
           </>
         )}
       </QueryView>

@@ -65,7 +65,7 @@ export function PlanComparison(): ReactNode {
 
 const styles = StyleSheet.create({
   line: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: space.m },
-  name: { flex: 8 },
-  free: { flex: 3, textAlign: 'center' },
-  premium: { flex: 4, textAlign: 'center' },
+  name: { flex: 13 },
+  free: { flex: 7, textAlign: 'center' },
+  premium: { flex: 10, textAlign: 'center' },
 });

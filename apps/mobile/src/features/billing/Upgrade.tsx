@@ -11,7 +11,8 @@ import type { PlanOverview } from './billing-service.ts';
 export function Upgrade({ overview }: { overview: PlanOverview }): ReactNode {
   const { billing, user } = useSignedIn();
   const mayTry = overview.trialEndsAt === null;
-  const isOnSale = user.available.stores && overview.monthlyPrice !== null;
+  const price = overview.monthlyPrice?.replace(' ', '\u00a0');
+  const isOnSale = user.available.stores && price !== undefined;
 
   const subscribe = useAction(async () => {
     const outcome = await billing.purchase(PREMIUM_PRODUCT_ID);
@@ -25,7 +26,7 @@ export function Upgrade({ overview }: { overview: PlanOverview }): ReactNode {
       {isOnSale && (
         <Button
           kind={mayTry ? 'link' : 'main'}
-          label={`Assinar por ${overview.monthlyPrice} ao mês`}
+          label={`Assinar por ${price} ao mês`}
           busy={subscribe.busy}
           onPress={subscribe.run}
         />

@@ -22,10 +22,8 @@ import { useBudgets } from './queries.ts';
 const THRESHOLDS = [50, 60, 70, 80, 90, 100];
 
 function thresholdOptions(current: number): Option<number>[] {
-  return [...new Set([...THRESHOLDS, current])].map((value) => ({
-    value,
-    label: `${value}% do limite`,
-  }));
+  const percents = [...new Set([...THRESHOLDS, current])].sort((a, b) => a - b);
+  return percents.map((value) => ({ value, label: `${value}% do limite` }));
 }
 
 export function BudgetForm({ budget }: { budget?: Budget }): ReactNode {

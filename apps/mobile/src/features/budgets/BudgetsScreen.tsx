@@ -6,13 +6,11 @@ import { formatMoney } from '@foiquanto/domain/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../services/signed-in.ts';
-import { Figure } from '../../ui/Amount.tsx';
 import { Group } from '../../ui/Group.tsx';
-import { Column } from '../../ui/Layout.tsx';
+import { Headline } from '../../ui/Headline.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { BudgetRow } from './BudgetRow.tsx';
 import { useBudgets } from './queries.ts';
 
@@ -60,17 +58,11 @@ function MonthTotal({ usage }: { usage: Usage }): ReactNode {
   const month = monthLabel(monthOf(today), today);
   const over = isOverLimit(usage);
   return (
-    <Column accessible>
-      <Text variant="label" color="inkMuted">
-        {over ? `Acima do limite em ${month}` : `Disponível em ${month}`}
-      </Text>
-      <Figure
-        cents={Math.abs(usage.limitCents - usage.spentCents)}
-        color={over ? 'danger' : 'ink'}
-      />
-      <Text variant="note">
-        {percentUsed(usage)}% usado de {formatMoney(usage.limitCents)}
-      </Text>
-    </Column>
+    <Headline
+      label={over ? `Acima do limite em ${month}` : `Disponível em ${month}`}
+      cents={Math.abs(usage.limitCents - usage.spentCents)}
+      color={over ? 'danger' : 'ink'}
+      note={`Você usou ${percentUsed(usage)}% de ${formatMoney(usage.limitCents)}`}
+    />
   );
 }

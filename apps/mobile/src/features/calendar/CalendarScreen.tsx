@@ -88,13 +88,12 @@ function Months({ linkedDay }: { linkedDay?: Day }): ReactNode {
   );
 }
 
-function MonthStepper({
-  month,
-  onChange,
-}: {
+interface MonthStepperProps {
   month: Month;
   onChange: (month: Month) => void;
-}): ReactNode {
+}
+
+function MonthStepper({ month, onChange }: MonthStepperProps): ReactNode {
   const today = useToday();
   return (
     <Inline spread>

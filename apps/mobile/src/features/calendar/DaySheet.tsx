@@ -1,4 +1,4 @@
-import { transactionSchema, type Transaction } from '@foiquanto/contracts/transactions';
+import { transactionSchema } from '@foiquanto/contracts/transactions';
 import type { Day } from '@foiquanto/domain/calendar';
 import { dayLabel } from '@foiquanto/domain/day-labels';
 import { capitalize } from '@foiquanto/domain/text';
@@ -36,38 +36,22 @@ export function DaySheet({ day, agenda, onClose }: DaySheetProps): ReactNode {
 
   return (
     <Sheet visible title={capitalize(dayLabel(day, today))} onClose={onClose}>
-      {agenda.length > 0 && (
-        <Group>
-          {agenda.map((item) => (
-            <AgendaRow key={item.id} item={item} onOpen={open} />
-          ))}
-        </Group>
-      )}
+      <Group>
+        {agenda.map((item) => (
+          <AgendaRow key={item.id} item={item} onOpen={open} />
+        ))}
+        {expenses.data?.map((expense) => (
+          <TransactionRow
+            key={expense.id}
+            transaction={expense}
+            onPress={() => open(`/transaction/${expense.id}`)}
+          />
+        ))}
+      </Group>
       <QueryView query={expenses}>
-        {(items) => <Expenses expenses={items} onOpen={open} />}
+        {(items) => items.length === 0 && <Text color="inkMuted">Nenhum gasto nesse dia.</Text>}
       </QueryView>
       <Button label="Adicionar compromisso" onPress={() => open(`/appointments/new?day=${day}`)} />
     </Sheet>
-  );
-}
-
-function Expenses({
-  expenses,
-  onOpen,
-}: {
-  expenses: Transaction[];
-  onOpen: (href: string) => void;
-}): ReactNode {
-  if (expenses.length === 0) return <Text color="inkMuted">Nenhum gasto nesse dia.</Text>;
-  return (
-    <Group>
-      {expenses.map((expense) => (
-        <TransactionRow
-          key={expense.id}
-          transaction={expense}
-          onPress={() => onOpen(`/transaction/${expense.id}`)}
-        />
-      ))}
-    </Group>
   );
 }

@@ -7,7 +7,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Inline } from '../../ui/Layout.tsx';
 import { Tap } from '../../ui/Tap.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { radius, size, space, useColors } from '../../ui/theme.ts';
+import { radius, size, space, useColors, useLargeText } from '../../ui/theme.ts';
 import { weeksOf } from './agenda.ts';
 
 interface MonthGridProps {
@@ -18,19 +18,13 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ month, ...marks }: MonthGridProps): ReactNode {
+  const letters = useLargeText() ? 1 : 3;
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.week}>
         {WEEKDAY_NAMES.map((name) => (
-          <Text
-            key={name}
-            variant="note"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.column}
-          >
-            {name.slice(0, 3)}
+          <Text key={name} variant="note" align="center" style={styles.column}>
+            {name.slice(0, letters)}
           </Text>
         ))}
       </View>

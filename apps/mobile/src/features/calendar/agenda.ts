@@ -43,8 +43,8 @@ export function mergeAgenda(
     details: `${wholeDay ? 'Dia todo' : timeLabel(item.startsAt, timeZone)} · Agenda do celular`,
     editable: false,
   }));
-  return [...ourItems, ...phoneItems].sort(
-    (a, b) => a.day.localeCompare(b.day) || a.startsAt.localeCompare(b.startsAt),
+  return [...ourItems, ...phoneItems].sort((a, b) =>
+    a.day + a.startsAt < b.day + b.startsAt ? -1 : 1,
   );
 }
 

@@ -2,16 +2,16 @@ import { dashboardSchema, type Dashboard } from '@foiquanto/contracts/dashboard'
 import { countOf } from '@foiquanto/domain/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../services/queries.ts';
 import { useSignedIn } from '../../services/signed-in.ts';
 import { Amount } from '../../ui/Amount.tsx';
 import { BrandScreen } from '../../ui/BrandScreen.tsx';
+import { Grid } from '../../ui/Grid.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { OfflineStrip } from '../../ui/Header.tsx';
-import { Inline } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { Row } from '../../ui/Row.tsx';
+import { useNarrowScreen } from '../../ui/theme.ts';
 import { useSide } from '../accounts/side.ts';
 import { SideSegment } from '../accounts/SideSegment.tsx';
 import { AlertRow } from '../alerts/AlertRow.tsx';
@@ -37,6 +37,7 @@ export function DashboardScreen(): ReactNode {
 }
 
 function Sections({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const narrow = useNarrowScreen();
   return (
     <>
       <Group>
@@ -46,6 +47,7 @@ function Sections({ dashboard }: { dashboard: Dashboard }): ReactNode {
           title="Saldo total"
           note={countOf(dashboard.accountCount, 'conta', 'contas')}
           value={<Amount cents={dashboard.balanceCents} />}
+          accessory={narrow ? null : undefined}
           onPress={() => router.navigate('/accounts')}
         />
         <QueueRow />
@@ -63,14 +65,10 @@ function Insights({ dashboard }: { dashboard: Dashboard }): ReactNode {
     <>
       <TopCategories totals={dashboard.topCategories} />
       <ForecastSection forecast={dashboard.forecast} />
-      <Inline gap="m" style={styles.tiles}>
+      <Grid>
         <HealthTile health={dashboard.health} />
         <LevelTile progress={dashboard.progress} />
-      </Inline>
+      </Grid>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-});

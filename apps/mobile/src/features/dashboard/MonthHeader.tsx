@@ -74,7 +74,7 @@ function Shortcuts({ dashboard: { progress, alerts } }: { dashboard: Dashboard }
       />
       <IconButton
         icon={hasUnread ? 'notifications' : 'notifications-outline'}
-        label={hasUnread ? 'Avisos, há novos' : 'Avisos'}
+        label={hasUnread ? 'Resumo e alertas, há novos' : 'Resumo e alertas'}
         onPress={() => router.navigate('/alerts')}
       />
     </Inline>

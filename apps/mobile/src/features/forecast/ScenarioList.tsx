@@ -4,13 +4,14 @@ import { countOf } from '@foiquanto/domain/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../services/signed-in.ts';
+import { AddRow } from '../../ui/AddRow.tsx';
+import { NetAmount } from '../../ui/Amount.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { Inline } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { NetAmount } from './NetAmount.tsx';
 import { useScenarios } from './queries.ts';
 
 export function ScenarioList(): ReactNode {
@@ -23,11 +24,9 @@ export function ScenarioList(): ReactNode {
             {items.map((scenario) => (
               <ScenarioRow key={scenario.id} scenario={scenario} />
             ))}
-            <Row
-              icon="add"
-              look="brand"
+            <AddRow
               title="Adicionar cenário"
-              note="Simule um novo gasto ou ganho"
+              note="Simule um gasto ou ganho"
               onPress={() => router.navigate('/scenarios/new')}
             />
           </Group>

@@ -6,9 +6,15 @@ const MOST_STEPS = 4;
 /** Keeps a flat line from getting an axis of centavos. */
 const SMALLEST_SPAN_CENTS = 40000;
 
+const UNITS = [
+  { reais: 1_000_000, suffix: ' mi' },
+  { reais: 1000, suffix: ' mil' },
+];
+
 export interface MoneyAxis {
   top: number;
   bottom: number;
+  step: number;
   /** Evenly spaced round amounts, from the top down. */
   ticks: number[];
 }
@@ -27,11 +33,14 @@ export function moneyAxis(amounts: number[]): MoneyAxis {
   const bottom = Math.floor(lowest / step) * step;
   const top = Math.max(Math.ceil(highest / step) * step, bottom + step);
   const ticks = Array.from({ length: (top - bottom) / step + 1 }, (_, index) => top - index * step);
-  return { top, bottom, ticks };
+  return { top, bottom, step, ticks };
 }
 
-export function moneyTick(cents: number): string {
-  return formatMoney(cents).replace(/,00$/, '');
+/** "R$ 20 mil", in the largest unit that leaves every tick a whole number. */
+export function moneyTick(cents: number, step: number): string {
+  const unit = UNITS.find(({ reais }) => cents !== 0 && step >= reais * 100);
+  const { reais = 1, suffix = '' } = unit ?? {};
+  return formatMoney(cents / reais).replace(/,00$/, suffix);
 }
 
 /** "hoje", then "14 fev", or only "fev" where there is little room. */

@@ -42,7 +42,7 @@ export function HealthTile({ health: { score, points } }: { health: Health }): R
         onPress={sheet.open}
       />
       <Sheet {...sheet.props} title="Saúde financeira">
-        <Section footnote="O que está sem dados fica de fora, e o resto vale 100. Contas da empresa não contam.">
+        <Section footnote="A nota vai de 0 a 100 e só usa as partes que têm dados. Contas da empresa não contam.">
           <Group>
             {HEALTH_PARTS.map((part) => (
               <Row

@@ -16,21 +16,33 @@ export function MoreScreen(): ReactNode {
   return (
     <Screen title="Mais">
       <Group>
-        <Place to="/whatsapp" icon="logo-whatsapp" look="gain" title="WhatsApp" note={numbers} />
-        <Place to="/accounts" icon="wallet" look="brand" title="Contas e cartões" note={accounts} />
+        <LinkRow to="/whatsapp" icon="logo-whatsapp" look="gain" title="WhatsApp" note={numbers} />
+        <LinkRow
+          to="/accounts"
+          icon="wallet"
+          look="brand"
+          title="Contas e cartões"
+          note={accounts}
+        />
       </Group>
       <Group>
-        <Place to="/rewards" icon="trophy" look="caution" title="Conquistas" note={progress} />
-        <Place to="/reports" icon="document" look="brand" title="Relatórios" note="PDF ou Excel" />
+        <LinkRow to="/rewards" icon="trophy" look="caution" title="Conquistas" note={progress} />
+        <LinkRow
+          to="/reports"
+          icon="document"
+          look="brand"
+          title="Relatórios"
+          note="PDF ou Excel"
+        />
       </Group>
       <Group>
-        <Place to="/billing" icon="star" title="Seu plano" note={PLAN_NAMES[plan]} />
-        <Place to="/settings" icon="settings" title="Ajustes" note={email} />
+        <LinkRow to="/billing" icon="star" title="Seu plano" note={PLAN_NAMES[plan]} />
+        <LinkRow to="/settings" icon="settings" title="Ajustes" note={email} />
       </Group>
     </Screen>
   );
 }
 
-function Place({ to, ...row }: RowProps & { to: string }): ReactNode {
+function LinkRow({ to, ...row }: RowProps & { to: string }): ReactNode {
   return <Row {...row} onPress={() => router.navigate(to)} />;
 }

@@ -31,6 +31,6 @@ export function goalsNote(goals: Goal[]): string {
 
 export function calendarNote(appointments: Appointment[], timeZone: string, now: Date): string {
   const next = appointments.find(({ startsAt }) => new Date(startsAt) >= now);
-  if (!next) return 'Gastos e compromissos, dia a dia';
+  if (!next) return 'Gastos e compromissos';
   return `${next.title}, ${whenLabel(next.startsAt, timeZone, dayAt(now, timeZone))}`;
 }

@@ -5,15 +5,13 @@ import {
   type ReportFormat,
 } from '@foiquanto/contracts/reports';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { withQuery } from '../../services/api.ts';
 import { useOnline } from '../../services/online.ts';
 import { useServices } from '../../services/services.ts';
 import { useApi } from '../../services/signed-in.ts';
-import { useAction } from '../../ui/action.ts';
+import { ActionRow } from '../../ui/ActionRow.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { Row, type RowProps } from '../../ui/Row.tsx';
-import { useColors } from '../../ui/theme.ts';
+import type { RowProps } from '../../ui/Row.tsx';
 
 const ROWS: Record<ReportFormat, RowProps> = {
   xlsx: { icon: 'grid', title: 'Planilha do Excel', note: 'Uma linha por transação' },
@@ -28,29 +26,21 @@ interface ExportRowProps {
 export function ExportRow({ format, filter }: ExportRowProps): ReactNode {
   const api = useApi();
   const { shareFile } = useServices();
-  const { brandText } = useColors();
   const online = useOnline();
 
-  const share = useAction(async () => {
+  async function share(): Promise<void> {
     const bytes = await api.download(withQuery('/reports', { ...filter, format }));
     const name = reportFileName(filter, format);
     await shareFile({ name, mimeType: REPORT_MEDIA_TYPES[format], bytes });
-  });
+  }
 
   return (
-    <Row
+    <ActionRow
       {...ROWS[format]}
       look="brand"
       note={online ? ROWS[format].note : 'Precisa de conexão'}
-      aria-busy={share.busy}
-      accessory={
-        share.busy ? (
-          <ActivityIndicator color={brandText} />
-        ) : (
-          <Icon name="share-outline" color="brandText" />
-        )
-      }
-      onPress={share.run}
+      accessory={<Icon name="share-outline" color="brandText" />}
+      work={share}
     />
   );
 }

@@ -8,14 +8,13 @@ import { countOf } from '@foiquanto/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../services/queries.ts';
 import { useToday } from '../../services/signed-in.ts';
-import { Figure } from '../../ui/Amount.tsx';
 import { Group } from '../../ui/Group.tsx';
+import { Headline } from '../../ui/Headline.tsx';
 import { Column, Inline } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { EmptyState } from '../../ui/States.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { AccountFilter } from '../accounts/AccountFilter.tsx';
 import { useSide } from '../accounts/side.ts';
 import { SideSegment } from '../accounts/SideSegment.tsx';
@@ -64,12 +63,7 @@ function Report({ summary, filter }: { summary: ReportSummary; filter: ReportFil
   return (
     <>
       <Column gap="m">
-        <Column accessible>
-          <Text variant="label" color="inkMuted">
-            Resultado do período
-          </Text>
-          <Figure cents={summary.incomeCents - summary.expenseCents} />
-        </Column>
+        <Headline label="Resultado do período" cents={summary.incomeCents - summary.expenseCents} />
         <TotalsCard filter={filter} />
       </Column>
       <Section title="Exportar" footnote={describeContents(summary)}>

@@ -4,35 +4,28 @@ import {
   type AchievementCode,
 } from '@foiquanto/domain/achievements';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../ui/Card.tsx';
-import { Column, Inline } from '../../ui/Layout.tsx';
+import { Grid, GridCard } from '../../ui/Grid.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useLargeText } from '../../ui/theme.ts';
 import { Tile } from '../../ui/Tile.tsx';
 
 export function Achievements({ unlocked }: { unlocked: AchievementCode[] }): ReactNode {
   return (
     <Section title={`Medalhas · ${unlocked.length} de ${ACHIEVEMENT_CODES.length}`}>
-      <Inline wrap style={styles.grid}>
+      <Grid>
         {ACHIEVEMENT_CODES.map((code) => (
           <Medal key={code} code={code} won={unlocked.includes(code)} />
         ))}
-      </Inline>
+      </Grid>
     </Section>
   );
 }
 
 function Medal({ code, won }: { code: AchievementCode; won: boolean }): ReactNode {
   const { title, hint, icon } = ACHIEVEMENTS[code];
-  const flexBasis = useLargeText() ? '100%' : '40%';
   return (
-    <Card
-      accessible
-      aria-label={`${title}, ${won ? 'conquistada' : 'bloqueada'}. ${hint}`}
-      style={[styles.medal, { flexBasis }]}
-    >
+    <GridCard accessible aria-label={`${title}, ${won ? 'conquistada' : 'bloqueada'}. ${hint}`}>
       {won ? <Tile icon={icon} look="brand" /> : <Tile icon="lock-closed" />}
       <Column>
         <Text variant="label" weight="600" color={won ? 'ink' : 'inkMuted'}>
@@ -40,11 +33,6 @@ function Medal({ code, won }: { code: AchievementCode; won: boolean }): ReactNod
         </Text>
         <Text variant="note">{hint}</Text>
       </Column>
-    </Card>
+    </GridCard>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
-  medal: { flexGrow: 1 },
-});

@@ -18,6 +18,7 @@ import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { Achievements } from './Achievements.tsx';
 import { Challenges } from './Challenges.tsx';
+import { formatXp } from './format-xp.ts';
 
 const ICON_BY_REASON: Record<XpReason, IconName> = {
   transactions: 'receipt',
@@ -33,7 +34,7 @@ export function RewardsScreen(): ReactNode {
       <QueryView query={query}>
         {(rewards) => (
           <>
-            <Standing progress={rewards} />
+            <LevelCard progress={rewards} />
             <Challenges challenges={rewards.challenges} />
             <Achievements unlocked={rewards.achievements.map(({ code }) => code)} />
             {rewards.history.length > 0 && <XpHistory gains={rewards.history} />}
@@ -44,7 +45,7 @@ export function RewardsScreen(): ReactNode {
   );
 }
 
-function Standing({ progress: { xp, level, streakDays } }: { progress: Progress }): ReactNode {
+function LevelCard({ progress: { xp, level, streakDays } }: { progress: Progress }): ReactNode {
   return (
     <Card>
       <Inline spread wrap>
@@ -57,7 +58,7 @@ function Standing({ progress: { xp, level, streakDays } }: { progress: Progress 
       </Inline>
       <ProgressBar share={levelShare(xp)} label="Até o próximo nível" />
       <Text variant="note">
-        {xp} XP · faltam {xpForLevel(level + 1) - xp} para o nível {level + 1}
+        {formatXp(xp)} · faltam {formatXp(xpForLevel(level + 1) - xp)} para o nível {level + 1}
       </Text>
     </Card>
   );
@@ -75,7 +76,7 @@ function XpHistory({ gains }: { gains: XpGain[] }): ReactNode {
             icon={ICON_BY_REASON[reason]}
             title={description}
             note={capitalize(dayLabel(day, today))}
-            value={`+${xp} XP`}
+            value={`+${formatXp(xp)}`}
           />
         ))}
       </Group>

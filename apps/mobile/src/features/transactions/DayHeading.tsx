@@ -3,17 +3,14 @@ import { capitalize } from '@foiquanto/domain/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../services/signed-in.ts';
-import { Amount } from '../../ui/Amount.tsx';
+import { NetAmount } from '../../ui/Amount.tsx';
 import { Inline } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { space } from '../../ui/theme.ts';
 import type { DaySection } from './listing.ts';
 
-export function DayHeading({
-  section: { key: day, netCents },
-}: {
-  section: DaySection;
-}): ReactNode {
+export function DayHeading({ section }: { section: DaySection }): ReactNode {
+  const { key: day, netCents } = section;
   const today = useToday();
   return (
     <Inline spread wrap style={styles.heading}>
@@ -27,15 +24,7 @@ export function DayHeading({
 
 function Net({ cents }: { cents: number | null }): ReactNode {
   if (!cents) return null;
-  return (
-    <Amount
-      cents={cents}
-      type={cents > 0 ? 'income' : 'expense'}
-      variant="note"
-      weight="400"
-      color="inkMuted"
-    />
-  );
+  return <NetAmount cents={cents} variant="note" weight="400" color="inkMuted" />;
 }
 
 const styles = StyleSheet.create({

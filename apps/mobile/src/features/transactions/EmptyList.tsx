@@ -33,7 +33,7 @@ export function EmptyList({ side }: { side?: Side }): ReactNode {
       icon="funnel"
       look="neutral"
       title="Nada com esses filtros"
-      message="Tente outro período, ou veja tudo o que você já anotou."
+      message="Tente outro período ou veja tudo o que já anotou."
       action={{
         label: 'Limpar filtros',
         kind: 'secondary',

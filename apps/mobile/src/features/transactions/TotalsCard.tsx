@@ -4,20 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../services/queries.ts';
 import { Amount } from '../../ui/Amount.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { Column, Inline } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { space, useColors } from '../../ui/theme.ts';
+import { space, useColors, useLargeText } from '../../ui/theme.ts';
 
 export function TotalsCard({ filter }: { filter: TransactionFilter }): ReactNode {
   const { data: totals } = useApiQuery('/transactions/totals', totalsSchema, { query: filter });
   const { hairline } = useColors();
+  const sideBySide = !useLargeText();
   return (
-    <Card style={styles.card}>
-      <Inline gap="m">
-        <Total label="Entrou" type="income" cents={totals?.incomeCents} />
-        <View style={[styles.divider, { backgroundColor: hairline }]} />
-        <Total label="Saiu" type="expense" cents={totals?.expenseCents} />
-      </Inline>
+    <Card style={sideBySide && styles.sideBySide}>
+      <Total label="Entrou" type="income" cents={totals?.incomeCents} grow={sideBySide} />
+      {sideBySide && <View style={[styles.divider, { backgroundColor: hairline }]} />}
+      <Total label="Saiu" type="expense" cents={totals?.expenseCents} grow={sideBySide} />
     </Card>
   );
 }
@@ -26,11 +25,12 @@ interface TotalProps {
   label: string;
   type: 'income' | 'expense';
   cents: number | undefined;
+  grow: boolean;
 }
 
-function Total({ label, type, cents }: TotalProps): ReactNode {
+function Total({ label, type, cents, grow }: TotalProps): ReactNode {
   return (
-    <Column grow accessible>
+    <Column grow={grow} accessible>
       <Text variant="note">{label}</Text>
       {cents === undefined ? (
         <Text variant="heading" color="inkMuted">
@@ -44,6 +44,6 @@ function Total({ label, type, cents }: TotalProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.m },
-  divider: { width: 1, alignSelf: 'stretch' },
+  sideBySide: { flexDirection: 'row', gap: space.m, paddingVertical: space.m },
+  divider: { width: 1 },
 });

@@ -9,6 +9,7 @@ import { Inline } from '../../ui/Layout.tsx';
 import { Row, type RowFrameProps } from '../../ui/Row.tsx';
 import { spokenMoney } from '../../ui/spoken.ts';
 import { Text } from '../../ui/Text.tsx';
+import { useLargeText } from '../../ui/theme.ts';
 import type { QueuedEntry } from '../offline/queue.ts';
 import { SOURCE_LABELS, TYPE_NAMES } from './labels.ts';
 import type { Listed } from './listing.ts';
@@ -53,20 +54,17 @@ export function TransactionRow({ transaction, ...row }: TransactionRowProps): Re
   );
 }
 
-function Note({
-  transaction: { queued, source },
-  names: { category, account },
-}: {
-  transaction: Listed;
-  names: Names;
-}): ReactNode {
+function Note({ transaction, names }: { transaction: Listed; names: Names }): ReactNode {
+  const { queued, source } = transaction;
+  const { category, account } = names;
+  const lines = useLargeText() ? undefined : 1;
   if (!queued) {
     return (
       <Inline gap="xs">
-        <Text variant="note" numberOfLines={1}>
+        <Text variant="note" numberOfLines={lines}>
           {category ? `${category.name} · ${account}` : account}
         </Text>
-        <Icon name={SOURCE_LABELS[source].icon} size={13} color="inkMuted" />
+        {source !== 'app' && <Icon name={SOURCE_LABELS[source].icon} size={13} color="inkMuted" />}
       </Inline>
     );
   }
@@ -74,7 +72,7 @@ function Note({
   return (
     <Inline gap="xs">
       <Icon name={icon} size={13} color={color} />
-      <Text variant="note" numberOfLines={1}>
+      <Text variant="note" numberOfLines={lines}>
         <Text variant="note" weight="600" color={color}>
           {label}
         </Text>

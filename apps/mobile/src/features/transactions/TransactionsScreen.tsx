@@ -2,7 +2,7 @@ import { transactionSchema } from '@foiquanto/contracts/transactions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, RefreshControl, SectionList, StyleSheet } from 'react-native';
-import { useApiPages } from '../../services/queries.ts';
+import { fetchMore, useApiPages } from '../../services/queries.ts';
 import { useSignedIn } from '../../services/signed-in.ts';
 import { useBottomClearance } from '../../ui/dock-geometry.ts';
 import { Group } from '../../ui/Group.tsx';
@@ -37,12 +37,7 @@ export function TransactionsScreen(): ReactNode {
   const saved = pages.data ?? [];
   const unfinishedDay = pages.hasNextPage ? saved.at(-1)?.date : undefined;
   const sections = groupByDay(withQueued(saved, entries), unfinishedDay);
-
-  async function fetchMore(): Promise<void> {
-    // A new page would cancel a refetch that is under way, and with it the news that it brings.
-    if (pages.isRefetching) await pages.refetch({ cancelRefetch: false });
-    await pages.fetchNextPage({ cancelRefetch: false });
-  }
+  const isEmpty = sections.length === 0;
 
   return (
     <ListScreen title="Extrato" action={OPEN_CHAT}>
@@ -53,14 +48,13 @@ export function TransactionsScreen(): ReactNode {
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         refreshControl={<RefreshControl {...pull} />}
-        onEndReached={pages.hasNextPage ? () => void fetchMore() : undefined}
+        onEndReached={() => void fetchMore(pages)}
+        ListHeaderComponentStyle={isEmpty && styles.fill}
         ListHeaderComponent={
-          <Column gap="m">
+          <Column gap="m" style={styles.fill}>
             <Filters filter={filter} />
-            {sections.length > 0 && <TotalsCard filter={filter} />}
-            <QueryView query={pages}>
-              {() => sections.length === 0 && <EmptyList side={filter.side} />}
-            </QueryView>
+            {!isEmpty && <TotalsCard filter={filter} />}
+            <QueryView query={pages}>{() => isEmpty && <EmptyList side={filter.side} />}</QueryView>
           </Column>
         }
         renderSectionHeader={({ section }) => <DayHeading section={section} />}
@@ -80,6 +74,7 @@ export function TransactionsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.l, paddingTop: space.xs },
+  fill: { flexGrow: 1 },
+  list: { flexGrow: 1, paddingHorizontal: space.l, paddingTop: space.xs },
   more: { marginTop: space.l },
 });

@@ -10,8 +10,8 @@ import { Row, type RowProps } from '../../ui/Row.tsx';
 import { confirm } from '../../ui/sheets/confirm.tsx';
 import { ToggleRow } from '../../ui/ToggleRow.tsx';
 
-function standingOf(number: WhatsAppNumber): Pick<RowProps, 'icon' | 'look' | 'note'> {
-  if (number.locked) return { icon: 'lock-closed', note: 'Pausado · volta com o Premium' };
+function statusOf(number: WhatsAppNumber): Pick<RowProps, 'icon' | 'look' | 'note'> {
+  if (number.locked) return { icon: 'lock-closed', note: 'Pausado no plano grátis' };
   if (number.unreachable) {
     return { icon: 'alert-circle', look: 'danger', note: 'Não recebe nossas mensagens' };
   }
@@ -37,7 +37,7 @@ export function NumberGroup({ number }: { number: WhatsAppNumber }): ReactNode {
   return (
     <Group>
       <Row
-        {...standingOf(number)}
+        {...statusOf(number)}
         title={phone}
         accessory={
           <IconButton icon="trash-outline" label={`Remover ${phone}`} onPress={remove.run} />
@@ -47,7 +47,7 @@ export function NumberGroup({ number }: { number: WhatsAppNumber }): ReactNode {
         <ToggleRow
           icon="notifications"
           title="Resumo diário e alertas"
-          note="Enviados pelo Foi Quanto"
+          note="Receber neste número"
           value={number.acceptsNotices}
           onChange={setNotices.run}
         />

@@ -3,12 +3,11 @@ import { findNumberLimit } from '@foiquanto/domain/whatsapp';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '../../services/signed-in.ts';
+import { AddRow } from '../../ui/AddRow.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { Column } from '../../ui/Layout.tsx';
-import { Badge, Notice } from '../../ui/Notice.tsx';
-import { showPaywall } from '../../ui/paywall.ts';
+import { Notice } from '../../ui/Notice.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
-import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState, UnavailableState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -73,12 +72,7 @@ function AddNumber({ linkedCount }: { linkedCount: number }): ReactNode {
   if (limit && plan !== 'free') return <Text variant="note">{limit}</Text>;
   return (
     <Group>
-      <Row
-        icon="add"
-        title="Novo número"
-        value={limit && <Badge icon="lock-closed" label="Premium" />}
-        onPress={limit ? () => showPaywall(limit) : openNewNumber}
-      />
+      <AddRow title="Novo número" limit={limit} onPress={openNewNumber} />
     </Group>
   );
 }

@@ -34,7 +34,7 @@ export function PickerRow({ text, ...row }: PickerRowProps): ReactNode {
   const shown = text ?? 'Escolher';
   return (
     <FieldRow {...row} aria-label={row.label} aria-valuetext={shown} accessibilityHint={row.error}>
-      <Text weight="500" color={text ? 'ink' : 'inkMuted'}>
+      <Text weight={text ? '500' : '400'} color={text ? 'ink' : 'inkMuted'}>
         {shown}
       </Text>
     </FieldRow>

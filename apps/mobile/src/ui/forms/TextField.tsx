@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
 import { FieldRow, useRowInput } from './FieldRow.tsx';
 import type { FieldProps } from './form.ts';
@@ -36,8 +37,12 @@ export function TextField<Values extends FieldValues>({
         ref={ref}
         value={value ?? ''}
         onChangeText={(_masked, typed) => onChange(typed)}
-        style={[rowInput.style, style]}
+        style={[rowInput.style, !value && styles.placeholder, style]}
       />
     </FieldRow>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { fontWeight: '400' },
+});

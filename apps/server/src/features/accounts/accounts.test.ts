@@ -1,6 +1,7 @@
 import { DAY_MS } from '@foiquanto/domain/time';
 import { startTestServer } from '@foiquanto/test/support/server';
 import { expect, test } from 'vitest';
+import { ROWS_PER_SLICE } from '../../scheduler/slices.ts';
 import { updateAccountRow } from './accounts.ts';
 
 async function addAccounts(user, type, names) {
@@ -96,6 +97,15 @@ test('a deleted account takes the transactions that it counted and leaves its tr
   expect((await user.get('/transactions')).items).toMatchObject([
     { type: 'transfer', accountId: user.accountId, toAccountId: null },
   ]);
+});
+
+test('an account with more transactions than are removed at once leaves none behind', async () => {
+  const user = (await startTestServer()).addUser();
+  for (let rows = 0; rows <= ROWS_PER_SLICE; rows += 72) await user.record({ installments: 72 });
+
+  await user.delete(`/accounts/${user.accountId}`);
+
+  expect((await user.get('/transactions')).items).toEqual([]);
 });
 
 test('a connected account can be renamed, but its balance and its end belong to the bank', async () => {

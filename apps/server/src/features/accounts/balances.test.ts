@@ -74,10 +74,10 @@ const ON_BOOKS = {
       openedOn: todayOf(ctx, user),
     });
   },
-  deleteAccount(books, step) {
+  async deleteAccount(books, step) {
     if (books.accounts.length < 3) return;
     const [{ id }] = books.accounts.splice(step.account % books.accounts.length, 1);
-    removeAccount(books.ctx, books.user, id);
+    await removeAccount(books.ctx, books.user, id);
     books.entries = books.entries.filter((entry) =>
       books.accounts.some((kept) => [entry.accountId, entry.toAccountId].includes(kept.id)),
     );
@@ -122,9 +122,9 @@ const anyStep = fc.record({
 test('balances agree with the books after any run of creates, edits, moves, transfers and deletes', async () => {
   const { ctx, clock, addUser } = await startTestServer();
 
-  const balancesAgree = fc.property(
+  const balancesAgree = fc.asyncProperty(
     fc.array(anyStep, { minLength: 20, maxLength: 30 }),
-    (steps) => {
+    async (steps) => {
       clock.set(TEST_NOW);
       const { id, accountId } = addUser();
       const user = updateUser(ctx, id, { premiumUntil: new Date('2099-01-01') });
@@ -133,7 +133,7 @@ test('balances agree with the books after any run of creates, edits, moves, tran
 
       for (const step of steps) {
         const entry = pick(books.entries, step.entry);
-        ON_BOOKS[step.name]?.(books, step);
+        await ON_BOOKS[step.name]?.(books, step);
         if (entry) ON_ENTRY[step.name]?.(books, step, entry);
 
         expect(listBalances(ctx, user).map((account) => account.balanceCents)).toEqual(
@@ -143,5 +143,5 @@ test('balances agree with the books after any run of creates, edits, moves, tran
     },
   );
 
-  fc.assert(balancesAgree, { seed: 5, numRuns: 25 });
+  await fc.assert(balancesAgree, { seed: 5, numRuns: 25 });
 });

@@ -7,12 +7,11 @@ import { getAccount } from './accounts.ts';
 import { accounts } from './tables.ts';
 
 /** A locked account may go too: nobody should have to pay in order to delete their data. */
-export function removeAccount(ctx: Context, user: UserRow, id: string): void {
-  ctx.commit(() => {
-    if (getAccount(ctx, user, id).connectionId !== null) {
-      throw new Refusal('conflict', 'Desconecte o banco antes de excluir essa conta.');
-    }
-    removeTransactionsOf(ctx, id);
-    ctx.db.delete(accounts).where(eq(accounts.id, id)).run();
-  });
+export async function removeAccount(ctx: Context, user: UserRow, id: string): Promise<void> {
+  if (getAccount(ctx, user, id).connectionId !== null) {
+    throw new Refusal('conflict', 'Desconecte o banco antes de excluir essa conta.');
+  }
+  await removeTransactionsOf(ctx, id);
+  // Last, so that a deletion that was cut short can be asked for again.
+  ctx.db.delete(accounts).where(eq(accounts.id, id)).run();
 }

@@ -31,8 +31,8 @@ export function accountRoutes(ctx: Context): Hono<SignedIn> {
       const account = changeAccount(ctx, c.var.user, c.req.param('id'), changes);
       return c.json(withBalance(ctx, c.var.user, account));
     })
-    .delete('/accounts/:id', (c) => {
-      removeAccount(ctx, c.var.user, c.req.param('id'));
+    .delete('/accounts/:id', async (c) => {
+      await removeAccount(ctx, c.var.user, c.req.param('id'));
       return c.body(null, 204);
     });
 }

@@ -25,8 +25,7 @@ const latestBegunBefore = prepared((db) =>
         lt(conversations.startedAt, sql.placeholder('before')),
       ),
     )
-    .orderBy(desc(conversations.startedAt))
-    .limit(1),
+    .orderBy(desc(conversations.startedAt)),
 );
 
 const storeProgress = prepared((db) =>

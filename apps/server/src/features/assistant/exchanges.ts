@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { inserter } from '../../database/inserter.ts';
 import { prepared } from '../../database/prepared.ts';
@@ -9,6 +9,7 @@ import type { Turn } from './turn.ts';
 
 const insertExchange = inserter(exchanges);
 const ofUser = eq(exchanges.userId, sql.placeholder('userId'));
+const inThread = and(ofUser, eq(exchanges.threadId, sql.placeholder('threadId')));
 
 const exchangeByMessage = prepared((db) =>
   db
@@ -21,15 +22,18 @@ const exchangesOfThread = prepared((db) =>
   db
     .select()
     .from(exchanges)
-    .where(
-      and(
-        ofUser,
-        eq(exchanges.threadId, sql.placeholder('threadId')),
-        lt(exchanges.seq, sql.placeholder('beforeSeq')),
-      ),
-    )
+    .where(and(inThread, lt(exchanges.seq, sql.placeholder('beforeSeq'))))
     .orderBy(desc(exchanges.seq))
     .limit(sql.placeholder('limit')),
+);
+
+// With no LIMIT, since SQLite prepares a statement anew each time that one is bound.
+const latestSentBy = prepared((db) =>
+  db
+    .select()
+    .from(exchanges)
+    .where(and(inThread, lte(exchanges.sentAt, sql.placeholder('sentAt'))))
+    .orderBy(desc(exchanges.seq)),
 );
 
 export function storeExchange(ctx: Context, { user, message, text }: Turn, reply: Reply): void {
@@ -63,6 +67,11 @@ export function listExchanges(
 /** How long before the message being handled an earlier one was sent. */
 export function ageOf(exchange: ExchangeRow, { message }: Turn): number {
   return message.sentAt.getTime() - exchange.sentAt.getTime();
+}
+
+export function previousExchange(ctx: Context, { user, message }: Turn): ExchangeRow | undefined {
+  const { threadId, sentAt } = message;
+  return latestSentBy(ctx.db).get({ userId: user.id, threadId, sentAt: sentAt.getTime() });
 }
 
 /** Newest first. A message that was delivered late cannot refer to those sent after it. */

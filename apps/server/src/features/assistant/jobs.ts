@@ -1,13 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS } from '@foiquanto/domain/time';
 import { and, inArray, lt } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../scheduler/job.ts';
+import { repeatUntilDone, ROWS_PER_SLICE } from '../../scheduler/slices.ts';
 import { conversations, exchanges } from './tables.ts';
 
 const KEPT_MS = 90 * DAY_MS;
-const ROWS_PER_SLICE = 500;
 
 interface Expiring {
   table: SQLiteTable;
@@ -30,7 +29,7 @@ async function purge(
   const cutoff = new Date(ctx.clock.now().getTime() - KEPT_MS);
   const oldest = ctx.db.select({ key }).from(table).orderBy(key).limit(ROWS_PER_SLICE);
   const removal = ctx.db.delete(table).where(and(inArray(key, oldest), lt(time, cutoff)));
-  while (!signal.aborted && removal.run().changes > 0) await setImmediate();
+  await repeatUntilDone(removal, signal);
 }
 
 async function purgeChat(ctx: Context, signal: AbortSignal): Promise<void> {

@@ -6,8 +6,9 @@ import { savedBy } from './amending/saved.ts';
 import { undo } from './amending/undo.ts';
 import { readTap } from './buttons.ts';
 import { CONVERSATION_GAP_MS } from './conversations.ts';
-import { ageOf, earlierExchanges, findExchange } from './exchanges.ts';
-import { giveUp, noteAbandoned, takeAnswer, wouldLoop } from './follow-up/answer.ts';
+import { ageOf, findExchange, previousExchange } from './exchanges.ts';
+import { giveUp, noteAbandoned, wouldLoop } from './follow-up/abandon.ts';
+import { takeAnswer } from './follow-up/answer.ts';
 import type { OpenQuestion } from './follow-up/question.ts';
 import type { Reply } from './message.ts';
 import { recordEntries, recordReceipt } from './recording/record.ts';
@@ -34,11 +35,11 @@ function amendmentIn(ctx: Context, turn: Turn, entries: Entry[]): Amendment | nu
   const amendment = ctx.reader.readAmendment(turn.text, turn.sender, isQuoting);
   if (!amendment || !entries.some(isSure)) return amendment;
   // The first message of a thread has nothing to amend.
-  return earlierExchanges(ctx, turn, 1).length > 0 ? amendment : null;
+  return previousExchange(ctx, turn) ? amendment : null;
 }
 
 function previousRequest(ctx: Context, turn: Turn): Request | undefined {
-  const [last] = earlierExchanges(ctx, turn, 1);
+  const last = previousExchange(ctx, turn);
   return last && ageOf(last, turn) < CONVERSATION_GAP_MS ? last.reply.request : undefined;
 }
 

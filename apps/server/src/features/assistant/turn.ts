@@ -2,11 +2,15 @@ import type { Day } from '@foiquanto/domain/calendar';
 import { dayAt } from '@foiquanto/domain/time';
 import type { Sender } from '@foiquanto/language';
 import type { Context } from '../../context.ts';
-import { listAccounts } from '../accounts/accounts.ts';
+import { getAccount, listAccounts, type HeldAccount } from '../accounts/accounts.ts';
 import { listOwnCategories } from '../categories/categories.ts';
 import type { UserRow } from '../users/tables.ts';
 import type { OpenQuestion } from './follow-up/question.ts';
 import type { Content, IncomingMessage, Reply } from './message.ts';
+
+interface KnownSender extends Sender {
+  accounts: HeldAccount[];
+}
 
 /** One message being handled. */
 export interface Turn {
@@ -16,7 +20,8 @@ export interface Turn {
   text: string;
   /** The day it was sent, even when it is delivered late. */
   today: Day;
-  sender: Sender;
+  /** As things stood when it arrived. */
+  sender: KnownSender;
 }
 
 /** A reply, and the question that it leaves open. */
@@ -24,7 +29,7 @@ export interface Outcome extends Reply {
   question?: OpenQuestion | null;
 }
 
-export function senderOf(ctx: Context, user: UserRow, today: Day): Sender {
+export function senderOf(ctx: Context, user: UserRow, today: Day): KnownSender {
   return { today, accounts: listAccounts(ctx, user), ownCategories: listOwnCategories(ctx, user) };
 }
 
@@ -37,6 +42,11 @@ export function startTurn(ctx: Context, user: UserRow, message: IncomingMessage)
   const today = dayAt(message.sentAt, user.timezone);
   const sender = senderOf(ctx, user, today);
   return { user, message, text: wordsOf(message.content), today, sender };
+}
+
+/** Only an account that this very message created has to be fetched. */
+export function accountOf(ctx: Context, { user, sender }: Turn, id: string): HeldAccount {
+  return sender.accounts.find((account) => account.id === id) ?? getAccount(ctx, user, id);
 }
 
 /** In the app a card shows the record, so the text adds only what is new. */

@@ -119,3 +119,18 @@ test('a synced expense edited into a transfer replaces the income at its other e
 
   expect(await transactions()).toMatchObject([{ type: 'transfer' }]);
 });
+
+test('a transfer typed late stands for only one of two equal Pix', async () => {
+  const first = { description: 'PIX', occurredAt: '2027-01-13T15:00:00Z' };
+  const second = { description: 'PIX', occurredAt: '2027-01-14T15:00:00Z' };
+  const { user, bank, passHours, accounts, transactions } = await afterSync('checking', first);
+  bank.addLine('brokerage', { ...first, amountCents: 5000 });
+  bank.addLine('checking', second);
+  await passHours(6);
+
+  await user.record({ type: 'transfer', toAccountId: (await accounts())[2].id });
+  bank.addLine('brokerage', { ...second, amountCents: 5000 });
+  await passHours(6);
+
+  expect(await transactions()).toMatchObject([{ type: 'transfer' }, { type: 'transfer' }]);
+});

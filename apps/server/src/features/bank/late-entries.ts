@@ -32,11 +32,14 @@ function movementsOf({ type, amountCents, accountId, toAccountId }: TransactionR
   return movements;
 }
 
-function explains(row: TransactionRow, line: ImportedLine): boolean {
-  return movementsOf(row).some(
+/** An entry matches one line; a transfer matches one at each end. */
+function hasRoomFor(ctx: Context, row: TransactionRow, line: ImportedLine): boolean {
+  const isEnd = movementsOf(row).some(
     ({ accountId, amountCents }) =>
       accountId === line.accountId && amountCents === line.amountCents,
   );
+  const direction = Math.sign(line.amountCents);
+  return isEnd && !linesOf(ctx, row.id).some((held) => Math.sign(held.amountCents) === direction);
 }
 
 /** Lines that still stand in the books as the sync recorded them. */
@@ -64,12 +67,12 @@ function findLine(ctx: Context, row: TransactionRow, movement: Movement): Import
   return unclaimedLines(ctx, row.userId, movement)
     .filter((line) => daysApart(line) <= daysAllowed(line))
     .sort((a, b) => daysApart(a) - daysApart(b))
-    .find(({ transactionId }) => linesOf(ctx, transactionId).every((line) => explains(row, line)));
+    .find(({ transactionId }) =>
+      linesOf(ctx, transactionId).every((line) => hasRoomFor(ctx, row, line)),
+    );
 }
 
 function replaceAt(ctx: Context, row: TransactionRow, movement: Movement): void {
-  const direction = Math.sign(movement.amountCents);
-  if (linesOf(ctx, row.id).some((line) => Math.sign(line.amountCents) === direction)) return;
   const syncedId = findLine(ctx, row, movement)?.transactionId;
   if (!syncedId) return;
   updateRow(ctx, syncedId, { deletedAt: ctx.clock.now() });

@@ -110,3 +110,18 @@ test.each([
 
   expect(await transactions()).toMatchObject([{ type: 'income' }, { type: 'expense' }]);
 });
+
+test('two equal Pix stay transfers when a typed one was matched to an end of each', async () => {
+  const { user, bank, connect, passHours, accounts, transactions } = await startBankCustomer();
+  const earlier = { ...PIX_SENT, occurredAt: '2027-01-13T14:00:00Z' };
+  bank.addLine('checking', PIX_SENT);
+  bank.addLine('brokerage', { ...earlier, amountCents: 5000 });
+  await connect();
+  await user.record({ type: 'transfer', toAccountId: (await accounts())[2].id });
+  bank.addLine('checking', earlier);
+  bank.addLine('brokerage', { ...PIX_SENT, amountCents: 5000 });
+
+  await passHours(6);
+
+  expect(await transactions()).toMatchObject([{ type: 'transfer' }, { type: 'transfer' }]);
+});

@@ -54,13 +54,6 @@ function guessOtherAccount(ctx: Context, user: UserRow, line: Line): HeldAccount
   return ofType('investment', 'savings') ?? createAccount(ctx, user, INVESTMENTS);
 }
 
-/** Null for spend or income, which a bill is for a user with no card. */
-export function transferEndsOf(ctx: Context, user: UserRow, line: Line): Ends | null {
-  if (line.kind === 'ordinary') return null;
-  const other = guessOtherAccount(ctx, user, line);
-  return other ? endsOf(line, other.id) : null;
-}
-
 function sameKindNearby({ kind, date }: Line): SQL | undefined {
   if (kind === 'ordinary') return undefined;
   return and(
@@ -76,9 +69,10 @@ function wiredTogether({ wiredAt, description }: Line): SQL | undefined {
   return between(importedLines.wiredAt, subMinutes(wiredAt, minutes), addMinutes(wiredAt, minutes));
 }
 
-function findOtherSide(ctx: Context, user: UserRow, line: Line): ImportedLine | undefined {
+/** Lines of other accounts that look like the far end of this one. */
+function mirrorsOf(ctx: Context, user: UserRow, line: Line): ImportedLine[] {
   const isSameMove = or(sameKindNearby(line), wiredTogether(line));
-  if (!isSameMove) return undefined;
+  if (!isSameMove) return [];
   const mirrorsLine = and(
     eq(importedLines.userId, user.id),
     eq(importedLines.amountCents, -line.amountCents),
@@ -89,13 +83,23 @@ function findOtherSide(ctx: Context, user: UserRow, line: Line): ImportedLine | 
     .from(importedLines)
     .where(and(mirrorsLine, isSameMove))
     .orderBy(importedLines.date)
-    .all()
-    .find(({ transactionId }) => linesOf(ctx, transactionId).length === 1);
+    .all();
+}
+
+/** Null for spend or income, which a bill is for a user with no card. */
+export function transferEndsOf(ctx: Context, user: UserRow, line: Line): Ends | null {
+  const otherId =
+    line.kind === 'ordinary'
+      ? mirrorsOf(ctx, user, line)[0]?.accountId
+      : guessOtherAccount(ctx, user, line)?.id;
+  return otherId ? endsOf(line, otherId) : null;
 }
 
 /** Gives the line in which another account reported the same move, which is now one transfer. */
 export function joinOtherSide(ctx: Context, user: UserRow, line: Line): ImportedLine | null {
-  const other = findOtherSide(ctx, user, line);
+  const other = mirrorsOf(ctx, user, line).find(
+    ({ transactionId }) => linesOf(ctx, transactionId).length === 1,
+  );
   if (!other) return null;
   const ends = endsOf(line, other.accountId);
   updateRow(ctx, other.transactionId, { type: 'transfer', categoryId: null, ...ends });

@@ -19,6 +19,17 @@ test('the summary leaves transfers and later transactions out of its totals', as
   });
 });
 
+test('a report can cover one account', async () => {
+  const user = (await startTestServer()).addUser();
+  const wallet = await user.post('/accounts', { name: 'Carteira', type: 'cash' });
+  await user.record({ amountCents: 700, accountId: wallet.id });
+  await user.record();
+
+  const summary = await user.get(`/reports/summary?${JANUARY}&accountId=${wallet.id}`);
+
+  expect(summary).toMatchObject({ expenseCents: 700, transactionCount: 1 });
+});
+
 test('a PDF is served as a named file', async () => {
   const server = await startTestServer();
   const headers = { authorization: `Bearer ${server.addUser().token}` };

@@ -1,5 +1,6 @@
 import { and, count, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { repeatUntilDone, ROWS_PER_SLICE } from '../../scheduler/slices.ts';
 import { transactions } from './tables.ts';
 
 /** A transfer belongs to its other account too, for as long as that one exists. */
@@ -16,7 +17,10 @@ export function countTransactionsOf(ctx: Context, accountId: string): number {
   return query.get()?.rows ?? 0;
 }
 
-export function removeTransactionsOf(ctx: Context, accountId: string): void {
-  const deletedAt = ctx.clock.now();
-  ctx.db.update(transactions).set({ deletedAt }).where(heldOnlyBy(accountId)).run();
+/** Also detaches them, which deleting the account would otherwise do to all of them at once. */
+export function removeTransactionsOf(ctx: Context, accountId: string): Promise<void> {
+  const removed = { deletedAt: ctx.clock.now(), accountId: null, toAccountId: null };
+  return repeatUntilDone(
+    ctx.db.update(transactions).set(removed).where(heldOnlyBy(accountId)).limit(ROWS_PER_SLICE),
+  );
 }

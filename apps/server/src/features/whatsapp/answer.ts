@@ -1,10 +1,11 @@
 import type { Context } from '../../context.ts';
+import { isStorageFault } from '../../database/storage-fault.ts';
 import { Refusal } from '../../refusal.ts';
 import { codeOf, failureOf } from './failures.ts';
 import type { WhatsAppGateway } from './gateway.ts';
 import { nextInInbox } from './inbox.ts';
 import { isMedia } from './incoming.ts';
-import type { Turn } from './lanes.ts';
+import type { StepResult } from './lanes.ts';
 import { readMedia } from './media.ts';
 import { respond, turnAway } from './respond.ts';
 import type { InboxRow } from './tables.ts';
@@ -14,12 +15,6 @@ import { wake } from './wake.ts';
 const TEXT_RETRIES = 2;
 const MEDIA_RETRIES = 6;
 
-const STORAGE_FAULT = /^(SQLITE_(BUSY|FULL|IOERR|READONLY)|ENOSPC)/;
-
-function isStorageFault(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && STORAGE_FAULT.test(String(error.code));
-}
-
 /** Frees the sender's later messages. A full or locked disk is waited out instead. */
 function giveUp(ctx: Context, message: InboxRow, error: unknown): Promise<void> {
   if (isStorageFault(error)) throw error;
@@ -28,12 +23,16 @@ function giveUp(ctx: Context, message: InboxRow, error: unknown): Promise<void> 
 }
 
 /** Answers a number's oldest message. What throws here is tried again. */
-export async function answerNext(ctx: Context, numberId: string, retries: number): Promise<Turn> {
+export async function answerNext(
+  ctx: Context,
+  numberId: string,
+  retries: number,
+): Promise<StepResult> {
   const message = nextInInbox(ctx, numberId);
-  if (!message) return 'rest';
+  if (!message) return 'idle';
   if (isMedia(message.content)) {
     wake(ctx, 'media', numberId);
-    return 'rest';
+    return 'idle';
   }
 
   try {
@@ -51,9 +50,9 @@ export async function answerNextMedia(
   gateway: WhatsAppGateway,
   numberId: string,
   retries: number,
-): Promise<Turn> {
+): Promise<StepResult> {
   const message = nextInInbox(ctx, numberId);
-  if (!message || !isMedia(message.content)) return 'rest';
+  if (!message || !isMedia(message.content)) return 'idle';
 
   try {
     await respond(ctx, message, await readMedia(ctx, gateway, message, message.content));
@@ -64,5 +63,5 @@ export async function answerNextMedia(
     else throw error;
   }
   wake(ctx, 'inbox', numberId);
-  return 'rest';
+  return 'idle';
 }

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import { codeOf, failureOf, type Failure } from './failures.ts';
 import type { OutgoingMessage, WhatsAppGateway } from './gateway.ts';
-import type { Step, Turn } from './lanes.ts';
+import type { Step, StepResult } from './lanes.ts';
 import { updateNumber } from './numbers.ts';
 import { discard, markSent, nextInOutbox, updateUnsent, windowEnd } from './outbox.ts';
 import { planRetry } from './retries.ts';
@@ -44,7 +44,12 @@ function hasTriesLeft(ctx: Context, message: OutboxRow, failure: Failure): boole
   return message.faults < MAX_FAULTS;
 }
 
-function handleFailure(ctx: Context, delivery: Delivery, error: unknown, retries: number): Turn {
+function handleFailure(
+  ctx: Context,
+  delivery: Delivery,
+  error: unknown,
+  retries: number,
+): StepResult {
   const { message, number } = delivery;
   const failure = failureOf(codeOf(error));
   const needsOperator = failure === 'blocked' || failure === 'rejected';
@@ -69,7 +74,7 @@ export function createDeliveryStep(
   // While the disk is full, only this keeps a message that has left from leaving again and again.
   const unsavedSentIds = new Map<number, string>();
 
-  async function noteSent(message: OutboxRow, sentId: string): Promise<Turn> {
+  async function noteSent(message: OutboxRow, sentId: string): Promise<StepResult> {
     unsavedSentIds.set(message.seq, sentId);
     await shareCommit(ctx, () => markSent(ctx, message, sentId));
     unsavedSentIds.delete(message.seq);
@@ -78,7 +83,7 @@ export function createDeliveryStep(
 
   return (address, retries) => {
     const message = nextInOutbox(ctx, { queue, address });
-    if (!message) return 'rest';
+    if (!message) return 'idle';
     const sentId = unsavedSentIds.get(message.seq);
     if (sentId) return noteSent(message, sentId);
 

@@ -1,16 +1,16 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createLanes, type Step, type Turn } from './lanes.ts';
+import { createLanes, type Step, type StepResult } from './lanes.ts';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 /** Lanes that play back the turns scripted for each key, and then rest. */
-function scripted(script: Record<string, (Turn | Promise<Turn> | Error)[]>, width = 1) {
+function scripted(script: Record<string, (StepResult | Promise<StepResult> | Error)[]>, width = 1) {
   const steps: string[] = [];
   const onError = vi.fn();
   const step: Step = (key) => {
     steps.push(key);
-    const turn = script[key]?.shift() ?? 'rest';
+    const turn = script[key]?.shift() ?? 'idle';
     if (turn instanceof Error) throw turn;
     return turn;
   };
@@ -20,7 +20,7 @@ function scripted(script: Record<string, (Turn | Promise<Turn> | Error)[]>, widt
 }
 
 function restAfter(ms: number) {
-  return new Promise<Turn>((resolve) => setTimeout(resolve, ms, 'rest'));
+  return new Promise<StepResult>((resolve) => setTimeout(resolve, ms, 'idle'));
 }
 
 test('keys take turns, so a long queue starves nobody', async () => {

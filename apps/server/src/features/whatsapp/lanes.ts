@@ -3,10 +3,10 @@ import { MINUTE_MS } from '@foiquanto/domain/time';
 const FIRST_BACKOFF_MS = 250;
 const LONGEST_BACKOFF_MS = MINUTE_MS;
 
-/** What a lane does after a step: take the next, rest until it is woken, or try this one again. */
-export type Turn = 'next' | 'rest' | { retryInMs: number; pauseAll?: boolean };
+/** What a lane does after a step: take the next, idle until it is woken, or try this one again. */
+export type StepResult = 'next' | 'idle' | { retryInMs: number; pauseAll?: boolean };
 
-export type Step = (key: string, retries: number) => Turn | Promise<Turn>;
+export type Step = (key: string, retries: number) => StepResult | Promise<StepResult>;
 
 interface LaneOptions {
   /** How many steps may be under way at once. A lane that waits to retry does not count. */
@@ -52,21 +52,21 @@ export function createLanes({ width, step, onError }: LaneOptions): Lanes {
     scheduled = false;
     if (stopped || pauses > 0) return;
     for (const lane of ready.splice(0, width - underWay.size)) {
-      const turn = takeTurn(lane).finally(() => {
-        underWay.delete(turn);
+      const running = runStep(lane).finally(() => {
+        underWay.delete(running);
         schedule();
       });
-      underWay.add(turn);
+      underWay.add(running);
     }
   }
 
-  async function takeTurn(lane: Lane): Promise<void> {
+  async function runStep(lane: Lane): Promise<void> {
     lane.woken = false;
     try {
-      const turn = await step(lane.key, lane.retries);
-      if (typeof turn === 'object') return retryLater(lane, turn.retryInMs, turn.pauseAll);
+      const result = await step(lane.key, lane.retries);
+      if (typeof result === 'object') return retryLater(lane, result.retryInMs, result.pauseAll);
       lane.retries = 0;
-      if (turn === 'next' || lane.woken) ready.push(lane);
+      if (result === 'next' || lane.woken) ready.push(lane);
       else awake.delete(lane.key);
     } catch (error) {
       onError(error);

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@foiquanto/domain/time';
 import type { Failure } from './failures.ts';
-import { backoffMs, type Turn } from './lanes.ts';
+import { backoffMs, type StepResult } from './lanes.ts';
 
 /** Meta asks for 1, 4, 16 and then 64 seconds. */
 function rateLimitWaitMs(retries: number): number {
@@ -8,7 +8,7 @@ function rateLimitWaitMs(retries: number): number {
 }
 
 /** When to send a message again, or null when that would not help. */
-export function planRetry(failure: Failure, retries: number): Turn | null {
+export function planRetry(failure: Failure, retries: number): StepResult | null {
   switch (failure) {
     case 'noAnswer':
     case 'outage':

@@ -26,12 +26,7 @@ const linkedByWaUserId = linkedBy(numbers.waUserId);
 const saveLastMessage = prepared((db) =>
   db
     .update(numbers)
-    .set({
-      waPhone: sql`${sql.placeholder('waPhone')}`,
-      waUserId: sql`${sql.placeholder('waUserId')}`,
-      lastWroteAt: sql`${sql.placeholder('lastWroteAt')}`,
-      unreachable: false,
-    })
+    .set({ lastWroteAt: sql`${sql.placeholder('lastWroteAt')}`, unreachable: false })
     .where(eq(numbers.seq, sql.placeholder('seq'))),
 );
 
@@ -43,12 +38,14 @@ export function findLinkedNumber(ctx: Context, { phone, address }: Sender): Numb
 
 export function noteMessageFrom(ctx: Context, number: NumberRow, message: ReceivedMessage): void {
   const { sender, sentAt } = message;
-  saveLastMessage(ctx.db).run({
-    seq: number.seq,
-    waPhone: sender.phone ?? number.waPhone,
-    waUserId: sender.waUserId ?? number.waUserId,
-    lastWroteAt: max([sentAt, number.lastWroteAt ?? sentAt]).getTime(),
-  });
+  const lastWroteAt = max([sentAt, number.lastWroteAt ?? sentAt]).getTime();
+  saveLastMessage(ctx.db).run({ seq: number.seq, lastWroteAt });
+
+  const waPhone = sender.phone ?? number.waPhone;
+  const waUserId = sender.waUserId ?? number.waUserId;
+  if (waPhone !== number.waPhone || waUserId !== number.waUserId) {
+    updateNumber(ctx, number, { waPhone, waUserId });
+  }
 }
 
 /** Carriers hand abandoned numbers on, and the new holder comes with another user id. */

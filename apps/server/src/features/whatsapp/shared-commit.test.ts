@@ -1,5 +1,5 @@
 import { startTestServer } from '@foiquanto/test/support/server';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { users } from '../users/tables.ts';
 import { createUser } from '../users/users.ts';
 import { shareCommit } from './shared-commit.ts';
@@ -17,4 +17,15 @@ test('work that fails is rolled back, and the work that shared its commit is kep
 
   expect(outcomes).toMatchObject([{ status: 'fulfilled' }, { status: 'rejected' }]);
   expect(ctx.db.select().from(users).all()).toMatchObject([{ email: 'kept@example.com' }]);
+});
+
+test('a locked database fails the whole batch at once, with no second wait for each', async () => {
+  const { ctx } = await startTestServer();
+  const work = vi.fn(() => {
+    throw Object.assign(new Error('Locked'), { code: 'SQLITE_BUSY' });
+  });
+
+  await expect(shareCommit(ctx, work)).rejects.toThrow('Locked');
+
+  expect(work).toHaveBeenCalledOnce();
 });

@@ -1,6 +1,7 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/open.ts';
+import { isStorageFault } from '../../database/storage-fault.ts';
 
 interface Batch {
   works: (() => void)[];
@@ -27,6 +28,9 @@ function openBatch(ctx: Context): Batch {
 export function shareCommit(ctx: Context, work: () => void): Promise<void> {
   const batch = openBatches.get(ctx.db) ?? openBatch(ctx);
   batch.works.push(work);
-  // One failure rolls back the whole batch, so each then runs alone and fails only for itself.
-  return batch.committed.catch(() => ctx.commit(work));
+  return batch.committed.catch((error: unknown) => {
+    if (isStorageFault(error)) throw error;
+    // One failure rolls back the whole batch, so each then runs alone and fails only for itself.
+    ctx.commit(work);
+  });
 }

@@ -13,7 +13,7 @@ function createWorkers(ctx: Context, gateway: WhatsAppGateway): Workers {
   const lanes = (width: number, step: Step): Lanes => createLanes({ width, step, onError });
 
   return {
-    inbox: lanes(8, (numberId, retries) => answerNext(ctx, numberId, retries)),
+    inbox: lanes(32, (numberId, retries) => answerNext(ctx, numberId, retries)),
     media: lanes(4, (numberId, retries) => answerNextMedia(ctx, gateway, numberId, retries)),
     replies: lanes(128, createDeliveryStep(ctx, gateway, 'replies')),
     notices: lanes(8, createDeliveryStep(ctx, gateway, 'notices')),

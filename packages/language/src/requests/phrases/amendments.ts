@@ -29,8 +29,16 @@ export const RESIZE = phrases('aumenta, aumentar, diminui, diminuir');
 export const INTO = phrases('pra, pro, pras, por, como');
 
 export const FIELDS = phrases(
-  'valor, preço, total, data, horário, hora, categoria, certo, correto',
+  'valor, preço, total, data, horário, hora, categoria, certo, correto, exato, valor real, valor final',
 );
+/** Fields whose value may be a bare number, with how that is written in full. */
+export const NUMBERED_FIELDS = [
+  { name: 'data', names: phrases('data, o dia pra, dia errado, o dia tá errado'), value: 'dia #' },
+  { name: 'horário', names: phrases('horário, a hora'), value: 'às #' },
+  { name: 'parcelas', names: phrases('parcelas, vezes, número de parcelas'), value: '#x' },
+];
+export const SPLIT_IN = phrases('em, foi em, era em, é em');
+
 export const NAME_FIELD = phrases('descrição, o nome, título, renomeia, renomear, renomeie');
 
 /** Said after the record that is meant: "o uber tá errado". */
@@ -66,7 +74,7 @@ export const CORRECTING = phrases(CORRECTING_VERBS);
 const PLACING_VERBS = `
   passa pra, passa pro, joga pra, joga pro, joga em, joga no, joga na, coloca em, coloca no,
   coloca na, coloca como, põe em, põe no, põe na, bota em, bota no, bota na, coloca pra, põe pra,
-  bota pra, lança pra, lança em, lança no, lança na, lança como
+  bota pra, lança pra, lança em, lança no, lança na, lança como, anota como, considera como
 `;
 export const PLACING = phrases(PLACING_VERBS);
 
@@ -80,7 +88,8 @@ export const LINKING = phrases(
 export const LEAD_INS = phrases(`
   e, mas, aliás, só que, acho que, conferi, olhei, vi, vi agora que, no extrato, na nota, no comprovante,
   no total, ao todo, no fim, no final, também, esqueci, esqueci de dizer que, esqueci de falar que,
-  teve desconto, com desconto, com o desconto, com a taxa, com a gorjeta, com o frete, minha parte
+  teve desconto, com desconto, com o desconto, com a taxa, com a gorjeta, com o frete, minha parte,
+  pra ser exato
 `);
 
 /** Before an account's name, these make it the source of a transfer. */
@@ -109,6 +118,10 @@ export const ADD_IF_BARE = phrases(`
 export const ON_IT = phrases('nesse, nessa, neste, nisso, nele, nela, desse, dessa, deste, disso');
 
 export const SUBTRACT = phrases('tira, tirar, tire, desconta, descontar, subtrai, diminui, abate');
+
+/** After the amount: "foi 10 a mais". */
+export const MORE = phrases('a mais');
+export const LESS = phrases('a menos');
 
 /** By position among a message's records. */
 export const ORDINALS = [

@@ -31,7 +31,7 @@ export const GLUE = phrases(`
   pela, via, com, e, que, eu, meu, minha, meus, minhas, mesmo, só, conta, categoria, dia, reais,
   total, foi, era, é, acho, mas, aliás, parcelei, parcelado, parcelada, dividi, sem juros, passei,
   usei, saiu, debitou, também, esqueci de dizer, esqueci de falar, de manhã, à tarde, de tarde,
-  à noite, de noite
+  à noite, de noite, certinho, exatamente, exatos, apenas, somente
 `);
 
 /** A message that opens with one of these is a question even with no question mark. */

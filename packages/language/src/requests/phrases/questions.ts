@@ -9,7 +9,8 @@ export const CARD_BILL = phrases('fatura, faturas');
 export const LATEST = phrases(`
   extrato, histórico, lançamentos, transações, movimentações, gastos recentes, último gasto,
   última compra, último lançamento, o que gastei, o que eu gastei, o que comprei, o que eu comprei,
-  o que anotei, o que eu anotei, o que lancei, o que eu lancei
+  o que anotei, o que eu anotei, o que lancei, o que eu lancei, quais foram os gastos,
+  quais foram meus gastos, lista meus gastos, lista os gastos, lista de gastos
 `);
 export const LAST = phrases('últimos, últimas');
 

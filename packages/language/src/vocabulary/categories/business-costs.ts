@@ -92,6 +92,8 @@ export const businessCosts: Topic = {
 
     motoboy da loja, motoboy da lanchonete, motoboy das entregas, entregas da loja,
     diária do motoboy,
+
+    pedido do cliente, pedido da cliente, frete do pedido,
   `,
   places: `
     fornecedor, fornecedora, contador, contadora, contabilidade, escritório de contabilidade,

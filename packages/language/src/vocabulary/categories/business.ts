@@ -52,5 +52,7 @@ export const business: Topic = {
     vendeu,
 
     salão, lojinha, oficina, barbearia, lanchonete,
+
+    de sinal, o sinal de,
   `,
 };

@@ -84,5 +84,7 @@ export const education: Topic = {
     universitário, leitura, imprimir, imprimi, cópia, imersão, coach,
 
     período, mensalidade,
+
+    faculd,
   `,
 };

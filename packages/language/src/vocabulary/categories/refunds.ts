@@ -17,7 +17,7 @@ export const refunds: Topic = {
     fui ressarcido, fui ressarcida, indenizou,
 
     Méliuz, Cuponomia, ressarciram, reembolsado, restituído, devolvida, extornou, extornaram,
-    cobrança indevida, cobrança duplicada, cobrado a mais, compra cancelada,
+    cobrança indevida, cobrança duplicada, compra cancelada,
 
     voltou, voltaram,
   `,

@@ -32,6 +32,8 @@ export const utilities: Topic = {
     garrafão de água, garrafão,
 
     ponto adicional, modem, conta de consumo,
+
+    gais,
   `,
   places: `
     companhia de energia, cia de energia, distribuidora de energia, concessionária de energia,

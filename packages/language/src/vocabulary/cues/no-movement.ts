@@ -48,7 +48,7 @@ export const NO_MOVEMENT_CUES = {
     marquei, remarquei, solicitei, solicitou, contestei, reclamei, emiti, simulei, pedi reembolso,
     pedi o reembolso, pedi estorno, pedi o estorno, possui, fui aprovado, fui aprovada,
     mandei a cobranca, mandei o boleto, dolar fechou, achei um, achei uma, encontrei um,
-    encontrei uma, achei passagem,
+    encontrei uma, achei passagem, completa, completou,
   `,
   /** A bill that came, which is not yet a bill that was paid. */
   billed: `
@@ -58,11 +58,11 @@ export const NO_MOVEMENT_CUES = {
   /** Money named beside the amount that moved. */
   aside: `
     saldo, limite, disponivel, restam, resta, restante, restou, sobrou, sobraram, sobrando, troco,
-    desconto, off, economizei, economia, economizou, nota de, notas de, cedula de, acumulou,
-    acumulado, parcial, proposta de, orcamento de, oferta de emprego, lance de, a partir de,
-    na faixa de, total aplicado, total investido, total guardado, patrimonio, disp, sld,
-    total da fatura, fatura atual, gastos no mes, gasto no mes, total do mes, litro a, quilo a,
-    valor bruto, o bruto, salario bruto, cupom de, aumento de, reajuste de, de ate,
+    desconto, off, economizei, economia, economizou, notas de, cedula de, acumulou, acumulado,
+    parcial, proposta de, orcamento de, oferta de emprego, lance de, a partir de, na faixa de,
+    total aplicado, total investido, total guardado, patrimonio, disp, sld, total da fatura,
+    fatura atual, gastos no mes, gasto no mes, total do mes, litro a, quilo a, valor bruto, o bruto,
+    salario bruto, cupom de, aumento de, reajuste de, de ate, uma nota de, com nota de,
   `,
   /** Takes back all that the message says. */
   denied: `
@@ -82,10 +82,10 @@ export const NO_MOVEMENT_CUES = {
     deixei pra depois, nao levei, nao fechei, nao aceitei, recusei, nem pensar, nao quis, nao fiz,
     fica pra proxima, nao deu certo, nao rolou, nao comprei, nao peguei, nao tive coragem,
     devolvi pra prateleira, deixei na loja, fui embora, vim embora, ficou pra depois,
-    deixei no carrinho, no carrinho, nao finalizei, nao conclui, nao fui, nao pedi, deixei quieto,
-    passei reto, resisti, me segurei, cancelaram, compra cancelada, foi cancelada,
-    pagamento cancelado, pix cancelado, foi por conta, ficou por conta, por conta da casa,
-    por conta da empresa, por conta dele, por conta dela, cartao nao passou,
+    deixei no carrinho, nao finalizei, nao conclui, nao fui, nao pedi, deixei quieto, passei reto,
+    resisti, me segurei, cancelaram, compra cancelada, foi cancelada, pagamento cancelado,
+    pix cancelado, foi por conta, ficou por conta, por conta da casa, por conta da empresa,
+    por conta dele, por conta dela, cartao nao passou, ficou no carrinho,
   `,
   /** Something asked of the assistant, other than recording. */
   request: `
@@ -100,7 +100,8 @@ export const NO_MOVEMENT_CUES = {
     me diz, me diga, me fala, me manda, me mande, me passa, me ajuda, calcula, confere, lista,
     guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai, cria pra,
     programa o, programa um, programe, faz um pix, faca um pix, transfere, divide, multiplica,
-    converte, paga pra mim, me notifica, separa, soma,
+    converte, paga pra mim, me notifica, separa, soma, me deixa esquecer, me deixe esquecer,
+    nao esquecer, nao posso esquecer,
   `,
   asking: `
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,

@@ -1,4 +1,4 @@
-import { chatsOnOneServer, HOUSEHOLD } from '@foiquanto/test/support/chat';
+import { chatsOnOneServer } from '@foiquanto/test/support/chat';
 import { expect, test } from 'vitest';
 
 const startChat = chatsOnOneServer();
@@ -96,4 +96,12 @@ test('a record that is called wrong takes the next bare value', () => {
   expect(say('o uber tá errado')).toContain('Como deve ficar?');
   say('32');
   expect(records()).toMatchObject([{ amountCents: 3200 }, { description: 'Almoço' }]);
+});
+
+test('after "data errada" a bare number is a day', () => {
+  const { say, records } = startChat();
+
+  ['táxi 40', 'data errada', '11'].forEach(say);
+
+  expect(records()).toMatchObject([{ amountCents: 4000, date: '2027-01-11' }]);
 });

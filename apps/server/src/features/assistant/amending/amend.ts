@@ -67,7 +67,7 @@ function apply(ctx: Context, turn: Turn, saved: Saved[], amendment: Amendment): 
     case 'undo':
       return undo(ctx, turn, saved);
     case 'unclear':
-      return ask(turn, { about: 'change', subject: amendment.subject }, WHAT_IS_RIGHT);
+      return ask(turn, { about: 'change', complaint: amendment }, WHAT_IS_RIGHT);
     case 'correction': {
       // Words that change nothing may be a purchase of their own: a second "o café foi 5".
       const mayBeAnother = amendment.canStandAlone && amendment.details.amountCents !== null;

@@ -7,6 +7,7 @@ test.each([
   ['era 45', { amountCents: 4500 }],
   ['soma mais 6 nesse', { amountCents: 4600 }],
   ['aumenta pra 45', { amountCents: 4500 }],
+  ['foi 5 a menos', { amountCents: 3500 }],
   ['tira 5', { amountCents: 3500 }],
   ['na verdade foi ontem', { date: '2027-01-13' }],
   ['foi no nubank', { account: 'Nubank' }],
@@ -35,7 +36,6 @@ test.each([
   'agora o táxi foi 35',
   'foi 35 de táxi na segunda',
   'a primeira parcela do sofá foi 35',
-  'soma aí 35 de lanche',
   'foi trinta não minto trinta e cinco reais de gasolina',
 ])('"%s" only sounds like a correction, and is a new record', (text) => {
   const { say, records } = startChat();
@@ -97,6 +97,9 @@ test.each([
   'caiu no nubank',
   'foi 500 pra poupança',
   'foi pro aeroporto',
+  'soma aí 35 de lanche',
+  'troca de óleo',
+  'eram 12 e não 10',
   'foram 180 convidados na festa',
 ])('"%s" leaves alone the complete record before it', (text) => {
   const { say, records } = startChat({ accounts: HOUSEHOLD });

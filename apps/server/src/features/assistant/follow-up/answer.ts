@@ -1,56 +1,16 @@
-import {
-  namesRecord,
-  sharesWord,
-  type Amendment,
-  type Answer,
-  type Subject,
-} from '@foiquanto/language';
+import { namesRecord, type Amendment, type Complaint } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { amend } from '../amending/amend.ts';
 import { correctTransactions } from '../amending/correct.ts';
-import { savedBy, select, type Saved } from '../amending/saved.ts';
+import { savedBy, select } from '../amending/saved.ts';
 import { findExchange } from '../exchanges.ts';
-import type { Reply } from '../message.ts';
 import { confirmSaved } from '../recording/confirmation.ts';
 import { saveEntry } from '../recording/save.ts';
 import { scheduleAppointment } from '../requests/appointments.ts';
 import type { Outcome, Turn } from '../turn.ts';
-import { nameEntry } from '../wording.ts';
+import { giveUp } from './abandon.ts';
 import { completeEntry } from './complete.ts';
-import { isAboutCorrection, type OpenQuestion, type Question } from './question.ts';
-
-/** The reply to an answer that does not help. There is never a second question. */
-export function giveUp(question: Question): Reply {
-  if (isAboutCorrection(question)) {
-    return { text: 'Tudo bem, não mudei nada. Para corrigir, mande algo como "o uber foi 32".' };
-  }
-  if (question.about === 'appointment') {
-    return { text: 'Tudo bem, não marquei nada. Mande algo como "dentista sexta às 15h".' };
-  }
-  return { text: 'Tudo bem, não anotei nada. Quando souber, mande algo como "mercado 85".' };
-}
-
-/** Says what a new message left behind, given what it saved. */
-export function noteAbandoned(question: Question, saved: Saved[]): string {
-  if (question.about === 'change') return '';
-  if (question.about === 'record') return 'Não fiz a correção de antes.';
-
-  const wasSaved = (name: string): boolean => saved.some(({ label }) => label.endsWith(name));
-  if (question.about === 'appointment') {
-    return wasSaved(question.title) ? '' : `Não marquei ${question.title}.`;
-  }
-  const { entry } = question.reported;
-  const isLost = entry.description ? !wasSaved(entry.description) : entry.amountCents !== null;
-  return isLost ? `Ficou sem anotar: ${nameEntry(entry)}.` : '';
-}
-
-/** Whether asking the next question would be asking about the same entry again. */
-export function wouldLoop(open: Question, next: Question): boolean {
-  if (!('reported' in open && 'reported' in next)) return false;
-  const { description, amountCents } = next.reported.entry;
-  if (description === '') return true;
-  return amountCents === null && sharesWord(description, open.reported.entry.description);
-}
+import type { OpenQuestion, Question } from './question.ts';
 
 /** "Desfazer" or "foi ontem" right after a question is about it, not about a record from before. */
 function amendsQuestion(ctx: Context, turn: Turn, question: OpenQuestion): Amendment | null {
@@ -61,8 +21,8 @@ function amendsQuestion(ctx: Context, turn: Turn, question: OpenQuestion): Amend
 }
 
 /** After "o uber tá errado" a bare "32" is a correction, as it would be in a quote. */
-function takeChange(ctx: Context, turn: Turn, subject: Subject): Outcome | null {
-  const amendment = ctx.reader.readAmendment(turn.text, turn.sender, true);
+function takeChange(ctx: Context, turn: Turn, { subject, field = '' }: Complaint): Outcome | null {
+  const amendment = ctx.reader.readAmendment(`${field} ${turn.text}`, turn.sender, true);
   if (!amendment || amendment.kind === 'unclear' || namesRecord(amendment.subject)) return null;
   // "Paguei a luz" moves on to another entry, where "era luz" would rename this one.
   const hasTopic = amendment.kind === 'correction' && amendment.details.topic !== null;
@@ -79,7 +39,7 @@ function takeWhen(ctx: Context, turn: Turn, title: string): Outcome | null {
 }
 
 function applyAnswer(ctx: Context, turn: Turn, question: Question): Outcome | null {
-  if (question.about === 'change') return takeChange(ctx, turn, question.subject);
+  if (question.about === 'change') return takeChange(ctx, turn, question.complaint);
   if (question.about === 'appointment') return takeWhen(ctx, turn, question.title);
 
   const answer = ctx.reader.readAnswer(turn.text, turn.sender);

@@ -15,9 +15,11 @@ function hasOtherPurpose(open: Entry, { purpose, entries }: Answer): boolean {
   });
 }
 
-function hasOtherDirection({ type, doubt }: Entry, { details }: Answer): boolean {
-  const isDirectionOpen = doubt?.about === 'direction' || type === 'transfer';
-  return !isDirectionOpen && details.type !== null && details.type !== type;
+function hasOtherDirection({ type, doubt }: Entry, { details, entries }: Answer): boolean {
+  if (doubt?.about === 'direction' || type === 'transfer') return false;
+  // An expense is what the reader assumes, so only its reading of income tells anything.
+  const isIncome = entries.some((own) => own.type === 'income' && own.doubt === null);
+  return (isIncome ? 'income' : (details.type ?? type)) !== type;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Correction, Doubt, Named, Subject } from '@foiquanto/language';
+import type { Complaint, Correction, Doubt, Named } from '@foiquanto/language';
 import { answerButton } from '../buttons.ts';
 import type { Reported } from '../recording/save.ts';
 import type { Outcome, Turn } from '../turn.ts';
@@ -14,7 +14,7 @@ export type Gap = { reported: Reported } & (
 export type Question =
   | Gap
   | { about: 'record'; correction: Correction; transactionIds: string[] }
-  | { about: 'change'; subject: Subject }
+  | { about: 'change'; complaint: Complaint }
   | { about: 'appointment'; title: string };
 
 export type OpenQuestion = Question & {

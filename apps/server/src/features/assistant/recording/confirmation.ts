@@ -66,7 +66,7 @@ function confirmSeveral(ctx: Context, turn: Turn, saved: Transaction[], notes: s
 export function confirmSaved(ctx: Context, turn: Turn, records: Recorded[]): Reply {
   const saved = records.map(({ transaction }) => transaction);
   const notes = sentences(
-    noteNewAccounts(ctx, turn),
+    noteNewAccounts(ctx, turn, saved),
     noteBudgets(ctx, turn, records),
     noteRepeat(ctx, turn),
   );
@@ -81,7 +81,7 @@ export function confirmSaved(ctx: Context, turn: Turn, records: Recorded[]): Rep
 
 export function confirmCorrected(ctx: Context, turn: Turn, records: Recorded[]): Reply {
   const corrected = records.map(({ transaction }) => transaction);
-  const notes = sentences(noteNewAccounts(ctx, turn), noteBudgets(ctx, turn, records));
+  const notes = sentences(noteNewAccounts(ctx, turn, corrected), noteBudgets(ctx, turn, records));
   const lines = corrected.map((transaction) => `Corrigido: ${inFull(ctx, turn, transaction)}`);
   return {
     text: sentences(showsCards(turn) ? 'Corrigido!' : lines.join('\n'), notes),

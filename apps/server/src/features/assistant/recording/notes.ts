@@ -7,14 +7,13 @@ import { formatMoney } from '@foiquanto/domain/money';
 import { fold } from '@foiquanto/domain/text';
 import { MINUTE_MS } from '@foiquanto/domain/time';
 import type { Context } from '../../../context.ts';
-import { getAccount, listAccounts } from '../../accounts/accounts.ts';
 import { findBudget } from '../../budgets/status.ts';
 import { getCategory } from '../../categories/categories.ts';
 import type { Recorded } from '../../transactions/record.ts';
 import { totalsOf } from '../../transactions/totals.ts';
 import { savedBy } from '../amending/saved.ts';
-import { ageOf, earlierExchanges } from '../exchanges.ts';
-import { showsCards, type Turn } from '../turn.ts';
+import { ageOf, earlierExchanges, previousExchange } from '../exchanges.ts';
+import { accountOf, showsCards, type Turn } from '../turn.ts';
 import { sentences } from '../wording.ts';
 
 const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
@@ -30,18 +29,20 @@ export function noteInstallments(turn: Turn, { installment }: Transaction): stri
 }
 
 /** The accounts that handling this message had to create. */
-export function noteNewAccounts(ctx: Context, { user, sender }: Turn): string {
-  const isNew = (id: string): boolean => !sender.accounts?.some((known) => known.id === id);
-  const created = listAccounts(ctx, user).filter((account) => isNew(account.id));
+export function noteNewAccounts(ctx: Context, turn: Turn, records: Transaction[]): string {
+  const used = new Set(records.flatMap(({ accountId, toAccountId }) => [accountId, toAccountId]));
+  const created = [...used]
+    .flatMap((id) => (id === null ? [] : accountOf(ctx, turn, id)))
+    .filter((account) => !turn.sender.accounts.includes(account));
   return sentences(...created.map(({ name }) => `Criei "${name}" em Contas e cartões.`));
 }
 
 /** The category whose figures for this month the record has moved, on the personal side. */
-function movedCategory(ctx: Context, { user, today }: Turn, record: Transaction): string | null {
+function movedCategory(ctx: Context, turn: Turn, record: Transaction): string | null {
   const { type, date, accountId, categoryId } = record;
   if (type !== 'expense' || accountId === null) return null;
-  const counts = monthOf(date) === monthOf(today) && date <= today;
-  return counts && getAccount(ctx, user, accountId).kind !== 'business' ? categoryId : null;
+  const counts = monthOf(date) === monthOf(turn.today) && date <= turn.today;
+  return counts && accountOf(ctx, turn, accountId).kind !== 'business' ? categoryId : null;
 }
 
 function noteRemainder(ctx: Context, { user }: Turn, categoryId: string | null): string {
@@ -76,7 +77,8 @@ export function noteMonthSoFar(ctx: Context, turn: Turn, record: Transaction): s
 
 /** The same words twice are two purchases, but so soon they may be a slip. */
 export function noteRepeat(ctx: Context, turn: Turn): string {
-  if (turn.text === '') return '';
+  const previous = previousExchange(ctx, turn);
+  if (turn.text === '' || !previous || ageOf(previous, turn) > REPEAT_WINDOW_MS) return '';
   const words = fold(turn.text);
   const isRepeat = earlierExchanges(ctx, turn, REPEAT_LOOKBACK).some(
     (exchange) =>

@@ -4,7 +4,6 @@ import type { TransactionSource } from '@foiquanto/domain/transactions';
 import type { Entry } from '@foiquanto/language';
 import type { Context } from '../../../context.ts';
 import { Refusal } from '../../../refusal.ts';
-import { listAccounts } from '../../accounts/accounts.ts';
 import type { Recorded } from '../../transactions/record.ts';
 import { askAbout, gapIn } from '../follow-up/ask.ts';
 import { withDetails } from '../follow-up/complete.ts';
@@ -27,10 +26,9 @@ function noteSkipped(skipped: Gap[]): string {
 }
 
 /** Why a record did not go to the account that was named. */
-function noteLocked(ctx: Context, { user }: Turn, all: Reported[]): string {
+function noteLocked({ sender }: Turn, all: Reported[]): string {
   const ids = all.flatMap(({ entry }) => entry.accountIds);
-  if (ids.length === 0) return '';
-  const named = listAccounts(ctx, user).filter(({ id }) => ids.includes(id));
+  const named = sender.accounts.filter(({ id }) => ids.includes(id));
   const [first] = named;
   return first && named.every(({ locked }) => locked) ? describeLock(first) : '';
 }
@@ -48,7 +46,7 @@ function record(ctx: Context, turn: Turn, all: Reported[]): Outcome {
   const [gap, ...skipped] = gaps;
   const confirmation = saved.length > 0 ? confirmSaved(ctx, turn, saved) : { text: '' };
   const asked = gap ? askAbout(turn, gap) : { text: '' };
-  const notes = [noteLocked(ctx, turn, all), noteSkipped(skipped)];
+  const notes = [noteLocked(turn, all), noteSkipped(skipped)];
   const text = paragraphs(confirmation.text, ...notes, asked.text);
   return { ...confirmation, ...asked, text };
 }

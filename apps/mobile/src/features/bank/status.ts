@@ -6,8 +6,8 @@ export interface NextStep {
   action: 'authorise' | 'sync' | 'reconnect';
 }
 
-/** How a connection stands, in the user's words. */
-interface Standing extends Required<Emblem> {
+/** A connection's stage, in the user's words. */
+interface Status extends Required<Emblem> {
   title: string;
   message: string;
   next?: NextStep;
@@ -15,7 +15,7 @@ interface Standing extends Required<Emblem> {
 
 const RECONNECT: NextStep = { label: 'Conectar de novo', action: 'reconnect' };
 
-const STANDINGS: Record<ConnectionStage | 'paused', Standing> = {
+const STATUSES: Record<ConnectionStage | 'paused', Status> = {
   awaitingConsent: {
     icon: 'time',
     look: 'caution',
@@ -77,6 +77,6 @@ const STANDINGS: Record<ConnectionStage | 'paused', Standing> = {
   },
 };
 
-export function standingOf({ stage, paused }: Connection): Standing {
-  return STANDINGS[paused ? 'paused' : stage];
+export function statusOf({ stage, paused }: Connection): Status {
+  return STATUSES[paused ? 'paused' : stage];
 }

@@ -1,8 +1,8 @@
+import { createStoreBilling } from '@foiquanto/mobile/features/billing/store-billing';
 import { launch, see, seeNo, setUpPhone, startServer, tap } from '@foiquanto/test/app';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as iap from 'expo-iap';
 import { Linking, Platform } from 'react-native';
-import { createStoreBilling } from './store-billing.ts';
 
 jest.mock('expo-iap', () => ({
   ErrorCode: jest.requireActual('expo-iap').ErrorCode,
@@ -23,7 +23,6 @@ const SUBSCRIBE = 'Assinar por R$ 14,90 ao mês';
 let server, user;
 
 beforeEach(async () => {
-  jest.clearAllMocks();
   iap.getAvailablePurchases.mockResolvedValue([]);
   server = await startServer();
   user = await server.addUser();

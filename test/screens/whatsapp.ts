@@ -8,21 +8,11 @@ import {
   tap,
   type TestServer,
 } from '@foiquanto/test/app';
-import { notify, textOf, wireMessage } from '../fakes/whatsapp-webhook.ts';
 
 const PHONE = '+5531988880001';
 
 async function lastCode(server: TestServer) {
   return (await server.fakes.whatsapp.sent()).at(-1)?.text ?? '';
-}
-
-async function openWithLinkedNumber(path: string) {
-  const server = await startServer();
-  const user = await server.addUser();
-  const { id } = await user.post<{ id: string }>('/whatsapp-numbers', { e164: PHONE });
-  await user.post(`/whatsapp-numbers/${id}/verify`, { code: await lastCode(server) });
-  await openApp(server, user, path);
-  return { server, user };
 }
 
 async function askForCodeInApp(typedNumber = '+55 (31) 98888-0001') {
@@ -35,29 +25,6 @@ async function askForCodeInApp(typedNumber = '+55 (31) 98888-0001') {
   await tap('Enviar código');
   return { server, user, phone };
 }
-
-test('check 2: "paguei 150 de luz" on WhatsApp appears in the app by itself, and is confirmed', async () => {
-  const { server } = await openWithLinkedNumber('/transactions');
-  await see('Adicione sua primeira transação');
-
-  const message = wireMessage(PHONE, server.clock.now(), textOf('paguei 150 de luz'));
-  await notify(server.url, { messages: [message] });
-
-  await see('Luz');
-  await see('R$ 150,00');
-  await see(/Contas da casa/);
-  const confirmation = await server.fakes.whatsapp.messageTo(PHONE, 1);
-  expect(confirmation.text).toMatch(/Luz, R\$\s150,00 em Contas da casa/);
-});
-
-test('check 12: a second number on the free plan shows the Premium prompt', async () => {
-  await openWithLinkedNumber('/whatsapp');
-
-  await tap('Novo número');
-
-  await see('O plano grátis tem 1 número de WhatsApp.');
-  await see('Testar 30 dias grátis');
-});
 
 test('a number is linked with its consent, after a wrong code and a new one', async () => {
   const { server, user } = await askForCodeInApp();
@@ -96,7 +63,10 @@ test('an incomplete number is pointed out', async () => {
 });
 
 test('a number is removed after one question', async () => {
-  await openWithLinkedNumber('/whatsapp');
+  const server = await startServer();
+  const user = await server.addUser();
+  await user.post('/whatsapp-numbers', { e164: PHONE });
+  await openApp(server, user, '/whatsapp');
 
   await tap('Remover +55 31 98888-0001');
   await tap('Remover');

@@ -1,0 +1,3 @@
+export function formatXp(xp: number): string {
+  return `${xp.toLocaleString('pt-BR')} XP`;
+}
