@@ -6,6 +6,8 @@ import type { Claim, Story } from './claim.ts';
 import { readsAsNote, speaksOfMoney } from './notes.ts';
 
 const LONGEST_LIST_ITEM = 6;
+/** School marks go up to 1000. */
+const HIGHEST_SCORE_CENTS = 100_000;
 
 /** "Compra negada", or a closing "só que não". */
 function isDenied({ pieces }: Story, claim: Claim): boolean {
@@ -26,8 +28,17 @@ function fellThrough({ main, clauses }: Story): boolean {
 }
 
 /** "Tirei 920 na redação", "a glicose deu 110". */
-function isSmallTalk({ main: { pieces } }: Story, { marked, governor: { verb } }: Claim): boolean {
-  if (marked || isCue(verb, 'paid', 'bought', 'sold') || isIn(verb, GIVING_VERBS)) return false;
+function isSmallTalk(
+  { main: { pieces } }: Story,
+  { cents, marked, governor: { verb } }: Claim,
+): boolean {
+  if (
+    marked ||
+    cents > HIGHEST_SCORE_CENTS ||
+    isCue(verb, 'paid', 'bought', 'sold') ||
+    isIn(verb, GIVING_VERBS)
+  )
+    return false;
   return hasCue(pieces, 'smallTalk') && !pieces.some(({ term }) => isDecisive(term));
 }
 

@@ -1,7 +1,7 @@
 import type { Day } from '@foiquanto/domain/calendar';
 import type { CategoryKey } from '@foiquanto/domain/categories';
 import type { Claim, Story, Telling } from '../claims/claim.ts';
-import { hasCue, isIn } from '../pieces/piece.ts';
+import { hasCue, is, isIn } from '../pieces/piece.ts';
 import type { Doubt } from '../reading.ts';
 import { NEVER_SMALL } from '../vocabulary/context.ts';
 import { SPLITTING_WORDS } from '../vocabulary/grammar.ts';

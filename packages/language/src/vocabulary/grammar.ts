@@ -73,4 +73,5 @@ export const PLAIN_WORDS = setOf(`
   extras, liquidos, fixos, virgula, ponto final, a mais que, a menos, mais caro, mais barato,
   mais cedo, mais tarde, a menos que, quase que eu esqueco, quase que esqueci, meia duzia,
   meia hora, qualquer coisa, de orcamento, de aumento, ta gravando, ta me ouvindo, ta ouvindo,
+  no carrinho de,
 `);

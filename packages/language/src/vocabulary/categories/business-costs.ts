@@ -147,7 +147,7 @@ export const businessCosts: Topic = {
     programador, freelancer, plugin, preset, catálogo, brinde, escritório,
 
 
-    salário, secretária, recepcionista, garçom extra, vitrine,
+    salário, secretária, recepcionista, garçom extra,
 
     minhas obras,
 

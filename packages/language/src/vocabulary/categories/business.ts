@@ -53,6 +53,6 @@ export const business: Topic = {
 
     salão, lojinha, oficina, barbearia, lanchonete,
 
-    de sinal, o sinal de,
+    de sinal,
   `,
 };

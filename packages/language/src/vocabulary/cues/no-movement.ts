@@ -85,7 +85,7 @@ export const NO_MOVEMENT_CUES = {
     deixei no carrinho, nao finalizei, nao conclui, nao fui, nao pedi, deixei quieto, passei reto,
     resisti, me segurei, cancelaram, compra cancelada, foi cancelada, pagamento cancelado,
     pix cancelado, foi por conta, ficou por conta, por conta da casa, por conta da empresa,
-    por conta dele, por conta dela, cartao nao passou, ficou no carrinho,
+    por conta dele, por conta dela, cartao nao passou, no carrinho,
   `,
   /** Something asked of the assistant, other than recording. */
   request: `
@@ -101,7 +101,7 @@ export const NO_MOVEMENT_CUES = {
     guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai, cria pra,
     programa o, programa um, programe, faz um pix, faca um pix, transfere, divide, multiplica,
     converte, paga pra mim, me notifica, separa, soma, me deixa esquecer, me deixe esquecer,
-    nao esquecer, nao posso esquecer,
+    nao posso esquecer,
   `,
   asking: `
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,
