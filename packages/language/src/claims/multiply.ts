@@ -1,4 +1,6 @@
-import { isCue, isLabel, type Piece } from '../pieces/piece.ts';
+import { piecesBefore } from '../clauses/clause.ts';
+import { is, isCue, isIn, isLabel, type Piece } from '../pieces/piece.ts';
+import { OF_WORDS } from '../vocabulary/grammar.ts';
 import type { Claim } from './claim.ts';
 
 /** How many pieces back a count or a number of instalments can stand from its price. */
@@ -37,17 +39,18 @@ export function installmentsPricedBy({ piece }: Claim): number | undefined {
   )?.installments;
 }
 
+/** Whether a piece cannot be part of the name between a count and its price. */
+function endsName(piece: Piece): boolean {
+  return !isLabel(piece) && !isIn(piece, OF_WORDS);
+}
+
 export function isUnitPrice({ piece, clause }: Claim): boolean {
   if (isCue(piece.next, 'each')) return true;
-  const before = clause.pieces.slice(0, clause.pieces.indexOf(piece));
-  if (before.some((other) => other.key.startsWith('cada'))) return true;
-  if (piece.previous?.key === 'a') return countBefore(piece) !== undefined;
+  if (piecesBefore(clause.pieces, piece).some(({ key }) => key.startsWith('cada'))) return true;
+  if (is(piece.previous, 'a')) return countBefore(piece) !== undefined;
+  if (!is(piece.previous, 'de') || !isLabel(piece.previous?.previous)) return false;
   // "2 passagens de 4,40" prices each one, where "5 kg de arroz de 28" prices the bag.
-  return (
-    piece.previous?.key === 'de' &&
-    isLabel(piece.previous.previous) &&
-    before.some((other) => other.count && /^\d+$/.test(other.key) && isLabel(other.next))
-  );
+  return /^\d+$/.test(lookBack(piece, (other) => other.count, endsName)?.key ?? '');
 }
 
 /** In "2 galões de 20 litros, 14 cada" it is the galões that are priced. */

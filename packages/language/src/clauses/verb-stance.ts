@@ -39,7 +39,10 @@ function usesSendersCard(verb: Piece, pieces: Piece[]): boolean {
 /** "A Bia pagou 64 no jantar dela". */
 function isTheirOwnPurchase(pieces: Piece[]): boolean {
   const isSettlingUp = (piece: Piece): boolean =>
-    piece.cue === 'toMe' || isIn(piece, CUSTOMERS) || piece.key.startsWith('parte');
+    piece.cue === 'toMe' ||
+    isIn(piece, CUSTOMERS) ||
+    piece.key.startsWith('parte') ||
+    is(piece, 'fiado', 'divida');
   const saysOnWhat = (piece: Piece): boolean =>
     is(piece, 'no', 'na', 'num', 'numa') && Boolean(piece.previous?.amount && piece.next?.term);
   return (
@@ -60,7 +63,7 @@ function stanceOfOthers(verb: Piece, pieces: Piece[], hasDebtor: boolean): Stanc
 
   const isIncome = (piece: Piece): boolean =>
     isIncomeByItself(piece) ||
-    is(piece, 'sinal') ||
+    is(piece, 'sinal', 'fiado') ||
     (isIn(piece.previous, POSSESSIVES) && piece.term?.income?.category === 'salary') ||
     piece.term?.income?.category === 'investments';
   if (hasCue(pieces, 'toMe', 'payer', 'downPayment') || pieces.some(isIncome)) return 'in';

@@ -49,6 +49,13 @@ function byTakings(story: Story): Direction | undefined {
   if (leadIn(amount) !== verb && !closesTheDay) return undefined;
 
   if (isIn(verb?.previous, WORKPLACES) || pieces.some(isWork)) return 'income';
+  // "Tirei 9,5 no TCC" is a mark.
+  if (
+    is(verb, 'tirei') &&
+    pieces.some(({ term }) => term?.expense?.category === 'education') &&
+    is(amount.next, 'no', 'na', 'em')
+  )
+    return 'unclear';
   if (pieces.some(isSpending)) return 'expense';
   const saysWhatWasDone = story.clauses.some(
     (clause) => clause.relative && isIn(clause.verb, WORKING_VERBS),

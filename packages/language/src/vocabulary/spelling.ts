@@ -40,7 +40,7 @@ export const SPELLED_OUT = headingsOf({
   combustivel: 'comb, combust',
   oleo: 'olio',
   rendimento: 'rend, rendim',
-  luz: 'lus',
+  luz: 'lus, luzz',
   fatura: 'fat',
   banco: 'bco',
   dizimo: 'dizmo',
@@ -77,8 +77,8 @@ export const SPELLED_OUT = headingsOf({
 
 /** The words whose typos would change what is saved, so that one slip of the thumb is forgiven. */
 export const FORGIVEN_WORDS = list(`
-  paguei, gastei, comprei, recebi, ganhei, abasteci, transferi, parcelei, salario, anteontem, estorno,
-  reembolso, pagamento, depositou, recebido
+  paguei, gastei, comprei, recebi, ganhei, abasteci, transferi, parcelei, salario, anteontem,
+  estorno, reembolso, pagamento, depositou, recebido,
 `);
 
 /** Real words that lie one slip away from a forgiven one. */

@@ -35,8 +35,9 @@ export const NUMBERED_THINGS = list(`
 
 /** A small number after one of these is a model or a size, where a large one is a price. */
 export const MODEL_NAMES = setOf(`
-  iphone, ipad, galaxy, redmi, note, poco, xiaomi, playstation, ps, play, xbox, switch, windows, fifa, fc, gta, edge,
-  watch, series, band, flip, charge, jordan, max, pro, formula, serie, bbb, covid, omega
+  iphone, ipad, galaxy, redmi, note, poco, xiaomi, playstation, ps, play, xbox, switch, windows,
+  fifa, fc, gta, edge, watch, series, band, flip, charge, jordan, max, pro, formula, serie, bbb,
+  covid, omega,
 `);
 
 export const MOTORBIKES = list(

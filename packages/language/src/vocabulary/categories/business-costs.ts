@@ -35,7 +35,7 @@ export const businessCosts: Topic = {
     bezerro, novilha, alevino, arame farpado, mourão, irrigação, trator, hora de trator,
     diesel do trator, colheitadeira, ordenhadeira, arrendamento, aluguel do pasto,
 
-    reposição, sacolinha, forminha, descartável, fachada, aluguel do box, taxa da feira,
+    reposição, forminha, descartável, fachada, aluguel do box, taxa da feira,
     semente, veneno para lavoura, feno, peça do trator, plantadeira,
 
     ingrediente, sacola plástica, hospedagem do portfólio,

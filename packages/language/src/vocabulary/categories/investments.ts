@@ -2,7 +2,8 @@ import type { Topic } from '../topic.ts';
 
 export const investments: Topic = {
   things: `
-    rendimento, dividendo, provento, JCP, juros sobre capital, juros da poupança, juros do CDB, juros do Tesouro,
+    rendimento, dividendo, provento, JCP, juros sobre capital, juros da poupança, juros do CDB,
+    juros do Tesouro,
 
     venda de ações,
 
@@ -11,8 +12,9 @@ export const investments: Topic = {
     correção da poupança,
   `,
   places: `
-    poupança, CDB, LCI, LCA, Tesouro, Tesouro Direto, Tesouro Selic, FII, FIIs, fundo imobiliário, fundos imobiliários, ações, renda fixa,
-    investimento, aplicação, bitcoin, cripto, corretora, debênture, day trade,
+    poupança, CDB, LCI, LCA, Tesouro, Tesouro Direto, Tesouro Selic, FII, FIIs, fundo imobiliário,
+    fundos imobiliários, ações, renda fixa, investimento, aplicação, bitcoin, cripto, corretora,
+    debênture, day trade,
 
     CRI, CRA, RDB, ETF, BDR, Fiagro, CDI, renda variável, multimercado, bolsa de valores, B3,
     previdência privada, PGBL, VGBL, criptomoeda, Ethereum, USDT, Binance, MXRF11, HGLG11, XPML11,

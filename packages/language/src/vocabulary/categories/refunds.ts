@@ -2,13 +2,15 @@ import type { Topic } from '../topic.ts';
 
 export const refunds: Topic = {
   things: `
-    estorno, reembolso, cashback, cash back, restituição, ressarcimento, devolução, dinheiro de volta,
+    estorno, reembolso, cashback, cash back, restituição, ressarcimento, devolução,
+    dinheiro de volta,
 
     chargeback, vale-troca,
   `,
   places: `
-    estornou, estornaram, estornado, estornada, foi estornado, foi estornada, reembolsou, reembolsaram, fui reembolsado,
-    fui reembolsada, ressarciu, devolveu, devolveram, devolvido, foi devolvido, de volta, peguei de volta,
+    estornou, estornaram, estornado, estornada, foi estornado, foi estornada, reembolsou,
+    reembolsaram, fui reembolsado, fui reembolsada, ressarciu, devolveu, devolveram, devolvido,
+    foi devolvido, de volta, peguei de volta,
 
     restituiu, restituíram,
 

@@ -2,10 +2,11 @@ import type { Topic } from '../topic.ts';
 
 export const salary: Topic = {
   things: `
-    salário, salário líquido, ordenado, holerite, contracheque, soldo, remuneração, pró-labore, prolabore,
-    adiantamento, adiantamento salarial, adiantamento quinzenal, décimo terceiro, 13º, 13º salário, 13 salário,
-    hora extra, horas extras, adicional noturno, PLR, participação nos lucros, bônus, bonificação, gratificação, comissão,
-    terço de férias, rescisão, aposentadoria, bolsa do estágio, bolsa-auxílio, dissídio, retroativo,
+    salário, salário líquido, ordenado, holerite, contracheque, soldo, remuneração, pró-labore,
+    prolabore, adiantamento, adiantamento salarial, adiantamento quinzenal, décimo terceiro, 13º,
+    13º salário, 13 salário, hora extra, horas extras, adicional noturno, PLR,
+    participação nos lucros, bônus, bonificação, gratificação, comissão, terço de férias, rescisão,
+    aposentadoria, bolsa do estágio, bolsa-auxílio, dissídio, retroativo,
 
     proventos de aposentadoria,
 
@@ -19,8 +20,9 @@ export const salary: Topic = {
     bolsa da residência, salarinho,
   `,
   hints: `
-    pagamento, vale, quinzena, férias, décimo, empresa, firma, patrão, patroa, trabalho, emprego, estágio, plantão,
-    INSS, prefeitura, folha, vale-alimentação, vale-refeição, vale-transporte, insalubridade,
+    pagamento, vale, quinzena, férias, décimo, empresa, firma, patrão, patroa, trabalho, emprego,
+    estágio, plantão, INSS, prefeitura, folha, vale-alimentação, vale-refeição, vale-transporte,
+    insalubridade,
 
     folga, complemento,
 

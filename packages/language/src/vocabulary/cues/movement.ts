@@ -41,8 +41,8 @@ export const MOVEMENT_CUES = {
   `,
   /** What something came to. */
   cost: `
-    deu, deram, foi, foram, custou, custaram, saiu, sairam, ficou, ficaram, cobrou, cobraram, fechou, totalizou, somou,
-    fez por, deixou por, acabou saindo, acabou ficando, acabou dando
+    deu, deram, foi, foram, custou, custaram, saiu, sairam, ficou, ficaram, cobrou, cobraram,
+    fechou, totalizou, somou, fez por, deixou por, acabou saindo, acabou ficando, acabou dando,
   `,
   received: `
     recebi, recebemos, ganhei, ganhamos, faturei, faturamos, faturou, lucrei, apurei, embolsei,

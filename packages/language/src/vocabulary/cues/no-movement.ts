@@ -7,7 +7,7 @@ export const NO_MOVEMENT_CUES = {
     sonhei que, pensei que, achei que, finge que, suponha que, supondo que, digamos que, espero que,
     ja pensou, deixei de, esqueci de, desisti de, evitei, em vez de, ao inves de, escapei de,
     escapei da, escapei do, me livrei de, me livrei da, me livrei do, me safei de, fugi de,
-    me recusei a, recusei, nem cheguei a, nao cheguei a, nunca que, ate parece que, nem morto que,
+    me recusei a, nem cheguei a, nao cheguei a, nunca que, ate parece que, nem morto que,
     nem a pau que, ve se, faz de conta que, faca de conta que, vamos supor que, imagina que, e se,
   `,
   /** Wishes, plans and habits. */
@@ -21,7 +21,9 @@ export const NO_MOVEMENT_CUES = {
     sera, serao, compro, recebo, ganho, eu pago, eu gasto, costumo, ganha, gasta, recebe, vendo,
     cobro, cai, entra, chega, tentei, tentamos, tentando, tentaram, tentou, iamos, queriamos,
     iremos, pensamos em, pretendemos, precisamos, cogitando, cogitei, planejava, pretendia, dou,
-    abasteco, mando, transfiro, coloco, boto, deixo, faco,
+    abasteco, mando, transfiro, coloco, boto, deixo, faco, custara, custarao, ficara, saira, dara,
+    caira, entrara, vencera, pagara, pagarao, cobrara, chegara, depositara, farei, darei, terei,
+    mandarei, venderei, pagaremos, receberemos, gastaremos, compraremos,
   `,
   /** Bills still open. */
   owing: `
@@ -72,7 +74,7 @@ export const NO_MOVEMENT_CUES = {
     tentativa de compra, nem anota, nao anota, nao anote, nao precisa anotar, nao registra,
     nao lanca, era zoeira, zoeira, to brincando, era brincadeira, e brincadeira, de brincadeira,
     pegadinha, aproveite, compre agora, compre ja, clique aqui, nao perca, garanta ja, contrate,
-    so hoje, ultimas unidades, imperdivel, ganhe, concorra, nao reconheco,
+    so hoje, ultimas unidades, imperdivel, ganhe, concorra, nao reconheco, testando,
   `,
   /** Takes back what came before it. */
   kidding: 'mentira, so que nao, sqn',
@@ -101,7 +103,7 @@ export const NO_MOVEMENT_CUES = {
     guardar, juntar, economizar, poupar, cria um, cria uma, cria a, cria o, cria ai, cria pra,
     programa o, programa um, programe, faz um pix, faca um pix, transfere, divide, multiplica,
     converte, paga pra mim, me notifica, separa, soma, me deixa esquecer, me deixe esquecer,
-    nao posso esquecer,
+    nao posso esquecer, tira o, tira a, tira meu, tira minha,
   `,
   asking: `
     quanto, quantos, quantas, qual, quais, cade, sera que, como faco, como eu, como que, como fica,
@@ -117,9 +119,9 @@ export const NO_MOVEMENT_CUES = {
   `,
   /** Subjects whose numbers are not money. */
   smallTalk: `
-    teste, testando, nota, redacao, placar, gol, gols, pressao, glicose, glicemia, colesterol,
-    febre, temperatura, termometro, balanca, peso, pesando, idade, altura, feliz, parabens, sorte,
-    recorde, ranking, score, fila, sensacao, prova, simulado, enem, reuniao, emagreci, beijos,
-    abracos, desculpas,
+    teste, nota, redacao, placar, gol, gols, pressao, glicose, glicemia, colesterol, febre,
+    temperatura, termometro, balanca, peso, pesando, idade, altura, feliz, parabens, sorte, recorde,
+    ranking, score, fila, sensacao, prova, simulado, enem, reuniao, emagreci, beijos, abracos,
+    desculpas,
   `,
 } as const;

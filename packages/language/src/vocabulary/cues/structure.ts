@@ -5,8 +5,8 @@ export const STRUCTURE_CUES = {
   that: 'que, onde',
   /** The speaker takes back what came just before. */
   correction: `
-    quer dizer, quis dizer, digo, alias, ou melhor, na verdade, minto, pera, perai, pera ai, espera, ops, errei, corrigindo, correcao,
-    me enganei, perdao, nao nao, o que foi no, falei errado
+    quer dizer, quis dizer, digo, alias, ou melhor, na verdade, minto, pera, perai, pera ai, espera,
+    ops, errei, corrigindo, correcao, me enganei, perdao, nao nao, o que foi no, falei errado,
   `,
   total: 'total, no total, ao todo, tudo, totalizando, somando, tudo junto',
   /** Of the several sums on a receipt, the one that moved. */
@@ -15,8 +15,9 @@ export const STRUCTURE_CUES = {
     valor total pago,
   `,
   each: `
-    cada, cada um, cada uma, a unidade, por unidade, o quilo, o kg, o kilo, por quilo, por kg, o litro, por litro, o metro, a duzia, o par, a peca,
-    o saco, a saca, por noite, por pessoa, por cabeca, pra cada
+    cada, cada um, cada uma, a unidade, por unidade, o quilo, o kg, o kilo, por quilo, por kg,
+    o litro, por litro, o metro, a duzia, o par, a peca, o saco, a saca, por noite, por pessoa,
+    por cabeca, pra cada,
   `,
   /** The sender's part of a larger bill. */
   share:
@@ -39,7 +40,7 @@ export const STRUCTURE_CUES = {
     adicionar, marca ai, bota ai, poe ai, coloca ai, salva, inclui, esqueci de anotar,
     esqueci de lancar, esqueci de registrar, esqueci de falar, esqueci de avisar, esqueci de mandar,
     esqueci de te falar, esqueci de contar, esqueci de dizer, informo, informar, comunico, avisar,
-    contar, poe, bota, coloca, tem mais,
+    contar, poe, bota, coloca, tem mais, registro,
   `,
   /** A question that expects no answer. */
   rhetorical: `
