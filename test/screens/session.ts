@@ -114,6 +114,7 @@ describe('signing in', () => {
     await see(/77,77/);
 
     act(() => router.navigate(`/verify?token=${token}`));
+    await tap('Trocar de conta');
     await tap('Fechar');
 
     await see(/11,11/);

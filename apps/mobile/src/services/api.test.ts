@@ -65,8 +65,8 @@ test('a download cut short fails, though Android would hand over the half that c
     yield half;
     throw new Error('Connection reset');
   }
-  const response = new Response(ReadableStream.from(breakOff()));
-  response.arrayBuffer = async () => half.buffer;
+  const body = ReadableStream.from(breakOff());
+  const response = { status: 200, body, arrayBuffer: async () => half.buffer };
   const api = createApi({ url, fetch: async () => response });
 
   await expect(api.download('/me/export')).rejects.toThrow('Precisa de conexão');
