@@ -42,4 +42,3 @@ export const whatsAppNumberSchema = z.object({
 export type WhatsAppNumber = z.infer<typeof whatsAppNumberSchema>;
 
 export const whatsAppNumberChangesSchema = whatsAppNumberSchema.pick({ acceptsNotices: true });
-export type WhatsAppNumberChanges = z.infer<typeof whatsAppNumberChangesSchema>;

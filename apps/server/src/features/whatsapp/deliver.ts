@@ -1,4 +1,5 @@
 import type { Context } from '../../context.ts';
+import { shareCommit } from '../../database/shared-commit.ts';
 import { codeOf, failureOf, type Failure } from './failures.ts';
 import type { OutgoingMessage, WhatsAppGateway } from './gateway.ts';
 import type { Step, StepResult } from './lanes.ts';
@@ -6,7 +7,6 @@ import { updateNumber } from './numbers.ts';
 import { discard, markSent, nextInOutbox, updateUnsent, windowEnd } from './outbox.ts';
 import { planRetry } from './retries.ts';
 import { linkedById } from './senders.ts';
-import { shareCommit } from './shared-commit.ts';
 import type { NumberRow, OutboxRow } from './tables.ts';
 
 const MAX_FAULTS = 10;

@@ -4,22 +4,22 @@ import { createLanes, type Step, type StepResult } from './lanes.ts';
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-/** Lanes that play back the turns scripted for each key, and then rest. */
+/** Lanes that play back the results scripted for each key, and then idle. */
 function scripted(script: Record<string, (StepResult | Promise<StepResult> | Error)[]>, width = 1) {
   const steps: string[] = [];
   const onError = vi.fn();
   const step: Step = (key) => {
     steps.push(key);
-    const turn = script[key]?.shift() ?? 'idle';
-    if (turn instanceof Error) throw turn;
-    return turn;
+    const result = script[key]?.shift() ?? 'idle';
+    if (result instanceof Error) throw result;
+    return result;
   };
   const lanes = createLanes({ width, step, onError });
   for (const key of Object.keys(script)) lanes.wake(key);
   return { lanes, steps, onError };
 }
 
-function restAfter(ms: number) {
+function idleAfter(ms: number) {
   return new Promise<StepResult>((resolve) => setTimeout(resolve, ms, 'idle'));
 }
 
@@ -32,7 +32,7 @@ test('keys take turns, so a long queue starves nobody', async () => {
 });
 
 test('a key woken during its step takes another step only after it', async () => {
-  const { lanes, steps } = scripted({ a: [restAfter(100)] }, 2);
+  const { lanes, steps } = scripted({ a: [idleAfter(100)] }, 2);
   await vi.advanceTimersByTimeAsync(10);
 
   lanes.wake('a');
@@ -71,7 +71,7 @@ test('a step that throws is reported and tried again, each time later', async ()
 });
 
 test('stopped lanes start no more steps', async () => {
-  const { lanes, steps } = scripted({ a: [restAfter(100)], b: [] });
+  const { lanes, steps } = scripted({ a: [idleAfter(100)], b: [] });
   await vi.advanceTimersByTimeAsync(10);
 
   await Promise.all([lanes.stop(), vi.runAllTimersAsync()]);

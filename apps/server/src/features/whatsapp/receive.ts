@@ -1,6 +1,7 @@
 import { withNinthDigit } from '@foiquanto/domain/phone';
 import { DAY_MS } from '@foiquanto/domain/time';
 import type { Context } from '../../context.ts';
+import { shareCommit } from '../../database/shared-commit.ts';
 import { addToInbox } from './inbox.ts';
 import type { Notification, ReceivedMessage } from './incoming.ts';
 import { handleLateFailure } from './late-failures.ts';
@@ -12,7 +13,6 @@ import {
   noteMessageFrom,
   noteNumberChange,
 } from './senders.ts';
-import { shareCommit } from './shared-commit.ts';
 import { takeFromQuota, type Quota } from './tallies.ts';
 import { HOW_TO_LINK } from './texts.ts';
 

@@ -1,6 +1,7 @@
 import { fold } from '@foiquanto/domain/text';
 import { addHours } from 'date-fns';
 import type { Context } from '../../context.ts';
+import { shareCommit } from '../../database/shared-commit.ts';
 import { handleMessage } from '../assistant/assistant.ts';
 import type { Content, Reply } from '../assistant/message.ts';
 import { getUser } from '../users/users.ts';
@@ -9,7 +10,6 @@ import type { PlainContent } from './incoming.ts';
 import { dropNoticesSaidIn } from './notices.ts';
 import { getNumber, setNoticeConsent } from './numbers.ts';
 import { enqueue, findSent } from './outbox.ts';
-import { shareCommit } from './shared-commit.ts';
 import type { InboxRow } from './tables.ts';
 import { NOTICES_STOPPED, NUMBER_LOCKED, UNREADABLE_HINTS } from './texts.ts';
 

@@ -1,7 +1,7 @@
 import { startTestServer } from '@foiquanto/test/support/server';
 import { expect, test, vi } from 'vitest';
-import { users } from '../users/tables.ts';
-import { createUser } from '../users/users.ts';
+import { users } from '../features/users/tables.ts';
+import { createUser } from '../features/users/users.ts';
 import { shareCommit } from './shared-commit.ts';
 
 test('work that fails is rolled back, and the work that shared its commit is kept', async () => {

@@ -1,7 +1,7 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
-import type { Context } from '../../context.ts';
-import type { Database } from '../../database/open.ts';
-import { isStorageFault } from '../../database/storage-fault.ts';
+import type { Context } from '../context.ts';
+import type { Database } from './open.ts';
+import { isStorageFault } from './storage-fault.ts';
 
 interface Batch {
   works: (() => void)[];
