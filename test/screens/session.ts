@@ -14,7 +14,7 @@ import {
 } from '@foiquanto/test/app';
 import { createFakeSocket } from '@foiquanto/test/fakes/app/socket';
 import { createClient } from '@foiquanto/test/support/client';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
