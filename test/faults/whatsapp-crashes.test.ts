@@ -1,8 +1,16 @@
 import { formatMoney, sumCents } from '@foiquanto/domain/money';
+import { signatureOf } from '@foiquanto/server/features/whatsapp/signature';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
+import { post } from '../../bench/load/http.ts';
 import { graphError, startMockGraph, type MockGraph } from '../fakes/graph-server.ts';
-import { notify, textOf, wireMessage, type WireMessage } from '../fakes/whatsapp-webhook.ts';
+import {
+  notificationBody,
+  textOf,
+  WEBHOOK,
+  wireMessage,
+  type WireMessage,
+} from '../fakes/whatsapp-webhook.ts';
 import { startProduction, type Production } from '../support/production.ts';
 import { signUpWithNumber } from '../support/whatsapp-production.ts';
 
@@ -22,6 +30,12 @@ function failOneCallInFive(graph: MockGraph) {
   graph.interfere = () => (++calls % 5 === 0 ? faults[calls % faults.length]?.() : undefined);
 }
 
+function notify(server: Production, message: WireMessage) {
+  const body = notificationBody({ messages: [message] });
+  const headers = { 'x-hub-signature-256': signatureOf(body, WEBHOOK.appSecret) };
+  return post(`${server.url}/webhooks/whatsapp`, headers, body);
+}
+
 /** Delivers as Meta does, until acknowledged, and kills the server at even steps of the traffic. */
 function createCourier(server: Production) {
   const messagesBetweenKills = Math.floor(MESSAGES / (KILLS + 1));
@@ -31,7 +45,7 @@ function createCourier(server: Production) {
 
   async function deliverCopy(message: WireMessage, triesLeft = 50): Promise<void> {
     await restarted;
-    await notify(server.url, { messages: [message] }).catch((error: unknown) => {
+    await notify(server, message).catch((error: unknown) => {
       if (triesLeft === 0) throw error;
       return deliverCopy(message, triesLeft - 1);
     });

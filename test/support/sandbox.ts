@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ownReader } from '@foiquanto/server/adapters/own-reader';
-import type { Config } from '@foiquanto/server/context';
+import type { Config, Context } from '@foiquanto/server/context';
 import { createLog } from '@foiquanto/server/log';
 import { runDueJobs } from '@foiquanto/server/scheduler/scheduler';
 import { createContext, startServer } from '@foiquanto/server/server';
@@ -49,7 +49,14 @@ export async function startSandbox(options: SandboxOptions = {}) {
   const logLines: string[] = [];
   const log = createLog('info', { write: (line) => logLines.push(line) });
 
-  let ctx = createContext(config, services, log);
+  function openContext(port: number): Context {
+    const opened = createContext({ ...config, port }, services, log);
+    // Throwaway data need not survive a power cut, and waiting for the disk slows every test.
+    opened.db.$client.pragma('synchronous = OFF');
+    return opened;
+  }
+
+  let ctx = openContext(config.port);
   let server = await startServer(ctx);
   const url = `http://127.0.0.1:${server.port}`;
 
@@ -66,7 +73,7 @@ export async function startSandbox(options: SandboxOptions = {}) {
     runDueJobs: () => runDueJobs(ctx),
     async restart() {
       await server.stop();
-      ctx = createContext({ ...config, port: server.port }, services, log);
+      ctx = openContext(server.port);
       server = await startServer(ctx);
     },
     async stop() {
