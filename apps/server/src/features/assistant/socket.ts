@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chatMessageInputSchema, type ChatAnswer } from '@foiquanto/contracts/chat';
 import type { Context } from '../../context.ts';
+import { shareCommit } from '../../database/shared-commit.ts';
 import { asRefusal } from '../../http/errors.ts';
 import { emit } from '../../realtime.ts';
 import { validate } from '../../validate.ts';
@@ -30,12 +31,11 @@ export function listenForChat(ctx: Context): void {
   ctx.realtime.on('connection', (socket) => {
     const { userId } = socket.data;
     socket.on('chat:message', (input) => {
-      try {
-        emit(ctx, userId, 'chat:reply', answer(ctx, userId, input));
-      } catch (error) {
+      const reply = (): void => emit(ctx, userId, 'chat:reply', answer(ctx, userId, input));
+      shareCommit(ctx, reply).catch((error: unknown) => {
         const id = identifiedSchema.safeParse(input).data?.id ?? null;
         socket.emit('chat:reply', { handled: false, id, text: asRefusal(ctx, error).message });
-      }
+      });
     });
   });
 }
