@@ -18,6 +18,7 @@ import {
   opensWith,
   splitWords,
   textOf,
+  trim,
   without,
   type Word,
 } from './words.ts';
@@ -46,7 +47,7 @@ export function readAnswer(text: string, sender: Sender): Answer | null {
     return null;
   }
 
-  const gist = without(said, YES, PADDING);
+  const gist = without(trim(said, YES), PADDING);
   // "Uns 380?" is a guess, and "380 é muito?" a question.
   if (text.includes('?') && looseWords(gist, sender).length > 0) return null;
 

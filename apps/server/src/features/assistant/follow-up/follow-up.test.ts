@@ -97,6 +97,7 @@ test.each([
   ['uber 20', 'expense'],
   ['Pague Menos 20', 'expense'],
   ['chegou um pix de 20 aqui', 'income'],
+  ['paguei a Claro 20', 'expense'],
   ['recebi 20', 'income'],
   ['guardei 20', 'transfer'],
 ])('the complete message "%s" abandons the question, and the reply says so', (text, type) => {
