@@ -55,17 +55,24 @@ function isDueInRound(db: Database, job: UserJob): SQL | undefined {
   );
 }
 
-/** The run is noted in the same commit as its work, which is what makes it happen only once. */
-function runOnce(ctx: Context, job: UserJob, round: Round, userId: string): void {
-  const { changes } = ctx.db
+const noteRun = prepared((db) =>
+  db
     .insert(userJobRuns)
-    .values({ userId, job: job.name, ranOn: round.day })
+    .values({
+      userId: sql.placeholder('userId'),
+      job: sql.placeholder('job'),
+      ranOn: sql.placeholder('day'),
+    })
     .onConflictDoUpdate({
       target: [userJobRuns.userId, userJobRuns.job],
-      set: { ranOn: round.day },
-      setWhere: lt(userJobRuns.ranOn, round.day),
-    })
-    .run();
+      set: { ranOn: sql`excluded.ran_on` },
+      setWhere: lt(userJobRuns.ranOn, sql`excluded.ran_on`),
+    }),
+);
+
+/** The run is noted in the same commit as its work, which is what makes it happen only once. */
+function runOnce(ctx: Context, job: UserJob, { day }: Round, userId: string): void {
+  const { changes } = noteRun(ctx.db).run({ userId, job: job.name, day });
   if (changes > 0) job.run(ctx, getUser(ctx, userId));
 }
 
