@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 /** Each is hundreds of small modules, which take far less memory as the part of them that we use. */
-const BUNDLED_LIBRARIES = ['date-fns', 'drizzle-orm', 'libphonenumber-js', 'zod'];
+const BUNDLED_LIBRARIES = ['date-fns', 'drizzle-orm', 'zod'];
 
 // Our own packages are TypeScript source, so they go into the bundle too.
 function isExternal(name: string): boolean {
