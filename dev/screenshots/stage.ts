@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import type { Stage } from './scene.ts';
 
 const QUIET_MS = 400;
+const MOST_ROUNDS = 40;
 
 /** Gives the function that waits until the page has stopped making requests. */
 export function watchRequests(page: Page): () => Promise<void> {
@@ -13,12 +14,13 @@ export function watchRequests(page: Page): () => Promise<void> {
   page.on('requestfailed', () => ended++);
 
   return async () => {
-    let before;
-    do {
-      before = ended;
-      await page.evaluate('new Promise(requestIdleCallback)');
+    for (let round = 0; round < MOST_ROUNDS; round++) {
+      const before = ended;
+      await page.evaluate('new Promise((idle) => requestIdleCallback(idle, { timeout: 2000 }))');
       await sleep(QUIET_MS);
-    } while (started > before);
+      if (started === before) return;
+    }
+    throw new Error('The page never stopped making requests.');
   };
 }
 
