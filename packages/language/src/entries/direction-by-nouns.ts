@@ -78,13 +78,13 @@ function byArrival({ main, clauses }: Story): Direction | undefined {
   return before.verb.previous?.term?.expense?.category === 'shopping' ? undefined : 'income';
 }
 
-/** A lone "50", or "pagamento 3200", which is also what wages are called. */
-function byLackOfWords({ pieces }: Story): Direction | undefined {
-  const saysNothing = (piece: Piece): boolean =>
+/** A lone "50" or "foi 50", or "pagamento 3200", which is also what wages are called. */
+function saysNothing({ pieces }: Story): boolean {
+  const isEmpty = (piece: Piece): boolean =>
     piece.amount !== undefined ||
-    is(piece, 'pagamento', '.', ',', '!', ':', '\n') ||
-    isCue(piece, 'not', 'correction');
-  return !pieces[0]?.previous && pieces.every(saysNothing) ? 'unclear' : undefined;
+    is(piece, 'pagamento', 'foi', '.', ',', '!', ':', '\n') ||
+    isCue(piece, 'not', 'correction', 'note', 'and');
+  return !pieces[0]?.previous && pieces.every(isEmpty);
 }
 
 /** "Pix pro João" and "Pix do João" say who paid whom, and "Pix 80 João" does not. */
@@ -108,6 +108,7 @@ function byWages({ pieces }: Story): Direction | undefined {
 
 /** For a story whose verbs do not say which way the money went. Most such stories are expenses. */
 export function directionByNouns(story: Story): Direction {
+  if (saysNothing(story)) return 'unclear';
   const { main, governor, pieces } = story;
   if (isCue(governor.verb, 'did', 'cost', 'managed')) {
     return (
@@ -118,7 +119,6 @@ export function directionByNouns(story: Story): Direction {
     byPlusSign(story) ??
     byHeading(story) ??
     byArrival(story) ??
-    byLackOfWords(story) ??
     byNoun(main.pieces) ??
     byNoun(pieces) ??
     byPix(story) ??

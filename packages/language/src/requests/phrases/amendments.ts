@@ -55,7 +55,7 @@ export const REGRETS = phrases(`
   na verdade, na vdd, na real, errei, errei o valor, me enganei, me confundi, digitei errado,
   falei errado, escrevi errado, mandei errado, anotou errado, você anotou errado, entendeu errado,
   você entendeu errado, faltou um zero, faltou a vírgula, um zero a mais, corrigindo, correção,
-  retificando, inverti, quis dizer, ${RATHER}, ${WRONG}
+  retificando, inverti, quis dizer, foi mais foi, foi menos foi, ${RATHER}, ${WRONG}
 `);
 
 /** The sender has more to record, whatever else the message sounds like. */
