@@ -20,5 +20,7 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
+  // Node keeps the maps in memory, and a stack trace needs only their positions.
+  sourcesContent: false,
   external: Object.keys(manifest.dependencies).filter(isExternal),
 });
