@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Context } from '../context.ts';
 import { isStorageFault } from '../database/storage-fault.ts';
 
-export const ROWS_PER_SLICE = 200;
+export const ROWS_PER_SLICE = 500;
 
 /** One commit an item, with requests served in between. An item that fails stops no other. */
 export async function inSlices<Item>(
