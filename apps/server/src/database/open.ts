@@ -57,6 +57,8 @@ export function openEncrypted(file: string, key: string): Sqlite.Database {
   // Temporary files are not encrypted.
   sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('secure_delete = ON');
+  // 32 MB. A page that is not in the cache has to be decrypted again.
+  sqlite.pragma('cache_size = -32768');
   return sqlite;
 }
 

@@ -1,4 +1,5 @@
-import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
+import { fold } from '@foiquanto/domain/text';
+import { and, desc, eq, inArray, lt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { inserter } from '../../database/inserter.ts';
 import { prepared } from '../../database/prepared.ts';
@@ -35,6 +36,18 @@ const latestSentBy = prepared((db) =>
     .where(and(inThread, lte(exchanges.sentAt, sql.placeholder('sentAt'))))
     .orderBy(desc(exchanges.seq)),
 );
+
+const RECENT_EXCHANGES = 10;
+
+const recentOfLength = prepared((db) => {
+  const recent = sql`(select ${exchanges.seq} from ${exchanges} where ${inThread}
+    order by ${exchanges.seq} desc limit ${sql.raw(String(RECENT_EXCHANGES))})`;
+  const isAsLong = sql`length(${exchanges.text}) = length(${sql.placeholder('text')})`;
+  return db
+    .select()
+    .from(exchanges)
+    .where(and(inArray(exchanges.seq, recent), isAsLong));
+});
 
 export function storeExchange(ctx: Context, { user, message, text }: Turn, reply: Reply): void {
   const { id: messageId, threadId, sentAt } = message;
@@ -78,4 +91,14 @@ export function previousExchange(ctx: Context, { user, message }: Turn): Exchang
 export function earlierExchanges(ctx: Context, turn: Turn, limit: number): ExchangeRow[] {
   const latest = listExchanges(ctx, turn.user, { threadId: turn.message.threadId, limit });
   return latest.filter((exchange) => ageOf(exchange, turn) >= 0);
+}
+
+/** The thread's recent messages with the same words as this one. */
+export function recentRepeats(ctx: Context, { user, message, text }: Turn): ExchangeRow[] {
+  const sameLength = recentOfLength(ctx.db).all({
+    userId: user.id,
+    threadId: message.threadId,
+    text,
+  });
+  return sameLength.filter((exchange) => fold(exchange.text) === fold(text));
 }

@@ -4,7 +4,6 @@ import { monthOf, monthPeriod, shiftMonth } from '@foiquanto/domain/calendar';
 import { monthLabel } from '@foiquanto/domain/day-labels';
 import { describeInstallments } from '@foiquanto/domain/installments';
 import { formatMoney } from '@foiquanto/domain/money';
-import { fold } from '@foiquanto/domain/text';
 import { MINUTE_MS } from '@foiquanto/domain/time';
 import type { Context } from '../../../context.ts';
 import { findBudget } from '../../budgets/status.ts';
@@ -12,12 +11,11 @@ import { getCategory } from '../../categories/categories.ts';
 import type { Recorded } from '../../transactions/record.ts';
 import { totalsOf } from '../../transactions/totals.ts';
 import { savedBy } from '../amending/saved.ts';
-import { ageOf, earlierExchanges, previousExchange } from '../exchanges.ts';
+import { ageOf, recentRepeats } from '../exchanges.ts';
 import { accountOf, showsCards, type Turn } from '../turn.ts';
 import { sentences } from '../wording.ts';
 
 const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
-const REPEAT_LOOKBACK = 10;
 
 export function noteInstallments(turn: Turn, { installment }: Transaction): string {
   if (!installment) return '';
@@ -77,13 +75,10 @@ export function noteMonthSoFar(ctx: Context, turn: Turn, record: Transaction): s
 
 /** The same words twice are two purchases, but so soon they may be a slip. */
 export function noteRepeat(ctx: Context, turn: Turn): string {
-  const previous = previousExchange(ctx, turn);
-  if (turn.text === '' || !previous || ageOf(previous, turn) > REPEAT_WINDOW_MS) return '';
-  const words = fold(turn.text);
-  const isRepeat = earlierExchanges(ctx, turn, REPEAT_LOOKBACK).some(
+  if (turn.text === '') return '';
+  const isRepeat = recentRepeats(ctx, turn).some(
     (exchange) =>
-      ageOf(exchange, turn) <= REPEAT_WINDOW_MS &&
-      fold(exchange.text) === words &&
+      Math.abs(ageOf(exchange, turn)) <= REPEAT_WINDOW_MS &&
       savedBy(ctx, turn.user, exchange.reply).length > 0,
   );
   return isRepeat ? 'Você mandou a mesma mensagem agora há pouco, e anotei as duas.' : '';
