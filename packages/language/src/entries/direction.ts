@@ -54,13 +54,21 @@ function byTakings(story: Story): Direction | undefined {
     is(verb, 'tirei') &&
     pieces.some(({ term }) => term?.expense?.category === 'education') &&
     is(amount.next, 'no', 'na', 'em')
-  )
+  ) {
     return 'unclear';
+  }
   if (pieces.some(isSpending)) return 'expense';
   const saysWhatWasDone = story.clauses.some(
     (clause) => clause.relative && isIn(clause.verb, WORKING_VERBS),
   );
   return saysWhatWasDone || story.pieces.some(isWork) ? 'income' : 'unclear';
+}
+
+/** "Depositei 100 na conta" is no expense, though "na conta do meu filho" is. */
+function byOwnAccount({ main: { stance, pieces } }: Story): Direction | undefined {
+  const last = pieces.findLast((piece) => piece.kind === 'word');
+  const isOwn = is(last, 'na minha conta') || (is(last, 'conta') && is(last?.previous, 'na'));
+  return stance === 'did' && isOwn && !pieces.some((piece) => piece.term) ? 'unclear' : undefined;
 }
 
 /** "Devolvi 50 pro cliente". */
@@ -95,6 +103,7 @@ export function directionOf(story: Story): Direction {
     byOwnVerb(story) ??
     byFinding(story) ??
     byTakings(story) ??
+    byOwnAccount(story) ??
     byGiving(story) ??
     byVerbNearby(story) ??
     byUnknownVerb(story) ??

@@ -71,6 +71,7 @@ test('a payment with no figure is an entry with no amount', () => {
 test.each([
   ['pix 80 Ana', { about: 'direction' }],
   ['foi 45', { about: 'direction' }],
+  ['depositei 100 na conta', { about: 'direction' }],
   ['aluguel 1,500', { about: 'amount', optionsCents: [150000, 150] }],
   ['jantar 120 dividido por 3', { about: 'amount', optionsCents: [12000, 4000] }],
   ['mês passado paguei 100 de luz', { about: 'date' }],
