@@ -1,4 +1,4 @@
-import { fill, openApp, pick, see, startServer, tap, untilKept } from '@foiquanto/test/app';
+import { fill, openApp, pick, see, seeNo, startServer, tap, untilKept } from '@foiquanto/test/app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openList() {
@@ -68,6 +68,18 @@ test('an edit keeps what another phone changed while the form was open', async (
   await tap('Salvar despesa · R$ 45,00');
 
   await expectSaved(user, [{ description: 'Jantar', amountCents: 4500 }]);
+});
+
+test('a pending entry can be deleted offline', async () => {
+  await withCoffeePending();
+
+  await tap('Café');
+  await tap('Excluir');
+  await see('Excluir Café?');
+  await tap('Excluir');
+
+  await see('Extrato');
+  await seeNo('Café');
 });
 
 test('a refused entry stays as "Não salva" until it is fixed', async () => {
