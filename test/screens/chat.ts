@@ -89,8 +89,9 @@ test('scrolling back past the first 30 messages fetches the older ones', async (
   const user = await server.addUser();
   const socket = createSocket(server.url, user.token);
   socket.connect();
-  for (let count = 1; count <= 35; count++)
+  for (let count = 1; count <= 35; count++) {
     await deliver(socket, { id: `${count}`, message: 'oi' });
+  }
   socket.disconnect();
   await openApp(server, user, '/chat');
   const thread = () => screen.UNSAFE_getByType(FlatList);

@@ -36,8 +36,9 @@ export async function startBankCustomer() {
     takeovers: Takeover[] = [{ externalId: 'checking', accountId: user.accountId }],
   ): Promise<Connection> {
     const { id, stage } = await authorise();
-    if (stage === 'awaitingTakeovers')
+    if (stage === 'awaitingTakeovers') {
       await user.post(`/connections/${id}/accounts`, { takeovers });
+    }
     return waitForFirstSync(id);
   }
 

@@ -102,8 +102,9 @@ export function chatsOnOneServer() {
   return function startChat({ accounts = [], threadId, ...options }: ChatOptions = {}) {
     server.clock.set(TEST_NOW);
     const user = server.addUser({ plan: 'trial', ...options });
-    for (const account of accounts)
+    for (const account of accounts) {
       createAccount(server.ctx, getUser(server.ctx, user.id), account);
+    }
     return chatOf(server, user, threadId);
   };
 }

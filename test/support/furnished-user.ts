@@ -34,8 +34,9 @@ export async function addFurnishedUser(server: Sandbox, e164: string): Promise<F
   );
   records.receipts = receiptKey;
   records.transactions = (await user.record({ receiptKey })).id;
-  for (const alert of (await user.get<Page<{ id: string }>>('/alerts')).items)
+  for (const alert of (await user.get<Page<{ id: string }>>('/alerts')).items) {
     records.alerts = alert.id;
+  }
 
   records['whatsapp-numbers'] = seedLinkedNumber(server.ctx, user.id, e164);
   await createPhone(server, e164).say('paguei 150 de luz');

@@ -37,8 +37,9 @@ function isSmallTalk(
     cents > HIGHEST_SCORE_CENTS ||
     isCue(verb, 'paid', 'bought', 'sold') ||
     isIn(verb, GIVING_VERBS)
-  )
+  ) {
     return false;
+  }
   return hasCue(pieces, 'smallTalk') && !pieces.some(({ term }) => isDecisive(term));
 }
 
@@ -49,8 +50,9 @@ export function isBelievable(story: Story, claim: Claim, isInList: boolean): boo
   if (fellThrough(story)) return false;
 
   const { main, pieces } = story;
-  if (isInList && !main.verb && pieces.length <= LONGEST_LIST_ITEM && main.pieces.some(isLabel))
+  if (isInList && !main.verb && pieces.length <= LONGEST_LIST_ITEM && main.pieces.some(isLabel)) {
     return true;
+  }
   if (claim.stance === 'silent') return readsAsNote(story, claim);
   const isPrice = claim.marked || claim.stance === 'cost' || is(claim.piece.previous, 'por');
   return isPrice || isIn(main.verb, GIVING_VERBS) || pieces.some(speaksOfMoney);

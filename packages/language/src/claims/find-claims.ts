@@ -28,8 +28,9 @@ function findVerbFor(clause: Clause, { before, after, previous }: Neighbours): C
     justBefore?.stance === 'remark' &&
     !clause.pieces.some(isKnownLabel) &&
     hasCue(justBefore.pieces, 'aside')
-  )
+  ) {
     return justBefore;
+  }
 
   const lastAct = before.findLast(({ stance, relative }) => stance === 'did' && !relative);
   // An act in a later sentence, or after "mas", leaves behind what was said before it.
@@ -71,8 +72,9 @@ function findPaymentOf(clause: Clause, { before, after }: Neighbours): Clause | 
   const givesPrice = isCue(clause.verb, 'billed', 'quoting', 'owing') || is(clause.verb, 'comprou');
   if (!givesPrice || hasCue(clause.pieces, 'aside')) return undefined;
   const later = after.find(settles);
-  if (later || !isIn(clause.verb, PRICING_VERBS) || clause.pieces.some((piece) => piece.term))
+  if (later || !isIn(clause.verb, PRICING_VERBS) || clause.pieces.some((piece) => piece.term)) {
     return later;
+  }
   return before
     .slice(-2)
     .find(({ stance }) => isMovement(stance) || (stance === 'did' && opensWithPause(clause)));

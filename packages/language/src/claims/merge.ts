@@ -90,8 +90,9 @@ function byPrice({ earlier, later, said: [first], hasNewLabel }: Pair): Verdict 
     !earlier.marked &&
     is(earlier.piece.next, 'do', 'da') &&
     isLabel(earlier.piece.previous)
-  )
+  ) {
     return 'later';
+  }
   return is(later.piece.previous, 'por') && (!hasNewLabel || continuesName) ? 'later' : undefined;
 }
 

@@ -75,8 +75,9 @@ function isNameAndNumber({ pieces }: Story, { piece: { previous, next } }: Claim
 /** With no verb at all, a message is a record only if it reads like a note or a bank's notice. */
 export function readsAsNote(story: Story, claim: Claim): boolean {
   const { main, pieces } = story;
-  if (claim.marked && hasCue(main.pieces, 'settled', 'inflow') && !hasCue(main.pieces, 'habit'))
+  if (claim.marked && hasCue(main.pieces, 'settled', 'inflow') && !hasCue(main.pieces, 'habit')) {
     return true;
+  }
   // "Alcatra 39,99 o quilo" is a price tag.
   const isPriceTag =
     /^(o|por) (kg|quilo|kilo|litro|metro)$/.test(claim.piece.next?.key ?? '') &&

@@ -33,8 +33,9 @@ function isAnotherMovement({ clause: { stance, pieces } }: Claim): boolean {
 export function withoutNoticeNoise(claims: Claim[], clauses: Clause[]): Claim[] {
   const formal = claims.filter(hasCentavos);
   if (claims.length === 1 || formal.length === 0) return claims;
-  if (!formal.some(({ piece }) => piece.key.startsWith('$')))
+  if (!formal.some(({ piece }) => piece.key.startsWith('$'))) {
     return claims.filter((claim) => !isCardNumber(claim));
+  }
 
   const isMoney = ({ marked, piece }: Claim): boolean => marked || followsVerbOfMoney(piece);
   if (!piecesOf(clauses).some(isNoticeWording)) {

@@ -12,9 +12,9 @@ export function reconcile(claims: Claim[], clauses: Clause[]): Claim[] {
   const kept: Claim[] = [];
   for (const claim of withoutTotal(withoutNoticeNoise(claims, clauses), clauses)) {
     const earlier = kept.at(-1);
-    if (earlier && claim.clause.index - earlier.clause.index < REACH)
+    if (earlier && claim.clause.index - earlier.clause.index < REACH) {
       kept.splice(-1, 1, ...merge(earlier, claim, clauses));
-    else kept.push(claim);
+    } else kept.push(claim);
   }
   return kept;
 }

@@ -9,13 +9,15 @@ export function isDownPayment({ clause }: Claim): boolean {
 
 /** "Sofá de 3000, dei 1000 de entrada e o resto em 10x" leaves the 2000 to be worked out. */
 function afterDownPayment([price, downPayment]: Claim[], clauses: Clause[]): Claim[] | undefined {
-  if (!price || !downPayment || !isDownPayment(downPayment) || price.cents <= downPayment.cents)
+  if (!price || !downPayment || !isDownPayment(downPayment) || price.cents <= downPayment.cents) {
     return undefined;
+  }
   const rest = clauses
     .slice(downPayment.clause.index + 1)
     .find((clause) => clause.pieces.some((piece) => piece.installments));
-  if (rest)
+  if (rest) {
     return [downPayment, { ...price, clause: rest, cents: price.cents - downPayment.cents }];
+  }
   return price.clause.pieces.some((piece) => piece.installments) ? undefined : [downPayment];
 }
 

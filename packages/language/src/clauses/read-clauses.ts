@@ -49,8 +49,9 @@ export function readClauses(message: Piece[]): Clause[] {
     // "Me mostra o que passou de 100" is all one request.
     if (relative && clauses.at(-1)?.stance === 'unmoved' && !isMovement(stance)) stance = 'unmoved';
     // "Vendi a bike que comprei por 1000" tells of an older purchase.
-    if (relative && verb?.cue === 'bought' && clauses.at(-1)?.verb?.cue === 'sold')
+    if (relative && verb?.cue === 'bought' && clauses.at(-1)?.verb?.cue === 'sold') {
       stance = 'remark';
+    }
     clauses.push({
       pieces,
       index: clauses.length,

@@ -100,8 +100,9 @@ function splitAtVerbs(pieces: Piece[]): Piece[][] {
 /** In "uber 14 no pix almoço 31", the next item starts at "almoço". */
 function nextLabel(amount: Piece): Piece | undefined {
   let piece = amount.next;
-  while (piece && !piece.amount && (piece.kind !== 'word' || isIn(piece, SMALL_WORDS)))
+  while (piece && !piece.amount && (piece.kind !== 'word' || isIn(piece, SMALL_WORDS))) {
     piece = piece.next;
+  }
   return piece;
 }
 
@@ -111,8 +112,9 @@ function ownLeadIn(amount: Piece): Piece {
     if (
       piece.installments ??
       isCue(piece, 'aside', 'total', 'not', 'correction', 'outflow', 'inflow', 'share')
-    )
+    ) {
       return piece;
+    }
   }
   const priced = amount.previous?.key === 'de' ? amount.previous.previous : undefined;
   return priced && isLabel(priced) ? priced : amount;

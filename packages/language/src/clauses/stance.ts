@@ -80,8 +80,9 @@ export function stanceOf({ pieces, amount, verb }: Parts, hasDebtor: boolean): S
   if (
     amount &&
     (isNamedAsideAfter(amount, beforeAmount) || isNamedAsideBefore(amount, beforeAmount))
-  )
+  ) {
     return 'remark';
+  }
 
   const head = verb ?? pieces.find(isFlow);
   const before = head ? piecesBefore(pieces, head) : beforeAmount;

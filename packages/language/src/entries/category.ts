@@ -62,8 +62,9 @@ function inContext(category: CategoryKey, subject: Piece, story: Story): Categor
 
 function byPrice({ key }: Piece, { main }: Story): CategoryKey | undefined {
   const cheap = WHEN_CHEAP.get(key);
-  if (!cheap || main.pieces.some((piece) => piece.installments ?? is(piece, 'parcela')))
+  if (!cheap || main.pieces.some((piece) => piece.installments ?? is(piece, 'parcela'))) {
     return undefined;
+  }
   return (main.amount?.amount?.cents ?? Infinity) < cheap.underCents ? cheap.category : undefined;
 }
 

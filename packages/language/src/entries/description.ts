@@ -69,10 +69,11 @@ export function describe(story: Story, subject: Piece | undefined): string {
 
   const near = clauses.includes(governor) ? [...main.pieces, ...governor.pieces] : main.pieces;
   const anchor = isLabel(subject) ? subject : near.find(isLabel);
-  if (!anchor)
+  if (!anchor) {
     return pieces.some((piece) => is(piece, 'pix'))
       ? 'Pix'
       : (NOUN_OF_VERB.get(governor.verb?.key ?? '') ?? '');
+  }
 
   const name = nameAround(anchor, story).slice(0, LIMITS.descriptionCharacters);
   // "iFood" and "iPhone" keep their own capitals.

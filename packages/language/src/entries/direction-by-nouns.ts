@@ -45,8 +45,9 @@ function byNoun(pieces: Piece[]): Direction | undefined {
     !isLedBy(first, TO_WORDS) &&
     !isLedBy(first, AT_WORDS) &&
     !hasCue(pieces, 'toPay')
-  )
+  ) {
     return 'income';
+  }
   return hasCue(pieces, 'outflow', 'settled') ? 'expense' : undefined;
 }
 
@@ -92,8 +93,9 @@ function byPix({ pieces }: Story): Direction | undefined {
   const pix = pieces.find((piece) => piece.method === 'pix');
   if (!pix) return undefined;
   const isHowItWasPaid = isLedBy(pix, AT_WORDS) || is(pix.previous, 'por');
-  if (isHowItWasPaid || pieces.some((piece) => piece.term?.expense ?? isIn(piece, TO_WORDS)))
+  if (isHowItWasPaid || pieces.some((piece) => piece.term?.expense ?? isIn(piece, TO_WORDS))) {
     return 'expense';
+  }
   return pieces.some((piece) => isLabel(piece) && isLedBy(piece, OF_WORDS)) ? 'income' : 'unclear';
 }
 

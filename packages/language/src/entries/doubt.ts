@@ -21,10 +21,12 @@ function shareOfSplitBill({ main, pieces }: Story, claim: Claim): number | undef
     is(split.next?.next, 'bolso', 'bico') ||
     claim.stance === 'out' ||
     hasCue(pieces, 'share', 'each')
-  )
+  ) {
     return undefined;
-  if (pieces.some((piece) => piece.installments ?? (piece.amount && piece !== claim.piece)))
+  }
+  if (pieces.some((piece) => piece.installments ?? (piece.amount && piece !== claim.piece))) {
     return undefined;
+  }
   const people = pieces.find((piece) => piece.count && piece.start > split.start)?.count ?? 2;
   return Math.round(claim.cents / people);
 }

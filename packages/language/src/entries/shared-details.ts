@@ -39,8 +39,9 @@ export function shareDetails(tellings: Telling[], today: Day): Told[] {
     const previous = all[index - 1];
     if (!previous) return;
     if (!told.story.pieces.some(namesPurpose)) told.purpose = previous.purpose;
-    if (comesFirst(previous.when, previous) || inOneSentence(previous, told))
+    if (comesFirst(previous.when, previous) || inOneSentence(previous, told)) {
       told.when ??= previous.when;
+    }
     if (told.how.length === 0 && comesFirst(previous.how[0], previous)) told.how = previous.how;
   });
 

@@ -61,14 +61,16 @@ function clauseScore(clause: Clause, story: Story): number {
 function placementScore(piece: Piece, earlier: Piece | undefined): number {
   const isHint = !isDecisive(piece.term);
   // "Sem carro", "paguei pelo celular".
-  if (is(piece.previous, 'sem') || (isHint && is(leadIn(piece), 'pelo')))
+  if (is(piece.previous, 'sem') || (isHint && is(leadIn(piece), 'pelo'))) {
     return PLACEMENT.incidental;
+  }
   // The brands "Claro" and "Vivo" take an article, unlike the everyday words.
   const isBrand = isHint && /^\p{Lu}/u.test(piece.term?.spelling ?? '');
   if (isBrand && isCue(piece.previous, 'not', 'plain', 'and')) return PLACEMENT.everydayWord;
   // "520 de tinta".
-  if (leadIn(piece)?.previous?.amount && (isLedBy(piece, OF_WORDS) || isLedBy(piece, AT_WORDS)))
+  if (leadIn(piece)?.previous?.amount && (isLedBy(piece, OF_WORDS) || isLedBy(piece, AT_WORDS))) {
     return PLACEMENT.afterAmount;
+  }
   // "Escola Pé de Feijão" is one name, and in "uber pro dentista" the dentist is where the ride led.
   const sharesName = isCapitalized(earlier) && isCapitalized(piece);
   return earlier && (sharesName || isLedBy(piece, TO_WORDS)) ? PLACEMENT.detail : 0;

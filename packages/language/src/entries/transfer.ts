@@ -32,8 +32,9 @@ function buysSomething({ pieces }: Story): boolean {
 function isWhatWasPaid(card: Piece, isAllThatIsNamed: boolean): boolean {
   const { previous } = card;
   if (is(previous, 'o', 'meu', 'o meu')) return isCue(previous?.previous, 'paid', 'toPay');
-  if (is(previous, 'do'))
+  if (is(previous, 'do')) {
     return previous?.previous?.amount !== undefined || is(previous?.previous, 'pagamento');
+  }
   return (
     isAllThatIsNamed &&
     card.key.startsWith('cartao') &&
@@ -63,8 +64,9 @@ function bySavings(story: Story): TransferKind | undefined {
   if (hasCue(pieces, 'redeemed')) return 'fromSavings';
   const savings = [...main.pieces, ...governor.pieces].find((piece) => piece.cue === 'savings');
   if (savings && !hasCue(pieces, 'paid', 'bought')) {
-    if (is(leadIn(savings), 'do', 'da', 'dos', 'das') && !isLabel(leadIn(savings)?.previous))
+    if (is(leadIn(savings), 'do', 'da', 'dos', 'das') && !isLabel(leadIn(savings)?.previous)) {
       return 'fromSavings';
+    }
     if (isLedBy(savings, AT_WORDS) || isLedBy(savings, TO_WORDS)) return 'toSavings';
   }
   if (pieces.some((piece) => isIn(piece, KEEPING_VERBS))) return 'toSavings';

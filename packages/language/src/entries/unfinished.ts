@@ -55,16 +55,18 @@ export function findOtherPayment({ main, clauses }: Story): Clause | undefined {
   const other = clauses.find(
     ({ verb, stance, amount }) => is(verb, 'paguei') && stance === 'out' && !amount,
   );
-  if (!other || !categoryIn(main) || !categoryIn(other) || categoryIn(main) === categoryIn(other))
+  if (!other || !categoryIn(main) || !categoryIn(other) || categoryIn(main) === categoryIn(other)) {
     return undefined;
+  }
   const second = other.index > main.index ? other : main;
   return isCue(second.pieces[0], 'and') ? other : undefined;
 }
 
 /** "A luz veio 180" and "meu marido pagou o gás, 120" may be meant for the books, or not. */
 export function mayHaveBeenPaid({ clause, governor }: Claim, pieces: Piece[]): boolean {
-  if (clause.asked || hasCue(pieces, 'request', 'owing', 'intending', 'not', 'denied'))
+  if (clause.asked || hasCue(pieces, 'request', 'owing', 'intending', 'not', 'denied')) {
     return false;
+  }
   const isByPartner =
     isCue(governor.verb, 'theyPaid', 'theirMoney') && pieces.some((piece) => isIn(piece, PARTNERS));
   const isUndecided =

@@ -11,8 +11,9 @@ function datesTheMoney(piece: Piece, { governor }: Story): boolean {
   if (piece.date === undefined && !piece.period) return false;
   if (isLedBy(piece, TO_WORDS) || is(piece.previous, 'desde')) return false;
   // "Aluguel de dezembro" and "aluguel dezembro" say which rent it was.
-  if (piece.period)
+  if (piece.period) {
     return !isLedBy(piece, OF_WORDS) && (!isLabel(piece.previous) || piece.key.includes('passad'));
+  }
   const describesThing = isLedBy(piece, OF_WORDS) && isLabel(piece.previous?.previous);
   return !describesThing || !isMovement(governor.stance) || isIn(governor.verb, OUTING_VERBS);
 }
@@ -53,8 +54,9 @@ function sharesTheDay(clause: Clause, main: Clause): boolean {
   if (
     stance === 'remark' &&
     (relative || (verb?.cue === 'intending' && !is(verb, 'queria', 'queriam')))
-  )
+  ) {
     return false;
+  }
   if (clause.index < main.index) return isOnlyADate(clause) || setsTheScene(clause);
   return (isOnlyADate(clause) && !relative) || hasStamp(clause, main);
 }

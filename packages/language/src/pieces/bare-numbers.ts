@@ -28,8 +28,9 @@ function pricesSomething(piece: Piece): boolean {
     isLabel(previous) ||
     isLabel(next) ||
     previous?.installments
-  )
+  ) {
     return true;
+  }
   if (previous?.kind === 'mark' && isLabel(previous.previous) && next?.kind !== 'word') return true;
   if (is(previous, 'de')) return isPricedByDe(previous?.previous);
   return is(next, 'de', 'no', 'na') && next?.next?.term !== undefined;
@@ -37,8 +38,9 @@ function pricesSomething(piece: Piece): boolean {
 
 function isRideApp({ piece, hasRival }: BareNumber): boolean {
   if (piece.key !== '99') return false;
-  if (isIn(piece.previous, CONTRACTIONS) || is(piece.previous, 'um', 'uma', 'o', 'a', 'app'))
+  if (isIn(piece.previous, CONTRACTIONS) || is(piece.previous, 'um', 'uma', 'o', 'a', 'app')) {
     return true;
+  }
   return hasRival && (hasPriceNext(piece) || !pricesSomething(piece));
 }
 

@@ -31,8 +31,9 @@ function isYear({ piece, value, hasRival, today }: BareNumber): boolean {
     !/^(199\d|20[0-3]\d)$/.test(piece.text) ||
     followsVerbOfMoney(piece) ||
     is(piece.previous, 'por')
-  )
+  ) {
     return false;
+  }
   if (Math.abs(value - partsOf(today).year) <= 1) return true;
   const followsVehicle = piece.previous?.term?.expense?.category === 'transport';
   return value % 10 !== 0 && (hasRival || followsVehicle);

@@ -13,8 +13,9 @@ import { reserveTokens } from './reserve.ts';
 /** The words left for phrases. A way of paying may be part of one: "fez um pix". */
 function outsideSpans(words: string[], spans: Map<number, SpanMatch>): string[] {
   const free = [...words];
-  for (const [from, { span, to }] of spans)
+  for (const [from, { span, to }] of spans) {
     if (!span.method && !span.accountIds) free.fill('', from, to);
+  }
   return free;
 }
 

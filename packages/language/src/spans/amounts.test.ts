@@ -92,8 +92,9 @@ function inWords(value) {
   const withRest = (words, scale) =>
     value % scale ? `${words} e ${inWords(value % scale)}` : words;
   const times = (scale) => Math.floor(value / scale);
-  if (value >= 1e6)
+  if (value >= 1e6) {
     return withRest(`${inWords(times(1e6))} ${value < 2e6 ? 'milhão' : 'milhões'}`, 1e6);
+  }
   if (value >= 1000) return withRest(value < 2000 ? 'mil' : `${inWords(times(1000))} mil`, 1000);
   if (value >= 100) return value === 100 ? 'cem' : withRest(HUNDREDS[times(100)], 100);
   return value >= 20 ? withRest(TENS[times(10)], 10) : UNITS[value];

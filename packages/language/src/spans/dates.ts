@@ -43,8 +43,9 @@ function dated(
   const thisYear = partsOf(setting.today).year;
   const date = inYear(thisYear);
   if (date === null) return { date };
-  if (setting.tense === 'future')
+  if (setting.tense === 'future') {
     return { date: date < setting.today ? inYear(thisYear + 1) : date };
+  }
   return {
     date: daysBetween(setting.today, date) > NEAR_FUTURE_DAYS ? inYear(thisYear - 1) : date,
   };

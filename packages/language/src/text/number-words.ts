@@ -53,15 +53,17 @@ function readGroup(tokens: Token[], from: number): Reading | null {
 
 /** Groups with falling scales: "dois milhões e trezentos mil", "2 mil e 500", "mil e meio". */
 function readNumber(tokens: Token[], from: number, largerScale = Infinity): Reading | null {
-  if (tokens[from]?.key === 'meio' && largerScale < Infinity)
+  if (tokens[from]?.key === 'meio' && largerScale < Infinity) {
     return { value: largerScale / 2, next: from + 1 };
+  }
 
   const group =
     tokens[from]?.key === 'meio' ? { value: 0.5, next: from + 1 } : readGroup(tokens, from);
   const scaleAt = group?.next ?? from;
   const scale = SCALE_WORDS.get(tokens[scaleAt]?.key ?? '');
-  if (scale === undefined || scale >= largerScale)
+  if (scale === undefined || scale >= largerScale) {
     return tokens[from]?.key === 'meio' ? null : group;
+  }
   if (!group && tokens[from]?.key !== 'mil') return null;
 
   const restAt = skipAnd(tokens, scaleAt + 1);

@@ -30,8 +30,9 @@ export function mailConfirmationLink(ctx: Context, user: UserRow): void {
 
 /** An unknown address is mailed too, so that neither the answer nor its delay tells who has an account. */
 export async function mailSignInLink(ctx: Context, email: string): Promise<void> {
-  if (!ctx.mailer)
+  if (!ctx.mailer) {
     throw new Refusal('unavailable', 'O envio de links está indisponível no momento.');
+  }
   const user = findUserByEmail(ctx, email);
   const mail = user ? signInMail(email, issueLink(ctx, user)) : noAccountMail(email);
   try {

@@ -38,7 +38,8 @@ export function startTrial(ctx: Context, user: UserRow): UserRow {
 }
 
 export function endTrial(ctx: Context, user: UserRow): UserRow {
-  if (planOf(ctx, user) !== 'trial')
+  if (planOf(ctx, user) !== 'trial') {
     throw new Refusal('conflict', 'Você não está no teste grátis.');
+  }
   return updateUser(ctx, user.id, { trialEndsAt: ctx.clock.now() });
 }
