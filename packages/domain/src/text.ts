@@ -4,10 +4,9 @@ export function capitalize(text: string): string {
 
 /** Lower case without accents, so that "Açaí" and "acai" compare equal. */
 export function fold(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+  const lower = text.toLowerCase();
+  // Most words have no accent, and normalising costs more than looking.
+  return /[^ -~]/.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower;
 }
 
 /** "1 conta", "3 contas". */

@@ -142,9 +142,15 @@ function tiesAmountToVerb({ cue, previous, next }: Piece): boolean {
   );
 }
 
+function opensClause(piece: Piece): boolean {
+  return isCue(piece, 'and', 'but', 'that') && !tiesAmountToVerb(piece);
+}
+
 /** Each run has at most one verb and one amount. */
 export function splitClauses(phrase: Piece[]): Piece[][] {
-  return cut(phrase, (piece) => isCue(piece, 'and', 'but', 'that') && !tiesAmountToVerb(piece))
-    .flatMap(splitAtVerbs)
-    .flatMap(splitAtAmounts);
+  const clauses: Piece[][] = [];
+  for (const joined of cut(phrase, opensClause)) {
+    for (const withVerb of splitAtVerbs(joined)) clauses.push(...splitAtAmounts(withVerb));
+  }
+  return clauses;
 }

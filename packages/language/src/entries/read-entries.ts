@@ -54,7 +54,11 @@ function isArithmetic(pieces: Piece[]): boolean {
 
 /** The movements of money that a message reports, in the order it gives them. */
 export function readEntries(text: string, sender: Sender): Entry[] {
-  const pieces = readPieces(text, { ...sender, tense: 'past' });
+  const pieces = readPieces(text, {
+    today: sender.today,
+    accounts: sender.accounts,
+    tense: 'past',
+  });
   if (isArithmetic(pieces)) return [];
   const clauses = readClauses(pieces);
   const claims = findClaims(clauses);

@@ -41,7 +41,7 @@ export function findSpans(
 
   const taken = [...reserved];
   const spans = new Map<number, SpanMatch>();
-  for (const { pattern, read } of [...ownAccountRules(setting.accounts ?? []), ...RULES]) {
+  for (const { pattern, read } of ownAccountRules(setting.accounts ?? [], line).concat(RULES)) {
     // `exec` rather than `matchAll`, which copies the pattern on every call.
     for (let match = pattern.exec(line); match; match = pattern.exec(line)) {
       const from = tokenAfterSpace.get(match.index) ?? 0;

@@ -34,8 +34,10 @@ function idsOf(accounts: readonly Named[]): { accountIds: string[] } {
 }
 
 /** For the sender's accounts whose names are not simply a bank's. */
-export function ownAccountRules(accounts: readonly Named[]): Rule[] {
-  const names = accounts.map(shortName).filter((name) => /[a-z]/.test(name) && !BANKS.has(name));
+export function ownAccountRules(accounts: readonly Named[], line: string): Rule[] {
+  const names = accounts
+    .map(shortName)
+    .filter((name) => line.includes(name) && /[a-z]/.test(name) && !BANKS.has(name));
   if (names.length === 0) return [];
   return [
     rule(`${BEFORE_ACCOUNT}(${anyOf(names)})`, ([name]) =>

@@ -1,6 +1,8 @@
 import { MONEY_WORDS, NUMBER_WORDS, SCALE_WORDS, SLANG_AMOUNTS } from '../vocabulary/numbers.ts';
 import type { Token } from './tokenize.ts';
 
+const STARTS_NUMBER = new Set([...NUMBER_WORDS.keys(), ...SLANG_AMOUNTS.keys(), 'mil', 'meio']);
+
 interface Reading {
   value: number;
   /** The index of the first token after the number. */
@@ -94,6 +96,10 @@ export function joinNumberWords(tokens: Token[]): Token[] {
   let next = 0;
   tokens.forEach((token, index) => {
     if (index < next) return;
+    if (token.kind !== 'number' && !STARTS_NUMBER.has(token.key)) {
+      joined.push(token);
+      return;
+    }
     const slang = SLANG_AMOUNTS.get(token.key);
     const reading = readNumber(tokens, index);
     const standsAlone = reading?.next === index + 1;

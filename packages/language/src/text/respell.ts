@@ -4,13 +4,16 @@ import type { Token } from './tokenize.ts';
 
 /** One letter added, dropped or changed, or two neighbours swapped. */
 export function isOneSlipApart(typed: string, word: string): boolean {
-  if (Math.abs(typed.length - word.length) > 1) return false;
+  const extra = typed.length - word.length;
+  if (Math.abs(extra) > 1) return false;
   let at = 0;
   while (at < typed.length && typed[at] === word[at]) at += 1;
-  const agreeAfter = (inTyped: number, inWord: number): boolean =>
-    typed.slice(at + inTyped) === word.slice(at + inWord);
-  const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
-  return agreeAfter(1, 1) || agreeAfter(1, 0) || agreeAfter(0, 1) || (swapped && agreeAfter(2, 2));
+
+  if (extra > 0) return typed.startsWith(word.slice(at), at + 1);
+  if (extra < 0) return word.startsWith(typed.slice(at), at + 1);
+  const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
+  const rest = at + (isSwap ? 2 : 1);
+  return typed.startsWith(word.slice(rest), rest);
 }
 
 function respellWord(typed: string): string {
