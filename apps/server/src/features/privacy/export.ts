@@ -8,7 +8,7 @@ import { receipts } from '../receipts/tables.ts';
 import { presentUser } from '../users/present.ts';
 import type { UserRow } from '../users/tables.ts';
 
-const ROWS_PER_SLICE = 500;
+const ROWS_PER_SLICE = 200;
 const SECRET_COLUMN = /_hash$/;
 const INSTANT_COLUMN = /_(at|until)$/;
 
@@ -86,9 +86,9 @@ async function* documentOf(ctx: Context, user: UserRow): AsyncGenerator<string> 
 }
 
 /** A download can be stalled for days, and must not go on once its session has been shut out. */
-export async function* exportUser(ctx: Context, active: ActiveSession): AsyncGenerator<string> {
+export async function* exportUser(ctx: Context, active: ActiveSession): AsyncGenerator<Buffer> {
   for await (const piece of documentOf(ctx, active.user)) {
     if (!isStillOpen(ctx, active.session)) return;
-    yield piece;
+    yield Buffer.from(piece);
   }
 }

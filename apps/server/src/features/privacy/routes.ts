@@ -7,8 +7,7 @@ import { exportUser } from './export.ts';
 export function privacyRoutes(ctx: Context): Hono<SignedIn> {
   return new Hono<SignedIn>()
     .get('/me/export', (c) => {
-      const json = ReadableStream.from(exportUser(ctx, c.var));
-      return c.body(json.pipeThrough(new TextEncoderStream()), 200, {
+      return c.body(ReadableStream.from(exportUser(ctx, c.var)), 200, {
         'content-type': 'application/json; charset=utf-8',
         'content-disposition': 'attachment; filename="foi-quanto-meus-dados.json"',
       });
