@@ -25,7 +25,6 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 export const linkRequestSchema = z.object({ email: emailSchema });
-export type LinkRequest = z.infer<typeof linkRequestSchema>;
 
 export const linkSchema = z.object({
   token: z.string('Esse link não vale mais.').regex(/^[\w-]{1,64}$/, 'Esse link não vale mais.'),

@@ -1,4 +1,4 @@
-import { daysBetween, partsOf, weekdayOf, type Day, type Month } from './calendar.ts';
+import { daysBetween, monthOf, partsOf, weekdayOf, type Day, type Month } from './calendar.ts';
 
 export const MONTH_NAMES = [
   'janeiro',
@@ -40,7 +40,7 @@ export function monthLabel(month: Month, today: Day): string {
 
 /** "22 de janeiro", with the year outside this one. */
 export function dateLabel(day: Day, today: Day): string {
-  return `${partsOf(day).dayOfMonth} de ${monthLabel(day.slice(0, 7), today)}`;
+  return `${partsOf(day).dayOfMonth} de ${monthLabel(monthOf(day), today)}`;
 }
 
 /** "hoje", "ontem", "amanhã" or "sexta, 22 de janeiro". */

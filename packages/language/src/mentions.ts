@@ -7,6 +7,7 @@ import {
 } from '@foiquanto/domain/categories';
 import { fold } from '@foiquanto/domain/text';
 import { storyOf } from './claims/stories.ts';
+import type { Clause } from './clauses/clause.ts';
 import { readClauses } from './clauses/read-clauses.ts';
 import { categoryOf } from './entries/category.ts';
 import { finderOf } from './entries/named-category.ts';
@@ -21,10 +22,9 @@ const findSystemCategory = finderOf(
 );
 
 function findTopic(
-  pieces: Piece[],
+  clauses: Clause[],
   type: CategoryType,
 ): { subject: Piece; category: CategoryKey } | undefined {
-  const clauses = readClauses(pieces);
   const [first] = clauses;
   if (!first) return undefined;
   const story = storyOf(first, first, clauses);
@@ -49,7 +49,8 @@ export function findMentions(text: string, sender: Sender, tense: Tense): Mentio
   // "Sexta, dia 22" is exact in its number.
   const date = pieces.find((piece) => piece.date && /\d/.test(piece.key))?.date ?? first('date');
   const named = findSystemCategory(pieces);
-  const topic = findTopic(pieces, 'expense') ?? findTopic(pieces, 'income');
+  const clauses = readClauses(pieces);
+  const topic = findTopic(clauses, 'expense') ?? findTopic(clauses, 'income');
   // "Mercado Livre" holds a category's name and is not that category.
   const namesCategory =
     named !== undefined && (topic?.subject.key.length ?? 0) <= named.name.length;
@@ -82,5 +83,6 @@ const NO_SENDER = { today: '2000-01-01', tense: 'past' } as const;
 
 /** The category of a merchant's name or a bank's description, such as "PAG*IFOOD". */
 export function categorize(label: string, type: CategoryType): CategoryKey {
-  return findTopic(readPieces(label, NO_SENDER), type)?.category ?? FALLBACK_CATEGORY[type];
+  const clauses = readClauses(readPieces(label, NO_SENDER));
+  return findTopic(clauses, type)?.category ?? FALLBACK_CATEGORY[type];
 }

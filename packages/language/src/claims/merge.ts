@@ -161,6 +161,14 @@ const RULES = [
   byParts,
 ];
 
+function verdictOn(pair: Pair): Verdict {
+  for (const rule of RULES) {
+    const verdict = rule(pair);
+    if (verdict) return verdict;
+  }
+  return undefined;
+}
+
 function namesPurchase(piece: Piece): boolean {
   if (isVerb(piece)) return NOUN_OF_VERB.has(piece.key);
   return piece.term !== undefined && (isLabel(piece) || piece.next?.amount !== undefined);
@@ -176,8 +184,7 @@ function pairOf(earlier: Claim, later: Claim, clauses: Clause[]): Pair {
 
 /** The one or two claims that two neighbours come to. */
 export function merge(earlier: Claim, later: Claim, clauses: Clause[]): Claim[] {
-  const pair = pairOf(earlier, later, clauses);
-  switch (RULES.find((rule) => rule(pair))?.(pair)) {
+  switch (verdictOn(pairOf(earlier, later, clauses))) {
     case 'both':
       return [earlier, later];
     case 'earlier':

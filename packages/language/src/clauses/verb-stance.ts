@@ -1,4 +1,4 @@
-import { isDecisive } from '../lexicon/terms.ts';
+import { isDecisive, isMoreThanHint } from '../lexicon/terms.ts';
 import { hasCue, is, isIn, isLabel, isLedBy, type Piece } from '../pieces/piece.ts';
 import { isIncomeByItself, isMoney } from '../pieces/signs.ts';
 import { WORKPLACES } from '../vocabulary/context.ts';
@@ -7,10 +7,6 @@ import { CUSTOMERS } from '../vocabulary/people.ts';
 import { CARD_USING_VERBS, HANDING_VERBS, LOOSE_VERBS } from '../vocabulary/verbs.ts';
 import type { Stance } from './clause.ts';
 
-function namesIncome({ term }: Piece): boolean {
-  return term?.income !== undefined && term.income.rank !== 'hint';
-}
-
 /** "Ganhei o tênis de 300" and "me pagou um almoço" bring goods, not money. */
 function bringsGoods(verb: Piece): boolean {
   const isGift = is(verb, 'ganhei') || is(verb.previous, 'empresa', 'firma');
@@ -18,7 +14,7 @@ function bringsGoods(verb: Piece): boolean {
   const { term } = (hasArticle ? verb.next?.next : undefined) ?? {};
   return isGift
     ? term?.expense !== undefined && !term.income
-    : isDecisive(term) && (term?.income?.rank ?? 'hint') === 'hint';
+    : isDecisive(term) && !isMoreThanHint(term?.income);
 }
 
 /** "Ganhou 83 pontos", "recebi uma notícia", "pelo menos ganhamos". */
@@ -110,7 +106,9 @@ export function stanceOfVerb(verb: Piece, pieces: Piece[], hasDebtor: boolean): 
     case 'arrived':
       return pieces.some(isMoney) ? 'in' : 'silent';
     case 'billed':
-      return pieces.some((piece) => piece.method === 'pix' || namesIncome(piece)) ? 'in' : 'remark';
+      return pieces.some((piece) => piece.method === 'pix' || isMoreThanHint(piece.term?.income))
+        ? 'in'
+        : 'remark';
     case 'theySent':
     case 'theyPaid':
       return stanceOfOthers(verb, pieces, hasDebtor);

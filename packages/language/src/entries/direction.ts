@@ -1,5 +1,6 @@
 import type { Story } from '../claims/claim.ts';
 import { isMovement, type Clause } from '../clauses/clause.ts';
+import { isMoreThanHint } from '../lexicon/terms.ts';
 import { hasCue, is, isIn, leadIn, type Piece } from '../pieces/piece.ts';
 import { isFlow, isGerund } from '../pieces/signs.ts';
 import { WORKPLACES } from '../vocabulary/context.ts';
@@ -27,9 +28,7 @@ function byFinding({ main: { verb, amount } }: Story): Direction | undefined {
 function isWork(piece: Piece): boolean {
   const { income, expense } = piece.term ?? {};
   return (
-    isGerund(piece) ||
-    isIn(piece, GIG_APPS) ||
-    (income !== undefined && (expense?.rank ?? 'hint') === 'hint')
+    isGerund(piece) || isIn(piece, GIG_APPS) || (income !== undefined && !isMoreThanHint(expense))
   );
 }
 

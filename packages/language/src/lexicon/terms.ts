@@ -20,9 +20,13 @@ export interface Term {
   income?: Sense;
 }
 
-/** More than a hint. */
+export function isMoreThanHint(sense: Sense | undefined): boolean {
+  return sense !== undefined && sense.rank !== 'hint';
+}
+
+/** More than a hint, as money out or as money in. */
 export function isDecisive(term: Term | undefined): boolean {
-  return (term?.expense?.rank ?? 'hint') !== 'hint' || (term?.income?.rank ?? 'hint') !== 'hint';
+  return isMoreThanHint(term?.expense) || isMoreThanHint(term?.income);
 }
 
 /** "Conta luz", "conta de luz" and "conta da minha luz" are one term. */
